@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** Each field falls back on its own, so one bad value never resets the other settings. */
+const settingsFields = z.object({
+  unitSystem: z.enum(['imperialFraction', 'imperialDecimal', 'metric']).catch('imperialFraction'),
+  fractionDenominator: z.literal([8, 16, 32]).catch(16),
+  angleFormat: z.enum(['decimal', 'dms']).catch('decimal'),
+  bladeSpeed: z.int().min(0).max(5).catch(3),
+  keepAwake: z.boolean().catch(false),
+  theme: z.enum(['dark', 'light']).catch('dark'),
+});
+
+export type Settings = z.infer<typeof settingsFields>;
+
+export const DEFAULT_SETTINGS: Settings = settingsFields.parse({});
+
+export const settingsSchema = settingsFields.catch(DEFAULT_SETTINGS);
+
+export type UnitSystem = Settings['unitSystem'];
+export type AngleFormat = Settings['angleFormat'];
+
+/** The settings that decide how a number reads. */
+export type DisplaySettings = Pick<Settings, 'unitSystem' | 'fractionDenominator' | 'angleFormat'>;

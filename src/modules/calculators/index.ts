@@ -1,0 +1,3 @@
+export { calculate, resolveCompleteInputs, validateRequest } from './calculate';
+export { listAlternatives } from './engine/validateFields';
+export { findCalculator, findVariant, getVariant, listCalculators } from './lookup';

@@ -1,0 +1,5 @@
+export * from './curves';
+export * from './hipCorner';
+export * from './planes';
+export * from './trigonometry';
+export * from './vectors';
