@@ -1,1 +1,1 @@
-export {};
+export { getCellKey, getStationKey } from './stationKeys';
