@@ -1,5 +1,6 @@
 export * from './curves';
 export * from './hipCorner';
 export * from './planes';
+export * from './timberSide';
 export * from './trigonometry';
 export * from './vectors';
