@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { nameSchema, noteSchema } from './userText';
+
+export const calcRecordSchema = z.object({
+  id: z.string().min(1),
+  projectId: z.string().min(1),
+  calculatorId: z.string().min(1),
+  name: nameSchema,
+  /** Inches and degrees, by input key. Results are never stored. */
+  inputs: z.record(z.string(), z.number()),
+  variant: z.string().optional(),
+  note: noteSchema,
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+export type CalcRecord = z.infer<typeof calcRecordSchema>;
+
+export type RecordDraft = Pick<CalcRecord, 'calculatorId' | 'name' | 'inputs' | 'variant'>;
+
+export type RecordChanges = Partial<Pick<CalcRecord, 'name' | 'note' | 'inputs' | 'variant'>>;

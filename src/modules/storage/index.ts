@@ -1,0 +1,2 @@
+export { createRepo } from './createRepo';
+export { NewerDatabaseError } from './migrations';
