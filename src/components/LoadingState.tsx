@@ -1,0 +1,27 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+import { AppText } from './AppText';
+
+export function LoadingState({ label }: { label: string }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator size="large" color={colors.accent} aria-label={label} />
+      <AppText variant="secondary" color="textMuted" align="center" aria-hidden>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xxl,
+  },
+});

@@ -1,0 +1,135 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../constants/theme';
+import { createStylesHook } from '../hooks/createStylesHook';
+import { SheetContext } from '../hooks/useDiscardGuard';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { AppText } from './AppText';
+import { ConfirmPrompt } from './ConfirmPrompt';
+import { IconButton } from './IconButton';
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user closes the sheet, and not when `isOpen` turns false. */
+  onClose: () => void;
+  title: string;
+  /** Keep an input's state inside `children`: state held outside the sheet drops keystrokes. */
+  children: ReactNode;
+}
+
+export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const [hasUnsavedText, setHasUnsavedText] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isOpen]);
+
+  function handleDismiss() {
+    setIsConfirmingDiscard(false);
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  function requestClose() {
+    Keyboard.dismiss();
+    if (hasUnsavedText) setIsConfirmingDiscard(!isConfirmingDiscard);
+    else onClose();
+  }
+
+  useHardwareBack(isOpen, requestClose);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.6}
+        // A backdrop with no press behavior would let touches through to the screen.
+        pressBehavior={hasUnsavedText ? 0 : 'close'}
+      />
+    ),
+    [hasUnsavedText],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.sm}
+      enablePanDownToClose={!hasUnsavedText}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={requestClose}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <View style={styles.header}>
+            <AppText variant="title" role="heading" style={styles.title}>
+              {isConfirmingDiscard ? 'Discard what you typed?' : title}
+            </AppText>
+            <IconButton icon={X} label="Close" onPress={requestClose} />
+          </View>
+          {isConfirmingDiscard && (
+            <ConfirmPrompt
+              message="It hasn't been saved."
+              confirmLabel="Discard"
+              cancelLabel="Keep editing"
+              onConfirm={onClose}
+              onCancel={() => setIsConfirmingDiscard(false)}
+            />
+          )}
+          <View style={isConfirmingDiscard ? styles.hidden : styles.body}>
+            <SheetContext value={setHasUnsavedText}>{children}</SheetContext>
+          </View>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  background: {
+    backgroundColor: colors.background,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  handle: { width: 36, backgroundColor: colors.border },
+  content: { paddingHorizontal: SPACING.lg, gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  title: { flex: 1 },
+  body: { gap: SPACING.lg },
+  hidden: { display: 'none' },
+}));

@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+
+import type { Services } from '../models/Services';
+import { useRequiredContext } from './useRequiredContext';
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

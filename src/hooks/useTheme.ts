@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+
+import { type Theme, THEMES } from '../constants/theme';
+
+export const ThemeContext = createContext(THEMES.dark);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}

@@ -1,0 +1,21 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export interface ToastOptions {
+  message: string;
+  /** A toast with an action shows its remaining time as a bar. Pressing the action dismisses it. */
+  action?: { label: string; onPress: () => void };
+  durationMs?: number;
+}
+
+interface ToastContextValue {
+  /** Returns the function that dismisses the toast early. */
+  showToast: (options: ToastOptions) => () => void;
+}
+
+export const ToastContext = createContext<ToastContextValue | undefined>(undefined);
+
+export function useToast(): ToastContextValue {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}
