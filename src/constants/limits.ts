@@ -6,3 +6,6 @@ export const MAX_LENGTH = 1000 * INCHES_PER_FOOT;
 export const MAX_PITCH = (Math.atan(48 / 12) * 180) / Math.PI;
 
 export const MAX_MEMBER_COUNT = 2000;
+
+/** The most characters that one typed value may have. */
+export const MAX_VALUE_TEXT_LENGTH = 60;

@@ -1,0 +1,14 @@
+export type ParseErrorCode =
+  | 'empty'
+  | 'tooLong'
+  | 'unreadable'
+  | 'ambiguousComma'
+  | 'improperFraction'
+  | 'zeroDenominator'
+  | 'missingUnit'
+  | 'unitOrder'
+  | 'unreadablePitch'
+  | 'ambiguousPitch'
+  | 'unreadableAngle';
+
+export type ParseResult = { ok: true; value: number } | { ok: false; reason: ParseErrorCode };

@@ -1,0 +1,15 @@
+export { formatAngle, formatPitch, formatSquarePair, getDefaultPitchUnit } from './formatAngle';
+export {
+  formatArea,
+  formatInches,
+  formatLength,
+  formatLumberSize,
+  formatStockLength,
+  roundLength,
+} from './formatLength';
+export { formatNumber } from './formatNumber';
+export { formatQuantity } from './formatQuantity';
+export { parseAngle, parsePitch } from './parseAngle';
+export { parseLength } from './parseLength';
+export { parseNumber } from './parseNumber';
+export { toSpokenText } from './toSpokenText';
