@@ -46,6 +46,8 @@ export const inputDefSchema = z.strictObject({
   isRemembered: z.boolean().default(false),
   /** The field offers the sizes in `STOCK_DEPTHS`. */
   offersStockDepths: z.boolean().default(false),
+  /** On `hipDepth` and `ridgeDepth`, what the lumber summary calls that stock: "valleys", "ledger". */
+  stockName: z.string().optional(),
 });
 
 export const outputDefSchema = z.strictObject({

@@ -1,3 +1,28 @@
 export { calculate, resolveCompleteInputs, validateRequest } from './calculate';
 export { listAlternatives } from './engine/validateFields';
+export {
+  buildFigure,
+  buildLayoutRuns,
+  buildSolids,
+  findViewId,
+  listTemplates,
+  listViews,
+} from './figures';
+export { buildGuideFigure } from './guideFigure';
 export { findCalculator, findVariant, getVariant, listCalculators } from './lookup';
+export {
+  describeInputs,
+  describeLumber,
+  type InputRow,
+  type InputSummary,
+  summarizeInputs,
+} from './wording/describeInputs';
+export { describeMessage } from './wording/describeMessage';
+export {
+  describeHeadline,
+  describeResults,
+  type ResultGroup,
+  type ResultRow,
+} from './wording/describeResults';
+export { describeSteepBevel } from './wording/describeSteepBevel';
+export { describeSteps, type Step } from './wording/describeSteps';

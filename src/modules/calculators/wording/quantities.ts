@@ -1,0 +1,18 @@
+import type { Calculation } from '../../../models/Calculation';
+import type { InputDef, OutputDef, VariantDef } from '../../../models/CalculatorDef';
+
+export type QuantityDef = InputDef | OutputDef;
+
+/** An output wins over an input with the same key, such as `seatLength`. */
+export function findQuantityDef(variant: VariantDef, key: string): QuantityDef | undefined {
+  const hasKey = (quantity: QuantityDef) => quantity.key === key;
+  return variant.outputs.find(hasKey) ?? variant.inputs.find(hasKey);
+}
+
+export function findValue(calculation: Calculation, key: string): number | undefined {
+  return calculation.values[key] ?? calculation.completeInputs[key];
+}
+
+export function getTerm(quantity: QuantityDef): string {
+  return quantity.term ?? quantity.label.toLowerCase();
+}
