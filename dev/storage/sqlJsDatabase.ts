@@ -5,6 +5,7 @@ import type { Database, SqlValue } from '../../src/models/Database';
 export interface SqlJsDatabase extends Database {
   /** The bytes of the database file. sql.js reopens the connection to read them. */
   exportFile(): Uint8Array;
+  close(): void;
 }
 
 /** An in-memory SQLite database for Node, which is empty or a copy of `file`. */
@@ -45,6 +46,7 @@ export async function openSqlJsDatabase(file?: Uint8Array): Promise<SqlJsDatabas
       }
     },
     exportFile: () => engine.export(),
+    close: () => engine.close(),
   };
   return database;
 }

@@ -1,2 +1,3 @@
+export { type BackupFileError, parseBackupFile, serializeBackup } from './backupFile';
 export { createRepo } from './createRepo';
 export { NewerDatabaseError } from './migrations';

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { type Backup, backupSchema } from '../../models/Backup';
+
+const FORMAT = 'kingpost-backup';
+const VERSION = 1;
+
+export type BackupFileError =
+  | { reason: 'notUtf8' | 'notJson' | 'notBackup' | 'newerVersion' }
+  /** `path` locates the first invalid value: `['records', 2, 'name']`. */
+  | { reason: 'invalidContent'; path: PropertyKey[] };
+
+type BackupFileResult = { ok: true; backup: Backup } | { ok: false; error: BackupFileError };
+
+const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().min(1) });
+
+const contentSchema = backupSchema.superRefine((backup, context) => {
+  const addIssue = (path: PropertyKey[], message: string) =>
+    context.addIssue({ code: 'custom', path, message });
+
+  for (const listKey of ['projects', 'records'] as const) {
+    const ids = new Set<string>();
+    backup[listKey].forEach(({ id }, index) => {
+      if (ids.has(id)) addIssue([listKey, index, 'id'], `Duplicate id "${id}".`);
+      ids.add(id);
+    });
+  }
+
+  const projectIds = new Set(backup.projects.map(({ id }) => id));
+  backup.records.forEach(({ projectId }, index) => {
+    if (projectIds.has(projectId)) return;
+    addIssue(['records', index, 'projectId'], `No project has id "${projectId}".`);
+  });
+});
+
+export function serializeBackup(backup: Backup, exportedAt: Date): string {
+  return `${JSON.stringify({ format: FORMAT, version: VERSION, exportedAt, ...backup }, null, 2)}\n`;
+}
+
+/** Validates the whole file. `TextDecoder` drops a byte-order mark. */
+export function parseBackupFile(bytes: Uint8Array): BackupFileResult {
+  let json: unknown;
+  try {
+    json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch (error) {
+    return { ok: false, error: { reason: error instanceof SyntaxError ? 'notJson' : 'notUtf8' } };
+  }
+
+  const header = headerSchema.safeParse(json);
+  if (!header.success) return { ok: false, error: { reason: 'notBackup' } };
+  if (header.data.version > VERSION) return { ok: false, error: { reason: 'newerVersion' } };
+
+  const content = contentSchema.safeParse(json);
+  if (content.success) return { ok: true, backup: content.data };
+  const path = content.error.issues[0]?.path ?? [];
+  return { ok: false, error: { reason: 'invalidContent', path } };
+}
