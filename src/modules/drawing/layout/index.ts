@@ -1,1 +1,3 @@
-export {};
+export { layoutFigure } from './layoutFigure';
+export { HALO_WIDTH, LABEL_COLORS, PATH_STYLES, PILL_RADIUS, formatPathData } from './paintStyles';
+export { renderSvg } from './renderSvg';

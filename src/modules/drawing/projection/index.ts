@@ -1,1 +1,13 @@
-export {};
+export { findMarkAt } from './findMarkAt';
+export { buildPartitionTree, buildPartitionTreeInSteps } from './partitionTree';
+export type { PartitionNode } from './partitionTree';
+export { projectCenterLines, projectFaces } from './projectFrame';
+export {
+  DEFAULT_CAMERA,
+  NO_MAGNIFICATION,
+  createProjector,
+  isFiniteSolid,
+  measureFrame,
+} from './projector';
+export { createShadeColors, getMemberTone } from './shading';
+export type { MemberTone } from './shading';

@@ -1,0 +1,75 @@
+import type { AngleMark } from '../../../models/Drawing';
+import type { Point } from '../../../models/Geometry';
+import { createBox, measureLabel } from './marks';
+import type { Mark, MarkContext } from './marks';
+import { getBoxExtent, getBoxRadius, getDistance, offsetPoint } from './screenGeometry';
+
+const MINIMUM_RADIUS = 18;
+const MAXIMUM_RADIUS = 56;
+/** A narrow angle gets a larger radius, so that its arc is about this long. */
+const PREFERRED_ARC_LENGTH = 22;
+const RAY_OVERSHOOT = 5;
+const LABEL_GAP = 2;
+const RADIANS_PER_SEGMENT = 0.15;
+
+function getUnitVector(radians: number): Point {
+  return { x: Math.cos(radians), y: Math.sin(radians) };
+}
+
+export function buildAngleMark(angle: AngleMark, context: MarkContext): Mark {
+  const vertex = context.toScreen(angle.vertex);
+  const from = context.toScreen(angle.from);
+  const to = context.toScreen(angle.to);
+  const startRadians = Math.atan2(from.y - vertex.y, from.x - vertex.x);
+  const difference = Math.atan2(to.y - vertex.y, to.x - vertex.x) - startRadians;
+  const sweep = Math.atan2(Math.sin(difference), Math.cos(difference));
+  const getRay = (fraction: number) => getUnitVector(startRadians + sweep * fraction);
+
+  const rayLength = Math.max(getDistance(vertex, from), getDistance(vertex, to));
+  const radius = Math.max(
+    MINIMUM_RADIUS,
+    Math.min(MAXIMUM_RADIUS, rayLength * 0.8, PREFERRED_ARC_LENGTH / Math.abs(sweep) + 6),
+  );
+  const segmentCount = Math.max(1, Math.ceil(Math.abs(sweep) / RADIANS_PER_SEGMENT));
+  const arc = Array.from({ length: segmentCount + 1 }, (_, index) =>
+    offsetPoint(vertex, getRay(index / segmentCount), radius),
+  );
+  const rayEnds = [0, 1].map((end) => offsetPoint(vertex, getRay(end), radius + RAY_OVERSHOOT));
+
+  const content = measureLabel(angle, context);
+  const positionPast = (point: Point, direction: Point, gap = 0) => {
+    const distance = getBoxRadius(createBox(content, point), direction) + LABEL_GAP + gap;
+    return { center: offsetPoint(point, direction, distance), rotation: 0 };
+  };
+  const anchor = offsetPoint(vertex, getRay(0.5), radius);
+  const quarterTurn = (Math.sign(sweep) * Math.PI) / 2;
+  const onBisector = positionPast(anchor, getRay(0.5));
+  const besideRays = [
+    positionPast(offsetPoint(vertex, getRay(0), radius), getUnitVector(startRadians - quarterTurn)),
+    positionPast(
+      offsetPoint(vertex, getRay(1), radius),
+      getUnitVector(startRadians + sweep + quarterTurn),
+    ),
+  ];
+  return {
+    paths: [
+      { role: 'extension', polylines: rayEnds.map((end) => ({ points: [vertex, end] })) },
+      {
+        role: content.role === 'selected' ? 'selectedDimension' : 'dimension',
+        polylines: [{ points: arc }],
+      },
+    ],
+    label: {
+      content,
+      anchor,
+      avoidsLines: true,
+      positions: [
+        onBisector,
+        positionPast(anchor, getRay(0.5), content.height),
+        ...besideRays,
+        positionPast(vertex, getUnitVector(startRadians + sweep / 2 + Math.PI)),
+      ],
+    },
+    extent: [...arc, ...rayEnds, ...getBoxExtent(createBox(content, onBisector.center))],
+  };
+}

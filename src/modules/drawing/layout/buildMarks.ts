@@ -1,0 +1,48 @@
+import type { Annotation, Dimension } from '../../../models/Drawing';
+import { buildAngleMark } from './angleMarks';
+import { buildDimensionMark } from './dimensionMarks';
+import type { Lane } from './dimensionMarks';
+import type { Mark, MarkContext } from './marks';
+import { getDistance } from './screenGeometry';
+import { buildStationMarks } from './stationMarks';
+import { buildCalloutMark, buildCaptionMark } from './textMarks';
+
+function getMeasuredLength({ from, to, side }: Dimension): number {
+  if (side === 'aligned') return getDistance(from, to);
+  return Math.abs(side === 'top' || side === 'bottom' ? to.x - from.x : to.y - from.y);
+}
+
+/**
+ * Short dimensions take the inner lanes, so that extension lines cross nothing. One that shows only
+ * while selected comes last, so that it moves no other.
+ */
+function compareDimensions(first: Dimension, second: Dimension): number {
+  return (
+    Number(!first.isPermanent) - Number(!second.isPermanent) ||
+    getMeasuredLength(first) - getMeasuredLength(second)
+  );
+}
+
+/** The marks are in the order that their labels choose positions. */
+export function buildMarks(
+  annotations: Annotation[],
+  context: MarkContext,
+): { marks: Mark[]; lanes: Lane[] } {
+  const marks: Mark[] = [];
+  const lanes: Lane[] = [];
+  const dimensions = annotations.filter((annotation) => annotation.type === 'dimension');
+  for (const dimension of dimensions.sort(compareDimensions)) {
+    const mark = buildDimensionMark(dimension, context, lanes);
+    marks.push(mark);
+    lanes.push(mark.lane);
+  }
+  for (const annotation of annotations) {
+    if (annotation.type === 'angle') marks.push(buildAngleMark(annotation, context));
+    if (annotation.type === 'callout') marks.push(buildCalloutMark(annotation, context));
+  }
+  for (const annotation of annotations) {
+    if (annotation.type === 'caption') marks.push(buildCaptionMark(annotation, context));
+  }
+  const stations = annotations.filter((annotation) => annotation.type === 'station');
+  return { marks: [...marks, ...buildStationMarks(stations, context)], lanes };
+}

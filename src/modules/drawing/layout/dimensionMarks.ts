@@ -1,0 +1,154 @@
+import type { Dimension } from '../../../models/Drawing';
+import type { Polyline } from '../../../models/FigureLayout';
+import type { Point } from '../../../models/Geometry';
+import { atan2Degrees } from '../../geometry';
+import { createBox, measureLabel } from './marks';
+import type { LabelContent, LabelRequest, Mark, MarkContext } from './marks';
+import {
+  getBoxRadius,
+  getCenter,
+  getDirection,
+  offsetPoint,
+  projectOnAxis,
+} from './screenGeometry';
+
+const TICK_RADIUS = 3.5;
+const EXTENSION_GAP = 3;
+const LANE_GAP = 3;
+/** The least line that stays visible on each side of text in a gap. */
+const MINIMUM_STUB_LENGTH = 6;
+
+const SIDE_NORMALS = {
+  top: { x: 0, y: -1 },
+  bottom: { x: 0, y: 1 },
+  left: { x: -1, y: 0 },
+  right: { x: 1, y: 0 },
+};
+
+/** The strip that a dimension line and its text occupy, measured along and across `normal`. */
+export interface Lane {
+  normal: Point;
+  offset: number;
+  start: number;
+  end: number;
+}
+
+/** Points away from what is measured. */
+function getNormal({ side }: Dimension, from: Point, to: Point): Point {
+  if (side !== 'aligned') return SIDE_NORMALS[side];
+  const direction = getDirection(from, to);
+  return { x: direction.y, y: -direction.x };
+}
+
+/** Across `normal`, in the direction that text reads: rightward, or upward when vertical. */
+function getReadingAxis(normal: Point): Point {
+  const isReversed = Math.abs(normal.y) < 1e-6 ? normal.x > 0 : normal.y > 0;
+  return isReversed ? { x: normal.y, y: -normal.x } : { x: -normal.y, y: normal.x };
+}
+
+function findFreeOffset(lane: Lane, occupiedLanes: Lane[], laneHeight: number): number {
+  const conflictingOffsets = occupiedLanes
+    .filter((other) => projectOnAxis(other.normal, lane.normal) > 0.999)
+    .filter((other) => other.start < lane.end - 1 && lane.start < other.end - 1)
+    .map(({ offset }) => offset)
+    .sort((first, second) => first - second);
+  return conflictingOffsets.reduce(
+    (offset, other) => (Math.abs(other - offset) < laneHeight - 1 ? other + laneHeight : offset),
+    lane.offset,
+  );
+}
+
+/** Text centers along the line: in its gap if that fits, else past either end, the inner first. */
+function listTextStations(
+  start: number,
+  end: number,
+  textWidth: number,
+  drawingMiddle: number,
+): [number, ...number[]] {
+  const middle = (start + end) / 2;
+  const slack = (end - start - textWidth) / 2 - MINIMUM_STUB_LENGTH;
+  if (slack >= 0) return [middle, middle - slack / 2, middle + slack / 2];
+  const before = start - TICK_RADIUS - textWidth / 2;
+  const after = end + TICK_RADIUS + textWidth / 2;
+  return middle > drawingMiddle + 1 ? [before, after] : [after, before];
+}
+
+function listPositionsBeside(content: LabelContent, middle: Point, normal: Point) {
+  const distance = getBoxRadius(createBox(content, middle), normal) + TICK_RADIUS + 1;
+  return [distance, -distance].map((signedDistance) => ({
+    center: offsetPoint(middle, normal, signedDistance),
+    rotation: 0,
+  }));
+}
+
+function buildTick(point: Point, axis: Point): Polyline {
+  const slash = { x: axis.x + axis.y, y: axis.y - axis.x };
+  return {
+    points: [offsetPoint(point, slash, -TICK_RADIUS), offsetPoint(point, slash, TICK_RADIUS)],
+  };
+}
+
+/** Puts the dimension in the nearest lane that `occupiedLanes` leave free. */
+export function buildDimensionMark(
+  dimension: Dimension,
+  context: MarkContext,
+  occupiedLanes: Lane[],
+): Mark & { lane: Lane } {
+  const { bounds } = context;
+  const from = context.toScreen(dimension.from);
+  const to = context.toScreen(dimension.to);
+  const normal = getNormal(dimension, from, to);
+  const axis = getReadingAxis(normal);
+  const content = measureLabel(dimension, context);
+
+  const start = Math.min(projectOnAxis(from, axis), projectOnAxis(to, axis));
+  const end = Math.max(projectOnAxis(from, axis), projectOnAxis(to, axis));
+  const drawingMiddle = projectOnAxis(getCenter(bounds), axis);
+  const [station, ...otherStations] = listTextStations(start, end, content.width, drawingMiddle);
+
+  const outerCorner = {
+    x: normal.x > 0 ? bounds.maxX : bounds.minX,
+    y: normal.y > 0 ? bounds.maxY : bounds.minY,
+  };
+  const edgeOffset = projectOnAxis(dimension.side === 'aligned' ? from : outerCorner, normal);
+  const lane = {
+    normal,
+    offset: edgeOffset + content.height / 2 + 2 * LANE_GAP,
+    start: Math.min(start, station - content.width / 2),
+    end: Math.max(end, station + content.width / 2),
+  };
+  lane.offset = findFreeOffset(lane, occupiedLanes, content.height + LANE_GAP);
+
+  const origin = offsetPoint({ x: 0, y: 0 }, normal, lane.offset);
+  const getLinePoint = (distance: number) => offsetPoint(origin, axis, distance);
+  const ends = [getLinePoint(start), getLinePoint(end)];
+  const middle = getLinePoint((start + end) / 2);
+  const rotation = atan2Degrees(axis.y, axis.x);
+  const label: LabelRequest = {
+    content,
+    anchor: middle,
+    positions: [
+      { center: getLinePoint(station), rotation },
+      ...otherStations.map((distance) => ({ center: getLinePoint(distance), rotation })),
+      ...listPositionsBeside(content, middle, normal),
+    ],
+  };
+  const extensions = [from, to].map((point) => ({
+    points: [
+      offsetPoint(point, normal, EXTENSION_GAP),
+      offsetPoint(getLinePoint(projectOnAxis(point, axis)), normal, TICK_RADIUS),
+    ],
+  }));
+  return {
+    lane,
+    label,
+    extent: ends.map((point) => offsetPoint(point, normal, content.height / 2)),
+    paths: [
+      { role: 'extension', polylines: extensions },
+      {
+        role: content.role === 'selected' ? 'selectedDimension' : 'dimension',
+        polylines: [{ points: ends }, ...ends.map((point) => buildTick(point, axis))],
+      },
+    ],
+  };
+}

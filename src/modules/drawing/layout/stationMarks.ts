@@ -1,0 +1,95 @@
+import type { Station } from '../../../models/Drawing';
+import type { Polyline } from '../../../models/FigureLayout';
+import type { Point } from '../../../models/Geometry';
+import { createBox, measureLabel } from './marks';
+import type { LabelRequest, Mark, MarkContext } from './marks';
+import {
+  doBoxesOverlap,
+  getBoxExtent,
+  getBoxRadius,
+  getCenter,
+  getDirection,
+  getDistance,
+  offsetPoint,
+  projectOnAxis,
+} from './screenGeometry';
+
+const STRIDES = [1, 2, 5, 10, 20, 50];
+const MAXIMUM_STRIDE = 100;
+const MINIMUM_DOT_SPACING = 7;
+const LABEL_GAP = 4;
+/** A crowded end of a curve loses a few numbers rather than thinning the whole curve. */
+const TOLERATED_COLLISION_RATIO = 0.2;
+
+function buildDot(point: Point): Polyline {
+  // A round cap draws the dot. Some renderers skip a line of zero length.
+  return { points: [point, { x: point.x + 0.01, y: point.y }] };
+}
+
+/** Square to the curve through the neighboring stations, and away from the drawing's center. */
+function getOutwardNormal(points: Point[], index: number, point: Point, center: Point): Point {
+  const tangent = getDirection(points[index - 1] ?? point, points[index + 1] ?? point);
+  const normal = { x: tangent.y, y: -tangent.x };
+  const isInward = projectOnAxis(getDirection(center, point), normal) < 0;
+  return isInward ? { x: -normal.x, y: -normal.y } : normal;
+}
+
+/** The smallest stride at which few neighbors collide. */
+function findStride(count: number, doCollide: (first: number, second: number) => boolean): number {
+  const isSparse = (stride: number) => {
+    const toleratedCount = (TOLERATED_COLLISION_RATIO * count) / stride;
+    let collisionCount = 0;
+    for (let index = stride; index < count && collisionCount <= toleratedCount; index += stride) {
+      if (doCollide(index - stride, index)) collisionCount += 1;
+    }
+    return collisionCount <= toleratedCount;
+  };
+  return STRIDES.find(isSparse) ?? MAXIMUM_STRIDE;
+}
+
+/** `stations` are in order along their curves. */
+export function buildStationMarks(stations: Station[], context: MarkContext): Mark[] {
+  const points = stations.map(({ point }) => context.toScreen(point));
+  const center = getCenter(context.bounds);
+  const requestLabel = (index: number): LabelRequest | undefined => {
+    const station = stations[index];
+    const point = points[index];
+    if (!station || !point) return undefined;
+    const content = measureLabel(station, context);
+    const normal = getOutwardNormal(points, index, point, center);
+    const distance = getBoxRadius(createBox(content, point), normal) + LABEL_GAP;
+    return {
+      content,
+      positions: [{ center: offsetPoint(point, normal, distance), rotation: 0 }],
+      anchor: content.role === 'selected' ? point : undefined,
+    };
+  };
+  const getBox = ({ content, positions }: LabelRequest) => createBox(content, positions[0].center);
+
+  const labelStride = findStride(stations.length, (firstIndex, secondIndex) => {
+    const first = requestLabel(firstIndex);
+    const second = requestLabel(secondIndex);
+    return !!first && !!second && doBoxesOverlap(getBox(first), getBox(second));
+  });
+  const dotStride = findStride(
+    stations.length,
+    (first, second) =>
+      getDistance(points[first] ?? center, points[second] ?? center) < MINIMUM_DOT_SPACING,
+  );
+  // Every number needs its dot, and dots must stay evenly spaced.
+  const alignedDotStride = labelStride % dotStride === 0 ? dotStride : labelStride;
+
+  return points.flatMap((point, index): Mark[] => {
+    const isSelected = stations[index]?.key === context.selectedKey;
+    if (!isSelected && index % alignedDotStride !== 0) return [];
+    const isNumbered = index % labelStride === 0;
+    const label = isNumbered || isSelected ? requestLabel(index) : undefined;
+    return [
+      {
+        paths: [{ role: isSelected ? 'selectedDot' : 'dot', polylines: [buildDot(point)] }],
+        label,
+        extent: label && isNumbered ? getBoxExtent(getBox(label)) : [],
+      },
+    ];
+  });
+}

@@ -1,0 +1,33 @@
+/** Advance widths of Barlow Semi Condensed SemiBold, in thousandths of the font size. */
+// prettier-ignore
+export const ADVANCE_WIDTHS: Record<string, number> = {
+  0: 509, 1: 313, 2: 488, 3: 478, 4: 522, 5: 478, 6: 479, 7: 440, 8: 484, 9: 480,
+  A: 552, B: 542, C: 533, D: 545, E: 513, F: 489, G: 537, H: 557, I: 243, J: 512, K: 549, L: 493,
+  M: 627, N: 588, O: 544, P: 526, Q: 521, R: 537, S: 513, T: 516, U: 557, V: 540, W: 771, X: 538,
+  Y: 528, Z: 480,
+  a: 478, b: 498, c: 477, d: 498, e: 484, f: 333, g: 490, h: 491, i: 235, j: 231, k: 478, l: 219,
+  m: 747, n: 491, o: 490, p: 502, q: 502, r: 342, s: 446, t: 328, u: 489, v: 460, w: 677, x: 466,
+  y: 446, z: 412,
+  ' ': 200, '\u00a0': 200, '!': 302, '"': 315, '#': 642, '%': 802, '&': 635, "'": 153, '(': 298,
+  ')': 298, '*': 380, '+': 465, ',': 232, '-': 364, '.': 242, '/': 417, ':': 304, ';': 266,
+  '<': 465, '=': 465, '>': 465, '?': 456, '@': 789, '|': 180, '°': 368, '′': 487, '″': 361,
+  '×': 413, '—': 630, '–': 422, '−': 465, '√': 742, '²': 298, '½': 741, '¼': 758, '¾': 841,
+  '÷': 465, '·': 220, '’': 173, '“': 322, '”': 322, '…': 755, '±': 465, 'π': 592, '≈': 501,
+};
+
+/** At least as wide as any glyph, so that an unlisted character never overflows its label. */
+const FALLBACK_ADVANCE_WIDTH = 1000;
+
+/** The height of digits and capitals, as a fraction of the font size. */
+export const CAP_HEIGHT = 0.7;
+
+export function measureText(text: string, fontSize: number): number {
+  let width = 0;
+  for (const character of text) width += ADVANCE_WIDTHS[character] ?? FALLBACK_ADVANCE_WIDTH;
+  return (width * fontSize) / 1000;
+}
+
+/** The font's space is so narrow that `11' 1"` would read as `11'1"`, so it is doubled there. */
+export function widenFeetGap(text: string): string {
+  return text.replace(/'\s(?=\d)/g, "'\u00a0\u00a0");
+}
