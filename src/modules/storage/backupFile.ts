@@ -2,6 +2,12 @@ import { z } from 'zod';
 
 import { type Backup, backupSchema } from '../../models/Backup';
 
+// Expo's runtime and Node both provide this global, but React Native's types omit it.
+declare const TextDecoder: new (
+  encoding: 'utf-8',
+  options: { fatal: boolean },
+) => { decode(bytes: Uint8Array): string };
+
 const FORMAT = 'kingpost-backup';
 const VERSION = 1;
 
