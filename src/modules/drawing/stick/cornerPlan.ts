@@ -1,0 +1,92 @@
+import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
+import type { Point } from '../../../models/Geometry';
+import { cosDegrees, sinDegrees } from '../../geometry';
+import { createCaption, mergeDrawings } from './angleMark';
+import { offsetPoint, ORIGIN } from './polar';
+
+interface PlanSide {
+  wallName: string;
+  pitchKey: string;
+  planAngleKey: string;
+  planAngle: number;
+}
+
+interface CornerPlan {
+  /** Its wall runs to the right from the corner. */
+  first: PlanSide;
+  second: PlanSide;
+  cornerAngleKey: string;
+}
+
+const PLAN_HIP_LENGTH = 48;
+const RAFTER_SPACING = 10;
+const COMMON_COUNT = 3;
+const CAPTION_OFFSET = 5;
+
+/** `turn` is 1 when the roof lies counterclockwise from the wall, and -1 when clockwise. */
+function drawSide(side: PlanSide, wallDirection: number, turn: 1 | -1): Drawing {
+  const inward = wallDirection + 90 * turn;
+  const locate = (along: number, run: number): Point =>
+    offsetPoint(offsetPoint(ORIGIN, wallDirection, along), inward, run);
+  const peakStation = PLAN_HIP_LENGTH * cosDegrees(side.planAngle);
+  const fullRun = PLAN_HIP_LENGTH * sinDegrees(side.planAngle);
+  const firstCommon = Math.max(peakStation, 0);
+  const wallLength = firstCommon + COMMON_COUNT * RAFTER_SPACING;
+  const peak = locate(peakStation, fullRun);
+
+  const rafters: Shape[] = [];
+  for (let station = wallLength; station > RAFTER_SPACING / 4; station -= RAFTER_SPACING) {
+    const run = station < firstCommon ? (fullRun * station) / firstCommon : fullRun;
+    rafters.push({ role: 'rafter', points: [locate(station, 0), locate(station, run)] });
+  }
+  const pitchStation = wallLength - RAFTER_SPACING;
+  const wallEnd = locate(wallLength, 0);
+  const annotations: Annotation[] = [
+    {
+      type: 'angle',
+      key: side.planAngleKey,
+      vertex: ORIGIN,
+      from: wallEnd,
+      to: peak,
+    },
+    {
+      type: 'callout',
+      key: side.pitchKey,
+      points: [locate(pitchStation, 0), locate(pitchStation, fullRun)],
+      isPermanent: true,
+    },
+    createCaption(`${side.pitchKey}Wall`, side.wallName, locate(wallLength / 2, -CAPTION_OFFSET)),
+  ];
+  return {
+    shapes: [
+      {
+        role: 'surface',
+        points: [ORIGIN, wallEnd, locate(wallLength, fullRun), peak],
+        isClosed: true,
+      },
+      ...rafters,
+      { role: 'wall', points: [ORIGIN, wallEnd] },
+    ],
+    annotations,
+  };
+}
+
+/** One corner from above: two walls, the hip at its true plan angle, and each side's rafters. */
+export function drawCornerPlan({ first, second, cornerAngleKey }: CornerPlan): Drawing {
+  const cornerAngle = first.planAngle + second.planAngle;
+  const peak = offsetPoint(ORIGIN, first.planAngle, PLAN_HIP_LENGTH);
+  const corner: Drawing = {
+    shapes: [{ role: 'beam', points: [ORIGIN, peak], keys: ['hipThickness'] }],
+    annotations: [
+      {
+        type: 'angle',
+        key: cornerAngleKey,
+        vertex: ORIGIN,
+        from: offsetPoint(ORIGIN, 0, PLAN_HIP_LENGTH),
+        to: offsetPoint(ORIGIN, cornerAngle, PLAN_HIP_LENGTH),
+        isPermanent: true,
+      },
+    ],
+  };
+  return mergeDrawings(drawSide(first, 0, 1), drawSide(second, cornerAngle, -1), corner);
+}

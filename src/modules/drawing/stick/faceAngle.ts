@@ -1,0 +1,93 @@
+import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
+import type { Point } from '../../../models/Geometry';
+import { cosDegrees, sinDegrees } from '../../geometry';
+import { CAPTION_GAP, createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
+import { offsetPoint, ORIGIN, rotatePoint } from './polar';
+import { clipPolygon, createRectangle } from './polygons';
+
+/** Directions on a face whose length runs along the x axis. */
+export const FACE_DIRECTIONS = { right: 0, left: 180, square: -90 } as const;
+
+interface FaceAngle {
+  key: string;
+  faceName: string;
+  referenceDirection: number;
+  referenceName: string;
+  /** From the reference line to the pencil line, counterclockwise. */
+  rotation: number;
+  /** The end that is sawn off. A housing line has none. */
+  wasteEnd?: 'left' | 'right';
+  /** The stick is drawn at this slope, so that plumb and level look it. */
+  slope?: number;
+  lowerEdgeName?: string | undefined;
+  leftEndName?: string;
+  rightEndName?: string;
+}
+
+const FACE_WIDTH = 5;
+/** A line that runs almost along the stick is cut short at this distance from its midpoint. */
+const MAX_HALF_RUN = 7;
+const WASTE_LENGTH = 1.5;
+const STOCK_LENGTH = 8;
+const REFERENCE_OVERRUN = 0.5;
+
+function drawStock(face: Point[], lineDirection: number, wasteEnd: FaceAngle['wasteEnd']): Shape[] {
+  if (!wasteEnd) return [{ role: 'stock', points: face, isClosed: true }];
+  const normal = offsetPoint(ORIGIN, lineDirection + 90, 1);
+  const opposite = { x: -normal.x, y: -normal.y };
+  const pointsToWaste = normal.x > 0 === (wasteEnd === 'right');
+  return [
+    { role: 'guide', points: clipPolygon(face, pointsToWaste ? normal : opposite), isClosed: true },
+    { role: 'stock', points: clipPolygon(face, pointsToWaste ? opposite : normal), isClosed: true },
+  ];
+}
+
+function createCaptions(angle: FaceAngle, left: number, right: number): Annotation[] {
+  const edgeOffset = FACE_WIDTH / 2 + CAPTION_GAP;
+  const stockX = angle.wasteEnd === 'left' ? right - STOCK_LENGTH / 2 : left + STOCK_LENGTH / 2;
+  const captions = [
+    { key: 'face', text: angle.faceName, point: { x: stockX, y: 0 } },
+    { key: 'lowerEdge', text: angle.lowerEdgeName, point: { x: stockX, y: -edgeOffset } },
+    { key: 'leftEnd', text: angle.leftEndName, point: { x: left - 1.5 * CAPTION_GAP, y: 0 } },
+    { key: 'rightEnd', text: angle.rightEndName, point: { x: right + 1.5 * CAPTION_GAP, y: 0 } },
+  ];
+  return captions.flatMap(({ key, text, point }) =>
+    text ? [createCaption(key, text, rotatePoint(point, angle.slope ?? 0))] : [],
+  );
+}
+
+/** One face of a stick, seen straight on, with a line across it at its true angle. */
+export function drawFaceAngle(angle: FaceAngle): Drawing {
+  const { referenceDirection, wasteEnd, slope = 0 } = angle;
+  const lineDirection = referenceDirection + angle.rotation;
+  const runPerInch = Math.abs(cosDegrees(lineDirection));
+  const halfLength = Math.min(
+    FACE_WIDTH / 2 / Math.abs(sinDegrees(lineDirection)),
+    MAX_HALF_RUN / runPerInch,
+  );
+  const halfRun = halfLength * runPerInch;
+  const left = -halfRun - (wasteEnd === 'left' ? WASTE_LENGTH : STOCK_LENGTH);
+  const right = halfRun + (wasteEnd === 'right' ? WASTE_LENGTH : STOCK_LENGTH);
+  const face = createRectangle(left, -FACE_WIDTH / 2, right, FACE_WIDTH / 2);
+  const isFromSquare = referenceDirection === FACE_DIRECTIONS.square;
+  const outwardDirection = sinDegrees(lineDirection) > 0 ? -90 : 90;
+
+  const stock: Drawing = {
+    shapes: drawStock(face, lineDirection, wasteEnd).map((shape) => ({
+      ...shape,
+      points: shape.points.map((point) => rotatePoint(point, slope)),
+    })),
+    annotations: createCaptions(angle, left, right),
+  };
+  const line = drawMeasuredLine({
+    key: angle.key,
+    vertex: offsetPoint(ORIGIN, lineDirection + slope, -halfLength),
+    referenceDirection: referenceDirection + slope,
+    referenceLength: isFromSquare ? FACE_WIDTH + REFERENCE_OVERRUN : FACE_WIDTH,
+    referenceName: angle.referenceName,
+    nameDirection: isFromSquare ? undefined : outwardDirection + slope,
+    lineDirection: lineDirection + slope,
+    lineLength: 2 * halfLength,
+  });
+  return mergeDrawings(line, stock);
+}

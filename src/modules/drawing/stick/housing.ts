@@ -1,0 +1,55 @@
+import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
+import type { Drawing } from '../../../models/Drawing';
+import type { Point } from '../../../models/Geometry';
+import { cosDegrees, tanDegrees } from '../../geometry';
+import { CAPTION_GAP, createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
+import { offsetPoint, ORIGIN, rotatePoint } from './polar';
+import { createRectangle } from './polygons';
+
+interface HipHousing {
+  key: string;
+  /** The slope of the hip's underside across the face. */
+  angle: number;
+  /** The slope of the timber that receives the hip. */
+  slope: number;
+  faceName: string;
+}
+
+const TIMBER_DEPTH = 6;
+const HOUSING_WIDTH = 4;
+const END_MARGIN = 6;
+const REFERENCE_LENGTH = 6.5;
+
+/** A plumb face with the pocket that takes the hip: plumb sides, and a bottom measured from level. */
+export function drawHipHousing({ key, angle, slope, faceName }: HipHousing): Drawing {
+  const halfDepth = TIMBER_DEPTH / 2;
+  const projectToTopEdge = ({ x }: Point) => ({
+    x,
+    y: x * tanDegrees(slope) + halfDepth / cosDegrees(slope),
+  });
+  const start = offsetPoint(ORIGIN, angle, -HOUSING_WIDTH / 2);
+  const end = offsetPoint(ORIGIN, angle, HOUSING_WIDTH / 2);
+  const left = -HOUSING_WIDTH / 2 - END_MARGIN;
+  const right = rotatePoint(projectToTopEdge(end), -slope).x + END_MARGIN;
+  const face = createRectangle(left, -halfDepth, right, halfDepth);
+  const captionPoint = { x: left + END_MARGIN / 2, y: halfDepth + 2 * CAPTION_GAP };
+
+  const timber: Drawing = {
+    shapes: [
+      { role: 'stock', points: face.map((point) => rotatePoint(point, slope)), isClosed: true },
+      { role: 'rafter', points: [projectToTopEdge(start), start, end, projectToTopEdge(end)] },
+    ],
+    annotations: [createCaption('face', faceName, rotatePoint(captionPoint, slope))],
+  };
+  const bottom = drawMeasuredLine({
+    key,
+    vertex: start,
+    referenceDirection: 0,
+    referenceLength: REFERENCE_LENGTH,
+    referenceName: STICK_CAPTIONS.level,
+    nameDirection: angle < 0 ? 90 : -90,
+    lineDirection: angle,
+    lineLength: REFERENCE_LENGTH,
+  });
+  return mergeDrawings(bottom, timber);
+}

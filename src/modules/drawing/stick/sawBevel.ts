@@ -1,0 +1,64 @@
+import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
+import type { Drawing } from '../../../models/Drawing';
+import { cosDegrees, sinDegrees } from '../../geometry';
+import { CAPTION_GAP, createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
+import { clipPolygon, createRectangle } from './polygons';
+import { offsetPoint, ORIGIN } from './polar';
+
+interface SawBevel {
+  key: string;
+  bevel: number;
+  /** Names the face that the saw's shoe rides on. */
+  faceName: string;
+}
+
+const STOCK_THICKNESS = 3;
+const STOCK_LENGTH = 9;
+const MAX_CUT_LENGTH = 9;
+const SHOE_THICKNESS = 0.25;
+const BLADE_OVERRUN = 1;
+
+/** The stick in section, seen along the pencil line, with the saw's shoe on top and its blade tilted. */
+export function drawSawBevel({ key, bevel, faceName }: SawBevel): Drawing {
+  const bladeDirection = -90 + bevel;
+  const cutLength = Math.min(STOCK_THICKNESS / Math.abs(cosDegrees(bevel)), MAX_CUT_LENGTH);
+  const cutRun = cutLength * sinDegrees(bevel);
+  const left = Math.min(0, cutRun) - STOCK_LENGTH;
+  const section = createRectangle(left, -STOCK_THICKNESS, Math.max(0, cutRun) + 1.5, 0);
+  const shoe = createRectangle(-STOCK_LENGTH / 2, 0, 1, SHOE_THICKNESS);
+  const keepToward = (direction: number) => clipPolygon(section, offsetPoint(ORIGIN, direction, 1));
+
+  const saw: Drawing = {
+    shapes: [
+      { role: 'guide', points: keepToward(bladeDirection + 90), isClosed: true },
+      { role: 'stock', points: keepToward(bladeDirection - 90), isClosed: true },
+      { role: 'wall', points: shoe, isClosed: true },
+      {
+        role: 'beam',
+        points: [
+          offsetPoint(ORIGIN, bladeDirection, -2 * BLADE_OVERRUN),
+          offsetPoint(ORIGIN, bladeDirection, cutLength + BLADE_OVERRUN),
+        ],
+        keys: [key],
+      },
+    ],
+    annotations: [
+      createCaption('face', faceName, { x: left + STOCK_LENGTH / 2, y: -STOCK_THICKNESS / 2 }),
+      createCaption(
+        'blade',
+        STICK_CAPTIONS.blade,
+        offsetPoint(ORIGIN, bladeDirection, -2 * BLADE_OVERRUN - CAPTION_GAP),
+      ),
+    ],
+  };
+  const tilt = drawMeasuredLine({
+    key,
+    vertex: ORIGIN,
+    referenceDirection: -90,
+    referenceLength: STOCK_THICKNESS + BLADE_OVERRUN,
+    referenceName: STICK_CAPTIONS.square,
+    lineDirection: bladeDirection,
+    lineLength: cutLength,
+  });
+  return mergeDrawings(tilt, saw);
+}
