@@ -1,1 +1,11 @@
-export {};
+export { outlineMember, selectStockLength } from './cutList';
+export { buildFrame, findCutLength } from './frame';
+export { placeHip, placeSkewedRafter } from './hips';
+export { listPlateMarks, listSupportMarks } from './layoutRuns';
+export { countJacks, countSteps, type JackSeries, placeJacks, placeRafter } from './rafters';
+export { placeRidge } from './ridge';
+export { createRoofPlane, getRoofPoint, placePlate, placePlates } from './roofPlane';
+export { calculateSeatLength, resolveSeat, resolveSharedSeat, validateSeat } from './seat';
+export { buildFrameSolids } from './solids';
+export { getBearingPlane, getCenterLine, hasLength, placeStock } from './stock';
+export { calculateSupportDepth, listDepthNotices, selectStockDepth } from './supportDepth';
