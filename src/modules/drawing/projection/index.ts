@@ -9,5 +9,5 @@ export {
   isFiniteSolid,
   measureFrame,
 } from './projector';
-export { createShadeColors, getMemberTone } from './shading';
+export { createShadeColors, getMemberTone, SEAM_WIDTH } from './shading';
 export type { MemberTone } from './shading';

@@ -2,6 +2,9 @@ import type { DrawingPalette } from '../../../models/FigureLayout';
 
 export const SHADE_COUNT = 12;
 
+/** Each face is outlined this wide in its own color, or antialiasing would show the seams. */
+export const SEAM_WIDTH = 0.4;
+
 export type MemberTone = 'timber' | 'selected' | 'context';
 
 /** Sawn lumber is the same color in both themes. The theme's own timber is too dark to shade in light. */

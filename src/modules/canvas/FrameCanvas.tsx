@@ -1,0 +1,109 @@
+import { createPicture } from '@shopify/react-native-skia';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useTheme } from '../../hooks/useTheme';
+import type { Camera, Magnification } from '../../models/FrameView';
+import type { Solid } from '../../models/Geometry';
+import {
+  createProjector,
+  DEFAULT_CAMERA,
+  findMarkAt,
+  isFiniteSolid,
+  measureFrame,
+  NO_MAGNIFICATION,
+  projectCenterLines,
+  projectFaces,
+} from '../drawing';
+import { createFacePaints, drawCenterLines, drawFaces } from './paint/drawFrame';
+import { PictureCanvas } from './PictureCanvas';
+import { useMeasuredSize } from './useMeasuredSize';
+import { usePartitionTree } from './usePartitionTree';
+
+/** A frame of more solids is drawn as center lines while it moves. */
+const MAX_MOVING_SOLID_COUNT = 400;
+const MAX_TAP_DISTANCE = 10;
+
+interface FrameCanvasProps {
+  /** Memoize it: a new array builds the drawing order again. */
+  solids: Solid[];
+  description: string;
+  selectedMark?: string | undefined;
+  /** Called with undefined when a tap hits no member. */
+  onSelectMark?: (mark: string | undefined) => void;
+  /** Without it, the canvas fills its parent. */
+  height?: number;
+  camera?: Camera;
+  magnification?: Magnification;
+  isMoving?: boolean;
+}
+
+export function FrameCanvas({
+  solids,
+  description,
+  selectedMark,
+  onSelectMark,
+  height,
+  camera = DEFAULT_CAMERA,
+  magnification = NO_MAGNIFICATION,
+  isMoving = false,
+}: FrameCanvasProps) {
+  const { colors } = useTheme();
+  const { size, onLayout } = useMeasuredSize();
+  const finiteSolids = useMemo(() => solids.filter(isFiniteSolid), [solids]);
+  const extent = useMemo(() => measureFrame(finiteSolids), [finiteSolids]);
+  const tree = usePartitionTree(finiteSolids);
+  const hasSelection = useMemo(
+    () => selectedMark !== undefined && solids.some(({ mark }) => mark === selectedMark),
+    [solids, selectedMark],
+  );
+  const paints = useMemo(() => createFacePaints(colors, hasSelection), [colors, hasSelection]);
+
+  const projector = useMemo(
+    () => createProjector(extent, size, camera, magnification),
+    [extent, size, camera, magnification],
+  );
+  const isShaded = !isMoving || solids.length <= MAX_MOVING_SOLID_COUNT;
+  const isMeasured = size.width > 0;
+  const faces = useMemo(
+    () => (tree && isShaded && isMeasured ? projectFaces(tree, projector) : undefined),
+    [tree, isShaded, isMeasured, projector],
+  );
+  const picture = useMemo(
+    () =>
+      createPicture((canvas) => {
+        if (faces) drawFaces(canvas, faces, paints, selectedMark);
+        else if (isMeasured) {
+          const lines = projectCenterLines(finiteSolids, projector);
+          drawCenterLines(canvas, lines, colors, selectedMark);
+        }
+      }),
+    [faces, paints, selectedMark, isMeasured, finiteSolids, projector, colors],
+  );
+
+  const tap = Gesture.Tap()
+    .withTestId('frame-tap')
+    .runOnJS(true)
+    .enabled(onSelectMark !== undefined)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onEnd((point, isTap) => {
+      if (isTap && faces) onSelectMark?.(findMarkAt(faces, point));
+    });
+
+  return (
+    <GestureDetector gesture={tap}>
+      <View collapsable={false} style={height === undefined && styles.fill}>
+        <PictureCanvas
+          picture={picture}
+          size={size}
+          height={height}
+          description={description}
+          onLayout={onLayout}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,2 @@
+export { FigureCanvas } from './FigureCanvas';
+export { FrameCanvas } from './FrameCanvas';
