@@ -1,4 +1,23 @@
+import { createHeightDimension } from '../../drawing';
+import { createSegmentalArch } from '../../geometry';
+import { createDormerSolver, CURVED_DORMER_CATALOGS } from '../curved-dormer';
 import { defineCalculator } from '../engine/defineCalculator';
 import definition from './definition.json';
 
-export const barrelDormer = defineCalculator({ definition, solvers: {} });
+const solver = createDormerSolver({
+  createArch: createSegmentalArch,
+  calculateFaceValues: ({ faceHeight }) => ({ faceHeight }),
+  annotateFace: ({ arch, wallHeight, faceHeight }) => [
+    {
+      ...createHeightDimension('wallHeight', [0, wallHeight], { x: -arch.halfWidth }),
+      isPermanent: wallHeight > 0,
+    },
+    createHeightDimension('faceHeight', [0, faceHeight]),
+  ],
+});
+
+export const barrelDormer = defineCalculator({
+  definition,
+  catalogs: CURVED_DORMER_CATALOGS,
+  solvers: { default: solver },
+});

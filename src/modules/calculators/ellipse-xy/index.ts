@@ -1,4 +1,18 @@
+import type { Solver } from '../../../models/Solver';
+import curveCatalog from '../catalogs/curve.json';
 import { defineCalculator } from '../engine/defineCalculator';
 import definition from './definition.json';
+import { type EllipseInputs, type EllipseSolution, solveEllipse } from './solver';
+import { ELLIPSE_TEMPLATES, ELLIPSE_VIEWS } from './views';
 
-export const ellipseXy = defineCalculator({ definition, solvers: {} });
+const solver: Solver<EllipseInputs, EllipseInputs, EllipseSolution> = {
+  solve: solveEllipse,
+  views: ELLIPSE_VIEWS,
+  templates: ELLIPSE_TEMPLATES,
+};
+
+export const ellipseXy = defineCalculator({
+  definition,
+  catalogs: [curveCatalog],
+  solvers: { default: solver },
+});

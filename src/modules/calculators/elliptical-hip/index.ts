@@ -1,4 +1,33 @@
+import type { Solver } from '../../../models/Solver';
+import curveCatalog from '../catalogs/curve.json';
 import { defineCalculator } from '../engine/defineCalculator';
 import definition from './definition.json';
+import { type PlanInputs, type PlanSolution, solvePlan } from './planSolver';
+import { PLAN_TEMPLATES, PLAN_VIEWS } from './planViews';
+import {
+  type GivenProfileInputs,
+  type ProfileInputs,
+  type ProfileSolution,
+  resolveProfileInputs,
+  solveProfile,
+} from './profileSolver';
+import { PROFILE_TEMPLATES, PROFILE_VIEWS } from './profileViews';
 
-export const ellipticalHip = defineCalculator({ definition, solvers: {} });
+const plan: Solver<PlanInputs, PlanInputs, PlanSolution> = {
+  solve: solvePlan,
+  views: PLAN_VIEWS,
+  templates: PLAN_TEMPLATES,
+};
+
+const profile: Solver<GivenProfileInputs, ProfileInputs, ProfileSolution> = {
+  resolveInputs: resolveProfileInputs,
+  solve: solveProfile,
+  views: PROFILE_VIEWS,
+  templates: PROFILE_TEMPLATES,
+};
+
+export const ellipticalHip = defineCalculator({
+  definition,
+  catalogs: [curveCatalog],
+  solvers: { plan, profile },
+});

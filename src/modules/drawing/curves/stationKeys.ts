@@ -7,3 +7,20 @@ export function getStationKey(tableKey: string, rowIndex: number): string {
 export function getCellKey(stationKey: string, columnKey: string): string {
   return `${stationKey}.${columnKey}`;
 }
+
+export interface SelectedRow<Row> {
+  row: Row;
+  stationKey: string;
+}
+
+/** The row of the table `tableKey` that `selectedKey` names, by its station or by one of its cells. */
+export function findSelectedRow<Row>(
+  tableKey: string,
+  rows: Row[],
+  selectedKey: string | undefined,
+): SelectedRow<Row> | undefined {
+  const [selectedTableKey, indexText] = selectedKey?.split('.') ?? [];
+  const rowIndex = Number(indexText);
+  const row = selectedTableKey === tableKey ? rows[rowIndex] : undefined;
+  return row === undefined ? undefined : { row, stationKey: getStationKey(tableKey, rowIndex) };
+}

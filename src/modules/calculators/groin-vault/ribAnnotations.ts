@@ -1,0 +1,46 @@
+import type { Arch } from '../../../models/Curve';
+import type { Annotation } from '../../../models/Drawing';
+import {
+  createHeightDimension,
+  createRadiusCallout,
+  createWidthDimension,
+  makePermanent,
+} from '../../drawing';
+import { createSegmentalArch } from '../../geometry';
+
+/** Marks what defines one variant's rib, which is drawn with its left foot at the origin. */
+export type RibAnnotator<Inputs> = (inputs: Inputs, rib: Arch) => Annotation[];
+
+/** Halfway down the left side, clear of the crown and the foot. */
+function locateRadiusEnd(rib: Arch) {
+  const { x, y } = rib.getPoint(0.5);
+  return { x: rib.halfWidth - x, y };
+}
+
+export function annotateBarrelRib(_inputs: object, rib: Arch): Annotation[] {
+  const { halfWidth, rise } = rib;
+  const center = { x: halfWidth, y: rise - createSegmentalArch(halfWidth, rise).arcRadius };
+  return [
+    makePermanent(createHeightDimension('rise', [0, rise], { x: halfWidth })),
+    createRadiusCallout('arcRadius', locateRadiusEnd(rib), center, halfWidth),
+  ];
+}
+
+export function annotateGothicRib({ arcRadius }: { arcRadius: number }, rib: Arch): Annotation[] {
+  const { halfWidth, rise } = rib;
+  const center = { x: arcRadius, y: 0 };
+  return [
+    makePermanent(createHeightDimension('crownHeight', [0, rise], { x: halfWidth })),
+    createRadiusCallout('arcRadius', locateRadiusEnd(rib), center, 2 * halfWidth),
+    createWidthDimension('centerOffset', [halfWidth, arcRadius]),
+  ];
+}
+
+export function annotateParabolicRib(_inputs: object, rib: Arch): Annotation[] {
+  const { halfWidth, rise } = rib;
+  const x = halfWidth / 2;
+  return [
+    makePermanent(createHeightDimension('rise', [0, rise], { x: halfWidth })),
+    createHeightDimension('quarterHeight', [0, rib.getHeight(x)], { x }),
+  ];
+}
