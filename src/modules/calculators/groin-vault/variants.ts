@@ -43,7 +43,7 @@ export const gothic: VaultSolver<{ arcRadius: number }> = {
     const rib = createGothicArch(halfSpan, inputs.arcRadius);
     return solveVault(inputs, rib, { centerOffset: Math.max(0, inputs.arcRadius - halfSpan) });
   },
-  views: createVaultViews(annotateGothicRib),
+  views: createVaultViews<VaultInputs & { arcRadius: number }>(annotateGothicRib),
   templates: VAULT_TEMPLATES,
 };
 
