@@ -50,6 +50,22 @@ export const inputDefSchema = z.strictObject({
   stockName: z.string().optional(),
 });
 
+const displayUnitSchema = z.enum([
+  'feetAndInches',
+  'inches',
+  'decimalInches',
+  'decimalFeet',
+  'yards',
+  'millimeters',
+  'centimeters',
+  'meters',
+  'risePer12',
+  'risePer1000',
+  'degrees',
+  'degreesAndMinutes',
+  'percent',
+]);
+
 export const outputDefSchema = z.strictObject({
   ...quantityFields,
   kind: quantityKindSchema,
@@ -61,6 +77,8 @@ export const outputDefSchema = z.strictObject({
   hint: z.string().optional(),
   /** The solver leaves it out for some inputs, and its row is then hidden. */
   isOptional: z.boolean().default(false),
+  /** The row is always shown in this unit, whatever the settings. Its value stays inches or degrees. */
+  displayUnit: displayUnitSchema.optional(),
   hawkindaleCode: z.string().optional(),
   /** The angle is also shown as two numbers on a framing square. */
   hasSquarePair: z.boolean().default(false),
@@ -134,6 +152,7 @@ export const calculatorFileSchema = z.strictObject({
   variants: z.tuple([variantFileSchema], variantFileSchema),
 });
 
+export type DisplayUnit = z.infer<typeof displayUnitSchema>;
 export type InputDef = z.infer<typeof inputDefSchema>;
 export type OutputDef = z.infer<typeof outputDefSchema>;
 export type TableDef = z.infer<typeof tableDefSchema>;

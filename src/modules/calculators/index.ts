@@ -1,4 +1,12 @@
 export { calculate, resolveCompleteInputs, validateRequest } from './calculate';
+export {
+  describeFailure,
+  describeOtherForms,
+  formatOperand,
+  formatTokens,
+} from './carpenter/describeOperand';
+export { evaluateExpression, evaluateTokens } from './carpenter/evaluateExpression';
+export { tokenizeExpression } from './carpenter/tokenizeExpression';
 export { listAlternatives } from './engine/validateFields';
 export {
   buildFigure,

@@ -6,6 +6,7 @@ import { formatQuantity, formatSquarePair } from '../../units';
 import { replacePlaceholders } from '../engine/placeholders';
 import { getVariant } from '../lookup';
 import { describeSteepBevel } from './describeSteepBevel';
+import { formatOutput } from './formatInUnit';
 import { findQuantityDef, findValue, getTerm } from './quantities';
 
 export interface ResultRow {
@@ -44,7 +45,7 @@ function describeRow(
   return {
     key: output.key,
     label: output.label,
-    text: formatQuantity(output.kind, value, settings),
+    text: formatOutput(output, value, settings),
     formulaNote: isFinite ? describeFormula(variant, output) : IMPOSSIBLE_GEOMETRY_NOTE,
     hint: output.hint,
     hawkindaleCode: output.hawkindaleCode,

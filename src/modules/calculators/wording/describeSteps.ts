@@ -5,6 +5,7 @@ import { formatQuantity } from '../../units';
 import { listPlaceholderKeys, replacePlaceholders } from '../engine/placeholders';
 import { getVariant } from '../lookup';
 import { describeFormula } from './describeResults';
+import { formatOutput } from './formatInUnit';
 import { findQuantityDef, findValue, getTerm } from './quantities';
 
 export interface Step {
@@ -66,6 +67,6 @@ export function describeSteps(calculation: Calculation, settings: DisplaySetting
       listPlaceholderKeys(output.formulaNote).length > 0
         ? fillInNumbers(definition, output, calculation, settings)
         : undefined,
-    text: formatQuantity(output.kind, calculation.values[output.key] ?? NaN, settings),
+    text: formatOutput(output, calculation.values[output.key] ?? NaN, settings),
   }));
 }
