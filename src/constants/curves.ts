@@ -5,7 +5,7 @@ export const TEMPLATE_CHORD_ERROR = 1 / 256;
 export const SCREEN_SEGMENT_COUNT = 48;
 
 /** Prisms in half a rib of the 3-D view. */
-export const SOLID_SEGMENT_COUNT = 8;
+export const SOLID_SEGMENT_COUNT = 10;
 
 /** More ordinate lines than this fill a drawing in, so only every nth one is drawn. */
 export const MAX_ORDINATE_LINE_COUNT = 25;
@@ -16,3 +16,10 @@ export const MAX_RIB_ORDINATE_COUNT = 520;
 
 /** A dormer with more ribs than this is drawn with only every nth one. */
 export const MAX_DRAWN_RIB_COUNT = 24;
+
+/**
+ * Curved work asks for no lumber sizes, so the 3-D view sizes its ribs in proportion: the inner edge
+ * is the outer one scaled by `RIB_INNER_SCALE`, and the thickness is this share of the half width.
+ */
+export const RIB_INNER_SCALE = 0.88;
+export const RIB_THICKNESS_RATIO = 1 / 32;

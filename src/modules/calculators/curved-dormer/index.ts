@@ -9,6 +9,7 @@ import { createDormer, type Dormer, type DormerInputs } from './dormer';
 import { createFaceView, valleyView } from './faceViews';
 import { ribView } from './ribView';
 import { sideView } from './sideView';
+import { buildDormerSolids } from './solids';
 import { type DormerSolution, type DormerView, solveDormer } from './solver';
 import { validateDormer } from './validation';
 
@@ -49,5 +50,6 @@ export function createDormerSolver(
     },
     views: [createFaceView(shape.annotateFace), valleyView, sideView, ribView],
     templates: TEMPLATES,
+    buildSolids: buildDormerSolids,
   };
 }

@@ -2,8 +2,10 @@ import type { Solver } from '../../../models/Solver';
 import curveCatalog from '../catalogs/curve.json';
 import { defineCalculator } from '../engine/defineCalculator';
 import definition from './definition.json';
+import { buildPlanSolids } from './planSolids';
 import { type PlanInputs, type PlanSolution, solvePlan } from './planSolver';
 import { PLAN_TEMPLATES, PLAN_VIEWS } from './planViews';
+import { buildProfileSolids } from './profileSolids';
 import {
   type GivenProfileInputs,
   type ProfileInputs,
@@ -17,6 +19,7 @@ const plan: Solver<PlanInputs, PlanInputs, PlanSolution> = {
   solve: solvePlan,
   views: PLAN_VIEWS,
   templates: PLAN_TEMPLATES,
+  buildSolids: buildPlanSolids,
 };
 
 const profile: Solver<GivenProfileInputs, ProfileInputs, ProfileSolution> = {
@@ -24,6 +27,7 @@ const profile: Solver<GivenProfileInputs, ProfileInputs, ProfileSolution> = {
   solve: solveProfile,
   views: PROFILE_VIEWS,
   templates: PROFILE_TEMPLATES,
+  buildSolids: buildProfileSolids,
 };
 
 export const ellipticalHip = defineCalculator({

@@ -2,6 +2,7 @@ import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { Solver } from '../../../models/Solver';
 import { createGothicArch, createParabolicArch, createSegmentalArch } from '../../geometry';
 import { annotateBarrelRib, annotateGothicRib, annotateParabolicRib } from './ribAnnotations';
+import { buildVaultSolids } from './solids';
 import { solveVault, type VaultInputs, type VaultSolution } from './solver';
 import { createVaultViews, VAULT_TEMPLATES } from './views';
 
@@ -30,6 +31,7 @@ export const barrel: VaultSolver<{ rise?: number }, { rise: number }> = {
   },
   views: createVaultViews(annotateBarrelRib),
   templates: VAULT_TEMPLATES,
+  buildSolids: buildVaultSolids,
 };
 
 export const gothic: VaultSolver<{ arcRadius: number }> = {
@@ -45,6 +47,7 @@ export const gothic: VaultSolver<{ arcRadius: number }> = {
   },
   views: createVaultViews<VaultInputs & { arcRadius: number }>(annotateGothicRib),
   templates: VAULT_TEMPLATES,
+  buildSolids: buildVaultSolids,
 };
 
 export const parabolic: VaultSolver<{ rise: number }> = {
@@ -55,4 +58,5 @@ export const parabolic: VaultSolver<{ rise: number }> = {
   },
   views: createVaultViews(annotateParabolicRib),
   templates: VAULT_TEMPLATES,
+  buildSolids: buildVaultSolids,
 };

@@ -8,7 +8,7 @@ export function getCellKey(stationKey: string, columnKey: string): string {
   return `${stationKey}.${columnKey}`;
 }
 
-export interface SelectedRow<Row> {
+interface SelectedRow<Row> {
   row: Row;
   stationKey: string;
 }

@@ -1,7 +1,7 @@
 import { cosDegrees, tanDegrees } from '../trigonometry';
 
 /** A dormer roof that runs back into a steeper main roof. */
-export interface SlopeIntersection {
+interface SlopeIntersection {
   /** The height that the main roof gains on the dormer in each inch of level run. */
   closingRate: number;
   /** The level distance behind the face at which the main roof reaches a point `height` above it. */
