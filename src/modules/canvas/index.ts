@@ -1,2 +1,3 @@
 export { FigureCanvas } from './FigureCanvas';
 export { FrameCanvas } from './FrameCanvas';
+export { DrawingViewerScreen } from './viewer/DrawingViewerScreen';

@@ -11,7 +11,7 @@ import type { Bounds } from './screenGeometry';
 import { CAP_HEIGHT, measureText, widenFeetGap } from './textMetrics';
 
 /** The least distance from a label to the edge of the viewport. */
-export const LABEL_EDGE_GAP = 2;
+export const LABEL_EDGE_GAP = 4;
 
 const PILL_PADDING = 5;
 const HALO_PADDING = 2;

@@ -4,7 +4,7 @@ import type { LabelRequest } from './marks';
 import { doBoxesOverlap, doesSegmentCrossBox, getBoxExtent, getDistance } from './screenGeometry';
 
 // The costs of a free position. The cheapest one wins.
-const COST_PER_RANK = 1;
+const COST_PER_RANK = 0.7;
 const COST_PER_SHIFTED_POINT = 0.4;
 const COST_PER_HIDDEN_LINE = 5;
 const COST_PER_DISPLACED_LABEL = 6;

@@ -15,6 +15,21 @@ const MINIMUM_STUB_LENGTH = 10;
 const CALLOUT_GAP = 5;
 const CALLOUT_EXTRA_HEIGHT = 4;
 
+/** A long caption slides sideways rather than shrink the drawing. */
+const MAX_RESERVED_WIDTH = 48;
+
+/** Where a caption may move, in multiples of its own size. Its point stays on or next to it. */
+const CAPTION_SHIFTS = [
+  { x: 0, y: -0.5 },
+  { x: 0, y: 0.5 },
+  { x: -0.25, y: 0 },
+  { x: 0.25, y: 0 },
+  { x: -0.5, y: 0 },
+  { x: 0.5, y: 0 },
+  { x: 0, y: -1 },
+  { x: 0, y: 1 },
+];
+
 function measurePolyline(points: Point[]): number {
   return points.reduce(
     (length, point, index) => length + getDistance(points[index - 1] ?? point, point),
@@ -79,16 +94,18 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
 export function buildCaptionMark(caption: Caption, context: MarkContext): Mark {
   const point = context.toScreen(caption.point);
   const content = measureLabel(caption, context);
-  const shifted = [
-    { x: 0, y: -content.height },
-    { x: 0, y: content.height },
-    { x: -content.width / 2, y: 0 },
-    { x: content.width / 2, y: 0 },
-  ].map((shift) => positionUpright(offsetPoint(point, shift, 1)));
+  const shifted = CAPTION_SHIFTS.map(({ x, y }) =>
+    positionUpright({ x: point.x + x * content.width, y: point.y + y * content.height }),
+  );
+  const reserved = { width: Math.min(content.width, MAX_RESERVED_WIDTH), height: content.height };
   return {
     paths: [],
-    label: { content, anchor: point, positions: [positionUpright(point), ...shifted] },
-    // Only the height is reserved: a caption can slide sideways and still name the same thing.
-    extent: getBoxExtent(createBox({ width: 0, height: content.height }, point)),
+    label: {
+      content,
+      anchor: point,
+      avoidsLines: true,
+      positions: [positionUpright(point), ...shifted],
+    },
+    extent: getBoxExtent(createBox(reserved, point)),
   };
 }

@@ -1,0 +1,35 @@
+import type { Solid, Vector3 } from '../../src/models/Geometry';
+import {
+  crossProduct,
+  movePoint,
+  normalizeVector,
+  subtractVectors,
+} from '../../src/modules/geometry';
+
+/** A square prism from `start` to `end`, which must not be plumb. */
+export function createBeam(start: Vector3, end: Vector3, width: number, mark?: string): Solid {
+  const axis = normalizeVector(subtractVectors(end, start));
+  const across = normalizeVector(crossProduct({ x: 0, y: 0, z: 1 }, axis));
+  const up = crossProduct(axis, across);
+  const corners = [
+    [-0.5, -0.5],
+    [0.5, -0.5],
+    [0.5, 0.5],
+    [-0.5, 0.5],
+  ] as const;
+  return {
+    mark,
+    centerLine: [start, end],
+    vertices: [start, end].flatMap((center) =>
+      corners.map(([u, v]) => movePoint(movePoint(center, across, u * width), up, v * width)),
+    ),
+    faces: [
+      [3, 2, 1, 0],
+      [4, 5, 6, 7],
+      [0, 1, 5, 4],
+      [1, 2, 6, 5],
+      [2, 3, 7, 6],
+      [3, 0, 4, 7],
+    ],
+  };
+}

@@ -1,0 +1,97 @@
+import type { Size } from '../../src/models/FigureLayout';
+import type { Camera, ProjectedFace } from '../../src/models/FrameView';
+import type { Point, Solid, Vector3 } from '../../src/models/Geometry';
+import {
+  buildPartitionTree,
+  createProjector,
+  measureFrame,
+  projectFaces,
+} from '../../src/modules/drawing';
+import {
+  crossProduct,
+  dotProduct,
+  movePoint,
+  scaleVector,
+  subtractVectors,
+} from '../../src/modules/geometry';
+
+const VIEWPORT: Size = { width: 800, height: 800 };
+/** Two surfaces nearer to each other than this, in inches, may be drawn in either order. */
+const DEPTH_TOLERANCE = 0.05;
+/** Unequal weights keep the sampled points off the edges that symmetric frames share. */
+const VERTEX_WEIGHTS = [0.37, 0.11, 0.29, 0.23, 0.17, 0.41, 0.13];
+
+type Triangle = [Vector3, Vector3, Vector3];
+
+function triangulateSolid({ faces, vertices }: Solid): Triangle[] {
+  return faces.flatMap((indexes) => {
+    const [first, ...rest] = indexes.flatMap((index) => vertices[index] ?? []);
+    return rest.flatMap((point, index): Triangle[] => {
+      const next = rest[index + 1];
+      return first && next ? [[first, point, next]] : [];
+    });
+  });
+}
+
+/** Möller–Trumbore. The distance along `direction` to the triangle, or -Infinity on a miss. */
+function intersectTriangle(origin: Vector3, direction: Vector3, [a, b, c]: Triangle): number {
+  const firstEdge = subtractVectors(b, a);
+  const secondEdge = subtractVectors(c, a);
+  const p = crossProduct(direction, secondEdge);
+  const determinant = dotProduct(firstEdge, p);
+  if (Math.abs(determinant) < 1e-9) return -Infinity;
+  const offset = subtractVectors(origin, a);
+  const q = crossProduct(offset, firstEdge);
+  const u = dotProduct(offset, p) / determinant;
+  const v = dotProduct(direction, q) / determinant;
+  const isHit = u >= -1e-6 && v >= -1e-6 && u + v <= 1 + 1e-6;
+  return isHit ? dotProduct(secondEdge, q) / determinant : -Infinity;
+}
+
+function getInteriorPoint(vertices: Vector3[], sampleIndex: number): Vector3 {
+  let sum = { x: 0, y: 0, z: 0 };
+  let totalWeight = 0;
+  vertices.forEach((vertex, index) => {
+    const weight = (VERTEX_WEIGHTS[(index + sampleIndex * 3) % VERTEX_WEIGHTS.length] ?? 1) ** 4;
+    sum = movePoint(sum, vertex, weight);
+    totalWeight += weight;
+  });
+  return scaleVector(sum, 1 / totalWeight);
+}
+
+function isCovering({ points }: ProjectedFace, { x, y }: Point): boolean {
+  const sides = points.map((start, index) => {
+    const end = points[(index + 1) % points.length] ?? start;
+    return (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
+  });
+  // Faces that are turned to the camera wind counterclockwise, which is negative with y down.
+  return sides.every((side) => side <= 1e-9) && sides.some((side) => side < -1e-9);
+}
+
+/**
+ * Casts rays through every solid toward the camera, and compares the nearest solid on each with
+ * the face that is painted last there. Returns a line for each disagreement.
+ */
+export function listOrderFaults(frame: Solid[], camera: Camera, raysPerSolid: number): string[] {
+  const solids = frame.map((solid, index) => ({ ...solid, mark: String(index) }));
+  const projector = createProjector(measureFrame(solids), VIEWPORT, camera);
+  const frontToBack = projectFaces(buildPartitionTree(solids), projector).reverse();
+  const meshes = solids.map(triangulateSolid);
+
+  return solids
+    .flatMap(({ vertices }) =>
+      Array.from({ length: raysPerSolid }, (_, index) => getInteriorPoint(vertices, index)),
+    )
+    .flatMap((origin) => {
+      const depths = meshes.map((mesh) =>
+        Math.max(
+          ...mesh.map((triangle) => intersectTriangle(origin, projector.toCamera, triangle)),
+        ),
+      );
+      const nearestDepth = Math.max(...depths);
+      const screenPoint = projector.project(origin);
+      const paintedIndex = Number(frontToBack.find((face) => isCovering(face, screenPoint))?.mark);
+      const isCorrect = (depths[paintedIndex] ?? -Infinity) >= nearestDepth - DEPTH_TOLERANCE;
+      return isCorrect ? [] : `solid ${paintedIndex} hides solid ${depths.indexOf(nearestDepth)}`;
+    });
+}
