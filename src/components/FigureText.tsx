@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, Text, View, type ViewStyle } from 'react-na
 import type { ColorName } from '../constants/theme';
 import type { TextVariant } from '../constants/typography';
 import { useTextStyle } from '../hooks/useTextStyle';
+import { toSpokenText } from '../modules/units';
 import { AppText } from './AppText';
 
 /** Added to each space, so that `11' 1"` never reads as `11'1"`. */
@@ -59,6 +60,7 @@ export function FigureText({ children, variant = 'figure', color, align, style }
         variant={variant}
         color={color}
         align={align}
+        aria-label={toSpokenText(children)}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={{ fontSize }}

@@ -22,6 +22,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** `tab` switches the content below the control, and `radio` picks a value. */
   role?: 'tab' | 'radio';
+  /** Recesses the track and accents the selection, so that both show on a card. */
+  isOnCard?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,14 +33,16 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   role = 'radio',
+  isOnCard = false,
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const selectedTextColor = isOnCard ? 'onAccent' : 'text';
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.track, style]}
+      style={[styles.track, isOnCard && styles.recessedTrack, style]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -49,11 +53,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.accessibilityLabel ?? option.label}
             {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isSelected && (isOnCard ? styles.accented : styles.selected)]}
           >
             <AppText
               variant="secondaryStrong"
-              color={isSelected ? 'text' : 'textMuted'}
+              color={isSelected ? selectedTextColor : 'textMuted'}
               align="center"
               maxScale={MAX_LABEL_SCALE}
             >
@@ -74,6 +78,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },
+  recessedTrack: { backgroundColor: colors.background },
   segment: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -82,5 +87,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control - TRACK_PADDING,
   },
+  accented: { backgroundColor: colors.accent },
   selected: { backgroundColor: colors.surfaceRaised },
 }));

@@ -1,3 +1,4 @@
+import type { Theme } from '../constants/theme';
 import type { Repo } from './Repo';
 
 export interface SettingsStore {
@@ -10,7 +11,7 @@ export interface LinkOpener {
   /** Rejects when the system refuses the address. */
   openUrl(url: string): Promise<void>;
   /** Returns the function that unsubscribes. */
-  subscribeToConnection(listener: (isOnline: boolean) => void): () => void;
+  subscribeToConnection(onChange: () => void): () => void;
 }
 
 /** Neither method waits or throws. */
@@ -21,6 +22,11 @@ export interface Haptics {
 
 export interface KeepAwake {
   setEnabled(isEnabled: boolean): void;
+}
+
+/** Colors what the system draws: the root view, the navigation bar, dialogs. */
+export interface SystemUi {
+  applyTheme(theme: Theme): void;
 }
 
 export type PaperSize = 'letter' | 'a4';
@@ -72,6 +78,7 @@ export interface Services {
   linkOpener: LinkOpener;
   haptics: Haptics;
   keepAwake: KeepAwake;
+  systemUi: SystemUi;
   documents: Documents;
   clipboard: Clipboard;
   createId: () => string;

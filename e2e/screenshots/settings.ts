@@ -1,0 +1,14 @@
+import { defineScene } from '../support/defineScene';
+import { openTab } from '../support/test';
+
+defineScene('settings', {}, (page) => openTab(page, 'Settings'));
+
+defineScene('settings-display', { unitSystem: 'metric', bladeSpeed: 0 }, async (page) => {
+  await openTab(page, 'Settings');
+  await page.getByRole('switch').click();
+});
+
+defineScene('settings-about', {}, async (page) => {
+  await openTab(page, 'Settings');
+  await page.getByText('Cut one piece and try it').scrollIntoViewIfNeeded();
+});

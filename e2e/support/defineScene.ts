@@ -1,0 +1,25 @@
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import type { PreviewOptions } from '../../dev/preview/previewOptions';
+import { test } from './test';
+
+const OUTPUT_DIRECTORY = process.env['SCREENSHOT_DIRECTORY'] ?? 'screenshots';
+
+/** Sheets and drawings animate outside CSS, where Playwright cannot detect the end. */
+const SETTLE_TIME_MS = 600;
+
+/** Captures the screen that `arrange` leaves, as `<name>.<configuration>.png`. */
+export function defineScene(
+  name: string,
+  options: PreviewOptions,
+  arrange?: (page: Page) => Promise<void>,
+): void {
+  test(name, async ({ page, openApp }, { project }) => {
+    await openApp(options);
+    await arrange?.(page);
+    await page.waitForTimeout(SETTLE_TIME_MS);
+    await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${project.name}.png`) });
+  });
+}

@@ -1,0 +1,1 @@
+export { LinkProvider } from './LinkProvider';
