@@ -34,3 +34,5 @@ export {
 } from './wording/describeResults';
 export { describeSteepBevel } from './wording/describeSteepBevel';
 export { describeSteps, type Step } from './wording/describeSteps';
+export { describeLumberOrder, type OrderRow } from './wording/describeLumberOrder';
+export { describeCutList, describePiece, type PieceRow } from './wording/describePiece';

@@ -24,7 +24,10 @@ export function listPlateMarks(roofPlane: RoofPlane, members: Member[]): LayoutM
     if (Math.abs(getSignedDistance(wall, origin)) > thickness / 2) return [];
     const [near = 0, far = 0] = [thickness / 2, -thickness / 2].map((sideOffset) => {
       const edge = movePoint(origin, across, sideOffset);
-      return getWallPosition(roofPlane, movePoint(edge, axis, -getSignedDistance(wall, edge) / climb));
+      return getWallPosition(
+        roofPlane,
+        movePoint(edge, axis, -getSignedDistance(wall, edge) / climb),
+      );
     });
     const isSquareToWall = Math.abs(dotProduct(axis, along)) <= LENGTH_TOLERANCE;
     const isOnWall = isSquareToWall ? far > 0 && near < wallLength : near > 0 && far < wallLength;
@@ -57,7 +60,11 @@ export function listSupportMarks(
     return (['foot', 'head'] as const).flatMap((memberEnd) => {
       const { mark, origin, axis, across, thickness } = member;
       const corners = [thickness / 2, -thickness / 2].map((offset) =>
-        movePoint(movePoint(origin, across, offset), axis, getEndStation(member, memberEnd, offset)),
+        movePoint(
+          movePoint(origin, across, offset),
+          axis,
+          getEndStation(member, memberEnd, offset),
+        ),
       );
       const stations = corners
         .filter((corner) => Math.abs(getSignedDistance(bearingPlane, corner)) <= LENGTH_TOLERANCE)

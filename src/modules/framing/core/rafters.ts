@@ -2,13 +2,7 @@ import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { RoofPlane } from '../../../models/Frame';
 import type { Plane } from '../../../models/Geometry';
 import type { LumberSize, Member, Stock } from '../../../models/Member';
-import {
-  cosDegrees,
-  dotProduct,
-  intersectPlanes,
-  scaleVector,
-  sinDegrees,
-} from '../../geometry';
+import { cosDegrees, dotProduct, intersectPlanes, scaleVector, sinDegrees } from '../../geometry';
 import { getRoofPoint, getWallPosition } from './roofPlane';
 import { getBearingPlane, getEndStation, getShortPointStation } from './stock';
 
@@ -103,7 +97,8 @@ export function placeJacks(series: JackSeries): Member[] {
   const { roofPlane, hip, startPosition, spacing, thickness, depth, sideLabel } = series;
   const head = [getHipFace(series), ...(series.obstacles ?? [])];
   const step = getStepSign(series) * spacing;
-  const planTangent = dotProduct(hip.axis, roofPlane.inward) / dotProduct(hip.axis, roofPlane.along);
+  const planTangent =
+    dotProduct(hip.axis, roofPlane.inward) / dotProduct(hip.axis, roofPlane.along);
   const difference = (spacing * Math.abs(planTangent)) / cosDegrees(roofPlane.pitch);
 
   return Array.from({ length: countJacks(series) }, (_, index) => {

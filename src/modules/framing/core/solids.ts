@@ -27,7 +27,12 @@ function buildPrism(stock: Stock): Polyhedron {
   const { origin, axis, across, up, thickness, depth } = stock;
   const topLeft = movePoint(origin, across, thickness / 2);
   const topRight = movePoint(origin, across, -thickness / 2);
-  const section = [movePoint(topRight, up, -depth), movePoint(topLeft, up, -depth), topLeft, topRight];
+  const section = [
+    movePoint(topRight, up, -depth),
+    movePoint(topLeft, up, -depth),
+    topLeft,
+    topRight,
+  ];
   const { start, end } = getStationBounds(stock);
   const vertices = [start, end].flatMap((station) =>
     section.map((corner) => movePoint(corner, axis, station)),
@@ -63,7 +68,10 @@ function buildParts(member: Member): Polyhedron[] {
 }
 
 /** The convex parts of every member, then the context, which has no marks. */
-export function buildFrameSolids({ members, context }: Pick<Frame, 'members' | 'context'>): Solid[] {
+export function buildFrameSolids({
+  members,
+  context,
+}: Pick<Frame, 'members' | 'context'>): Solid[] {
   const memberSolids = members.flatMap((member) => {
     const centerLine = getCenterLine(member);
     return buildParts(member).map((part) => ({ ...part, mark: member.mark, centerLine }));

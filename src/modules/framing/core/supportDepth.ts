@@ -5,7 +5,11 @@ import type { UnitSystem } from '../../../models/Settings';
 import { cosDegrees } from '../../geometry';
 
 /** The depth of a ridge, or of a hip at `supportSlope`, that covers the plumb cut of a rafter. */
-export function calculateSupportDepth(rafterDepth: number, pitch: number, supportSlope = 0): number {
+export function calculateSupportDepth(
+  rafterDepth: number,
+  pitch: number,
+  supportSlope = 0,
+): number {
   return (rafterDepth / cosDegrees(pitch)) * cosDegrees(supportSlope);
 }
 

@@ -1,1 +1,1 @@
-export {};
+export { buildLumberOrder } from './buildLumberOrder';

@@ -1,0 +1,76 @@
+import { ANGLE_TOLERANCE } from '../../../constants/tolerances';
+import type { Cheek, CutListEntry, EndCut } from '../../../models/Member';
+import type { DisplaySettings } from '../../../models/Settings';
+import { formatAngle, formatSquarePair } from '../../units';
+import { describeSteepBevel } from './describeSteepBevel';
+
+/** One setting of the saw. */
+export interface SawCut {
+  /** `Top cut, both cheeks`. */
+  name: string;
+  /** On the face, from square. */
+  miter: string;
+  /** Blade tilt from square. */
+  bevel: string;
+  /** On the top edge, from the length. Absent without a bevel. */
+  sideCut: { text: string; squarePair: string } | undefined;
+  /** How to cut a bevel that is over 45°. */
+  bevelNote: string | undefined;
+}
+
+function isSameSetting(first: Cheek, second: Cheek): boolean {
+  return (
+    Math.abs(first.miterAngle - second.miterAngle) < ANGLE_TOLERANCE &&
+    Math.abs(first.sawBevelAngle - second.sawBevelAngle) < ANGLE_TOLERANCE
+  );
+}
+
+function describeCheek(name: string, cheek: Cheek, settings: DisplaySettings): SawCut {
+  return {
+    name,
+    miter: formatAngle(cheek.miterAngle, settings.angleFormat),
+    bevel: formatAngle(cheek.sawBevelAngle, settings.angleFormat),
+    sideCut: cheek.shortFace && {
+      text: formatAngle(cheek.sideCutAngle, settings.angleFormat),
+      squarePair: formatSquarePair(cheek.sideCutAngle, settings),
+    },
+    bevelNote: describeSteepBevel(cheek.sawBevelAngle, settings),
+  };
+}
+
+function nameCheek({ shortFace, line }: Cheek, cheeks: Cheek[]): string {
+  if (!shortFace) return `${line} line`;
+  const isOnlyOneOnFace = cheeks.filter((cheek) => cheek.shortFace === shortFace).length === 1;
+  return isOnlyOneOnFace ? `${shortFace} cheek` : `${shortFace} cheek, ${line} line`;
+}
+
+function describeEnd(endName: string, { cheeks }: EndCut, settings: DisplaySettings): SawCut[] {
+  const [first, second] = cheeks;
+  if (first && !second) {
+    return [describeCheek(first.line === 'level' ? `${endName}, level` : endName, first, settings)];
+  }
+  if (first && second && cheeks.length === 2 && isSameSetting(first, second)) {
+    return [describeCheek(`${endName}, both cheeks`, first, settings)];
+  }
+  return cheeks.map((cheek) =>
+    describeCheek(`${endName}, ${nameCheek(cheek, cheeks)}`, cheek, settings),
+  );
+}
+
+/** The words for a piece's two ends, by how it is measured and whether it slopes. */
+export function nameEnds(entry: CutListEntry): { head: string; foot: string } {
+  if (entry.slopeAngle < ANGLE_TOLERANCE) return { head: 'First end', foot: 'Other end' };
+  const hasTail = entry.birdsmouth !== undefined || entry.lengthBasis === 'longPointToTail';
+  return { head: 'Top cut', foot: hasTail ? 'Tail cut' : 'Bottom cut' };
+}
+
+export function describeSawCuts(
+  entry: CutListEntry,
+  settings: DisplaySettings,
+): { head: SawCut[]; foot: SawCut[] } {
+  const names = nameEnds(entry);
+  return {
+    head: describeEnd(names.head, entry.head, settings),
+    foot: describeEnd(names.foot, entry.foot, settings),
+  };
+}
