@@ -12,7 +12,7 @@ interface PlanSide {
 }
 
 interface CornerPlan {
-  /** Its wall runs to the right from the corner. */
+  /** The side on the right. The corner points down, which suits a wide canvas. */
   first: PlanSide;
   second: PlanSide;
   cornerAngleKey: string;
@@ -21,7 +21,7 @@ interface CornerPlan {
 const PLAN_HIP_LENGTH = 48;
 const RAFTER_SPACING = 10;
 const COMMON_COUNT = 3;
-const CAPTION_OFFSET = 5;
+const CAPTION_OFFSET = 14;
 
 /** `turn` is 1 when the roof lies counterclockwise from the wall, and -1 when clockwise. */
 function drawSide(side: PlanSide, wallDirection: number, turn: 1 | -1): Drawing {
@@ -55,7 +55,7 @@ function drawSide(side: PlanSide, wallDirection: number, turn: 1 | -1): Drawing 
       points: [locate(pitchStation, 0), locate(pitchStation, fullRun)],
       isPermanent: true,
     },
-    createCaption(`${side.pitchKey}Wall`, side.wallName, locate(wallLength / 2, -CAPTION_OFFSET)),
+    createCaption(`${side.pitchKey}Wall`, side.wallName, locate(pitchStation, -CAPTION_OFFSET)),
   ];
   return {
     shapes: [
@@ -74,19 +74,21 @@ function drawSide(side: PlanSide, wallDirection: number, turn: 1 | -1): Drawing 
 /** One corner from above: two walls, the hip at its true plan angle, and each side's rafters. */
 export function drawCornerPlan({ first, second, cornerAngleKey }: CornerPlan): Drawing {
   const cornerAngle = first.planAngle + second.planAngle;
-  const peak = offsetPoint(ORIGIN, first.planAngle, PLAN_HIP_LENGTH);
+  const firstWall = 90 - cornerAngle / 2;
+  const secondWall = 90 + cornerAngle / 2;
+  const peak = offsetPoint(ORIGIN, firstWall + first.planAngle, PLAN_HIP_LENGTH);
   const corner: Drawing = {
-    shapes: [{ role: 'beam', points: [ORIGIN, peak], keys: ['hipThickness'] }],
+    shapes: [{ role: 'beam', points: [ORIGIN, peak] }],
     annotations: [
       {
         type: 'angle',
         key: cornerAngleKey,
         vertex: ORIGIN,
-        from: offsetPoint(ORIGIN, 0, PLAN_HIP_LENGTH),
-        to: offsetPoint(ORIGIN, cornerAngle, PLAN_HIP_LENGTH),
+        from: offsetPoint(ORIGIN, firstWall, PLAN_HIP_LENGTH),
+        to: offsetPoint(ORIGIN, secondWall, PLAN_HIP_LENGTH),
         isPermanent: true,
       },
     ],
   };
-  return mergeDrawings(drawSide(first, 0, 1), drawSide(second, cornerAngle, -1), corner);
+  return mergeDrawings(drawSide(first, firstWall, 1), drawSide(second, secondWall, -1), corner);
 }

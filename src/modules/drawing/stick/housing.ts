@@ -2,7 +2,7 @@ import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
 import type { Drawing } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
 import { cosDegrees, tanDegrees } from '../../geometry';
-import { CAPTION_GAP, createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
+import { createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
 import { offsetPoint, ORIGIN, rotatePoint } from './polar';
 import { createRectangle } from './polygons';
 
@@ -17,8 +17,9 @@ interface HipHousing {
 
 const TIMBER_DEPTH = 6;
 const HOUSING_WIDTH = 4;
-const END_MARGIN = 6;
-const REFERENCE_LENGTH = 6.5;
+const LOWER_END_LENGTH = 9;
+const UPPER_END_LENGTH = 4;
+const REFERENCE_LENGTH = 6;
 
 /** A plumb face with the pocket that takes the hip: plumb sides, and a bottom measured from level. */
 export function drawHipHousing({ key, angle, slope, faceName }: HipHousing): Drawing {
@@ -29,10 +30,10 @@ export function drawHipHousing({ key, angle, slope, faceName }: HipHousing): Dra
   });
   const start = offsetPoint(ORIGIN, angle, -HOUSING_WIDTH / 2);
   const end = offsetPoint(ORIGIN, angle, HOUSING_WIDTH / 2);
-  const left = -HOUSING_WIDTH / 2 - END_MARGIN;
-  const right = rotatePoint(projectToTopEdge(end), -slope).x + END_MARGIN;
+  const left = -HOUSING_WIDTH / 2 - LOWER_END_LENGTH;
+  const right = rotatePoint(projectToTopEdge(end), -slope).x + UPPER_END_LENGTH;
   const face = createRectangle(left, -halfDepth, right, halfDepth);
-  const captionPoint = { x: left + END_MARGIN / 2, y: halfDepth + 2 * CAPTION_GAP };
+  const captionPoint = { x: left + LOWER_END_LENGTH / 2, y: 0 };
 
   const timber: Drawing = {
     shapes: [
@@ -49,7 +50,7 @@ export function drawHipHousing({ key, angle, slope, faceName }: HipHousing): Dra
     referenceName: STICK_CAPTIONS.level,
     nameDirection: angle < 0 ? 90 : -90,
     lineDirection: angle,
-    lineLength: REFERENCE_LENGTH,
+    lineLength: HOUSING_WIDTH,
   });
   return mergeDrawings(bottom, timber);
 }

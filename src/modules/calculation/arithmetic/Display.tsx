@@ -1,0 +1,114 @@
+import { TextInput, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { FigureText } from '../../../components/FigureText';
+import { MAX_ENTRY_LENGTH } from '../../../constants/arithmetic';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
+import { createStylesHook } from '../../../hooks/createStylesHook';
+import { useSettings } from '../../../hooks/useSettings';
+import { useTextInputProps } from '../../../hooks/useTextInputProps';
+import { formatTokens } from '../../calculators';
+import type { ArithmeticAction, ArithmeticState } from './arithmeticReducer';
+import type { Readout } from './describeReadout';
+import { speakExpression } from './speakExpression';
+
+/** The keypad leaves little height, and these figures start large. */
+const MAX_TEXT_SCALE = 1.25;
+
+interface DisplayProps {
+  state: ArithmeticState;
+  readout: Readout;
+  onAction: (action: ArithmeticAction) => void;
+}
+
+/** The sum being typed, and under it its running result or what is wrong with it. */
+export function Display({ state, readout, onAction }: DisplayProps) {
+  const styles = useStyles();
+  const { settings } = useSettings();
+  const inputProps = useTextInputProps('figure', MAX_TEXT_SCALE);
+  const { unitSystem } = settings;
+  const expression = formatTokens(state.tokens, settings);
+  const example = unitSystem === 'metric' ? '2.4 m + 450' : `12' 6-3/8" + 44`;
+  return (
+    <View style={[styles.display, readout.status === 'error' && styles.refused]}>
+      <View style={styles.expression}>
+        {expression !== '' && (
+          <AppText
+            variant="figure"
+            color="textMuted"
+            maxScale={MAX_TEXT_SCALE}
+            aria-label={speakExpression(expression)}
+            style={styles.tokens}
+          >
+            {expression}
+          </AppText>
+        )}
+        <TextInput
+          {...inputProps}
+          aria-label="Number or sum"
+          value={state.entry}
+          placeholder={expression === '' ? `Such as ${example}` : undefined}
+          onChangeText={(text) => onAction({ type: 'setEntry', text })}
+          onSubmitEditing={() => onAction({ type: 'equals', unitSystem })}
+          submitBehavior="submit"
+          maxLength={MAX_ENTRY_LENGTH}
+          showSoftInputOnFocus={false}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          style={[inputProps.style, styles.entry]}
+        />
+      </View>
+      <View testID="readout" style={styles.readout}>
+        {readout.status === 'error' && (
+          <AppText role="alert" variant="secondaryStrong" color="error" maxScale={MAX_TEXT_SCALE}>
+            {readout.message}
+          </AppText>
+        )}
+        {readout.status === 'result' && (
+          <>
+            <FigureText
+              variant="figureLarge"
+              color="accentText"
+              align="right"
+              style={styles.result}
+            >
+              {readout.text}
+            </FigureText>
+            <AppText
+              variant="secondary"
+              color="textMuted"
+              align="right"
+              maxScale={MAX_TEXT_SCALE}
+              aria-label={speakExpression(readout.otherForms)}
+            >
+              {readout.otherForms}
+            </AppText>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  display: {
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  refused: { borderColor: colors.error },
+  expression: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  tokens: { flexShrink: 1, paddingVertical: SPACING.xs },
+  entry: { flexGrow: 1, flexBasis: 132, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
+  readout: { minHeight: 60, justifyContent: 'center' },
+  result: { alignSelf: 'flex-end' },
+}));
