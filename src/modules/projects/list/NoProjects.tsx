@@ -1,16 +1,40 @@
-import Folder from 'lucide-react-native/icons/folder';
+import { useMemo } from 'react';
+import { View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { NO_PROJECTS_MESSAGE } from '../../../constants/projectMessages';
+import { RADIUS } from '../../../constants/theme';
+import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { CalculationRequest } from '../../../models/Calculation';
+import type { Solid } from '../../../models/Geometry';
+import { buildSolids, calculate } from '../../calculators';
+import { FrameCanvas } from '../../canvas';
+
+const ILLUSTRATED_ROOF: CalculationRequest = {
+  calculatorId: 'equal-hip',
+  inputs: { pitch: 30, run: 144, buildingLength: 432, overhang: 18, rafterSpacing: 24 },
+  unitSystem: 'imperialFraction',
+};
+
+function buildIllustration(): Solid[] {
+  const result = calculate(ILLUSTRATED_ROOF);
+  return result.status === 'ok' ? buildSolids(result) : [];
+}
 
 export function NoProjects() {
+  const styles = useStyles();
   const navigation = useAppNavigation();
+  const solids = useMemo(() => buildIllustration(), []);
   return (
     <ScreenScrollView>
       <EmptyState
-        icon={Folder}
+        illustration={
+          <View style={styles.illustration}>
+            <FrameCanvas solids={solids} description="The frame of a hip roof" />
+          </View>
+        }
         message={NO_PROJECTS_MESSAGE}
         action={{
           label: 'Choose a calculator',
@@ -20,3 +44,15 @@ export function NoProjects() {
     </ScreenScrollView>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  illustration: {
+    width: '100%',
+    maxWidth: 420,
+    aspectRatio: 3 / 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+}));
