@@ -4,7 +4,7 @@ import type { Point, Solid, Vector3 } from '../../src/models/Geometry';
 import {
   buildPartitionTree,
   createProjector,
-  measureFrame,
+  measureRotatingFrame,
   projectFaces,
 } from '../../src/modules/drawing';
 import {
@@ -74,7 +74,7 @@ function isCovering({ points }: ProjectedFace, { x, y }: Point): boolean {
  */
 export function listOrderFaults(frame: Solid[], camera: Camera, raysPerSolid: number): string[] {
   const solids = frame.map((solid, index) => ({ ...solid, mark: String(index) }));
-  const projector = createProjector(measureFrame(solids), VIEWPORT, camera);
+  const projector = createProjector(measureRotatingFrame(solids), VIEWPORT, camera);
   const frontToBack = projectFaces(buildPartitionTree(solids), projector).reverse();
   const meshes = solids.map(triangulateSolid);
 

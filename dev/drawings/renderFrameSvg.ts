@@ -7,7 +7,7 @@ import {
   createShadeColors,
   formatPathData,
   getMemberTone,
-  measureFrame,
+  measureFixedFrame,
   projectFaces,
   SEAM_WIDTH,
 } from '../../src/modules/drawing';
@@ -22,7 +22,7 @@ interface FrameSvgOptions {
 /** The picture that `FrameCanvas` draws, as SVG. */
 export function renderFrameSvg(solids: Solid[], options: FrameSvgOptions): string {
   const { size, camera, palette, selectedMark } = options;
-  const projector = createProjector(measureFrame(solids), size, camera);
+  const projector = createProjector(measureFixedFrame(solids, camera), size, camera);
   const colors = createShadeColors(palette, selectedMark !== undefined);
   const paths = projectFaces(buildPartitionTree(solids), projector).map((face) => {
     const color = colors[getMemberTone(face.mark, selectedMark)][face.shade] ?? '';

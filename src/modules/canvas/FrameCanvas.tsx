@@ -11,7 +11,8 @@ import {
   DEFAULT_CAMERA,
   findMarkAt,
   isFiniteSolid,
-  measureFrame,
+  measureFixedFrame,
+  measureRotatingFrame,
   NO_MAGNIFICATION,
   projectCenterLines,
   projectFaces,
@@ -34,6 +35,7 @@ interface FrameCanvasProps {
   onSelectMark?: (mark: string | undefined) => void;
   /** Without it, the canvas fills its parent. */
   height?: number;
+  /** Without it, the frame is fitted tightly for the default camera. */
   camera?: Camera;
   magnification?: Magnification;
   isMoving?: boolean;
@@ -45,14 +47,21 @@ export function FrameCanvas({
   selectedMark,
   onSelectMark,
   height,
-  camera = DEFAULT_CAMERA,
+  camera,
   magnification = NO_MAGNIFICATION,
   isMoving = false,
 }: FrameCanvasProps) {
   const { colors } = useTheme();
   const { size, onLayout } = useMeasuredSize();
   const finiteSolids = useMemo(() => solids.filter(isFiniteSolid), [solids]);
-  const extent = useMemo(() => measureFrame(finiteSolids), [finiteSolids]);
+  const canRotate = camera !== undefined;
+  const extent = useMemo(
+    () =>
+      canRotate
+        ? measureRotatingFrame(finiteSolids)
+        : measureFixedFrame(finiteSolids, DEFAULT_CAMERA),
+    [canRotate, finiteSolids],
+  );
   const tree = usePartitionTree(finiteSolids);
   const hasSelection = useMemo(
     () => selectedMark !== undefined && solids.some(({ mark }) => mark === selectedMark),
@@ -61,7 +70,7 @@ export function FrameCanvas({
   const paints = useMemo(() => createFacePaints(colors, hasSelection), [colors, hasSelection]);
 
   const projector = useMemo(
-    () => createProjector(extent, size, camera, magnification),
+    () => createProjector(extent, size, camera ?? DEFAULT_CAMERA, magnification),
     [extent, size, camera, magnification],
   );
   const isShaded = !isMoving || solids.length <= MAX_MOVING_SOLID_COUNT;

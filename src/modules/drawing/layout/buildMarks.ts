@@ -3,7 +3,7 @@ import { buildAngleMark } from './angleMarks';
 import { buildDimensionMark } from './dimensionMarks';
 import type { Lane } from './dimensionMarks';
 import type { Mark, MarkContext } from './marks';
-import { getDistance } from './screenGeometry';
+import { getBounds, getDistance } from './screenGeometry';
 import { buildStationMarks } from './stationMarks';
 import { buildCalloutMark, buildCaptionMark } from './textMarks';
 
@@ -27,12 +27,27 @@ function compareDimensions(first: Dimension, second: Dimension): number {
 export function buildMarks(
   annotations: Annotation[],
   context: MarkContext,
-): { marks: Mark[]; lanes: Lane[] } {
+): { marks: Mark[]; lanes: Lane[]; laneContext: MarkContext } {
+  const captionMarks = annotations
+    .filter((annotation) => annotation.type === 'caption')
+    .map((caption) => buildCaptionMark(caption, context));
+  const stations = annotations.filter((annotation) => annotation.type === 'station');
+  const textMarks = [...captionMarks, ...buildStationMarks(stations, context)];
+
+  // Dimension lines go outside the captions and station numbers around the drawing.
+  const { minX, minY, maxX, maxY } = context.bounds;
+  const bounds = getBounds([
+    { x: minX, y: minY },
+    { x: maxX, y: maxY },
+    ...textMarks.flatMap(({ extent }) => extent),
+  ]);
+  const laneContext = { ...context, bounds };
+
   const marks: Mark[] = [];
   const lanes: Lane[] = [];
   const dimensions = annotations.filter((annotation) => annotation.type === 'dimension');
   for (const dimension of dimensions.sort(compareDimensions)) {
-    const mark = buildDimensionMark(dimension, context, lanes);
+    const mark = buildDimensionMark(dimension, laneContext, lanes);
     marks.push(mark);
     lanes.push(mark.lane);
   }
@@ -40,9 +55,5 @@ export function buildMarks(
     if (annotation.type === 'angle') marks.push(buildAngleMark(annotation, context));
     if (annotation.type === 'callout') marks.push(buildCalloutMark(annotation, context));
   }
-  for (const annotation of annotations) {
-    if (annotation.type === 'caption') marks.push(buildCaptionMark(annotation, context));
-  }
-  const stations = annotations.filter((annotation) => annotation.type === 'station');
-  return { marks: [...marks, ...buildStationMarks(stations, context)], lanes };
+  return { marks: [...marks, ...textMarks], lanes, laneContext };
 }

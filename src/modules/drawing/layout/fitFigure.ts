@@ -31,7 +31,7 @@ interface FitProblem {
 interface Fit {
   margins: Margins;
   transform: ViewTransform;
-  context: MarkContext;
+  laneContext: MarkContext;
   marks: Mark[];
   lanes: Lane[];
 }
@@ -45,11 +45,11 @@ function fitAnnotations(problem: FitProblem, annotations: Annotation[], initial:
     const transform = createTransform(drawingBounds, viewport, margins);
     const { toScreen, bounds } = transform;
     const context = { toScreen, bounds, viewport, fontSize, labels, selectedKey };
-    const { marks, lanes } = buildMarks(annotations, context);
+    const { marks, lanes, laneContext } = buildMarks(annotations, context);
     const extent = marks.flatMap((mark) => mark.extent);
     const expanded = expandMargins(margins, bounds, extent);
     if (expanded === margins || passCount === MAXIMUM_PASS_COUNT) {
-      return { margins, transform, context, marks, lanes };
+      return { margins, transform, laneContext, marks, lanes };
     }
     margins = expanded;
   }
@@ -58,9 +58,9 @@ function fitAnnotations(problem: FitProblem, annotations: Annotation[], initial:
 /** Margins that hold any one of `optional` too, so that selecting it does not move the drawing. */
 function reserveMargins(problem: FitProblem, fit: Fit, optional: Annotation[]): Margins {
   const extent = optional.flatMap((annotation) => {
-    if (annotation.type === 'angle') return buildAngleMark(annotation, fit.context).extent;
+    if (annotation.type === 'angle') return buildAngleMark(annotation, fit.laneContext).extent;
     if (annotation.type !== 'dimension') return [];
-    return buildDimensionMark(annotation, fit.context, fit.lanes).extent;
+    return buildDimensionMark(annotation, fit.laneContext, fit.lanes).extent;
   });
   const reserved = expandMargins(fit.margins, fit.transform.bounds, extent);
   const { scale } = createTransform(problem.drawingBounds, problem.viewport, reserved);

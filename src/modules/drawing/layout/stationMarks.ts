@@ -30,7 +30,8 @@ function buildDot(point: Point): Polyline {
 function getOutwardNormal(points: Point[], index: number, point: Point, center: Point): Point {
   const tangent = getDirection(points[index - 1] ?? point, points[index + 1] ?? point);
   const normal = { x: tangent.y, y: -tangent.x };
-  const isInward = projectOnAxis(getDirection(center, point), normal) < 0;
+  // The tolerance keeps the numbers on one side of a straight line through the center.
+  const isInward = projectOnAxis(point, normal) < projectOnAxis(center, normal) - 1;
   return isInward ? { x: -normal.x, y: -normal.y } : normal;
 }
 

@@ -106,6 +106,7 @@ export function buildCaptionMark(caption: Caption, context: MarkContext): Mark {
       avoidsLines: true,
       positions: [positionUpright(point), ...shifted],
     },
-    extent: getBoxExtent(createBox(reserved, point)),
+    // One that shows only while selected must not move the drawing.
+    extent: caption.isPermanent ? getBoxExtent(createBox(reserved, point)) : [],
   };
 }

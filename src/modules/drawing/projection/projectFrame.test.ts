@@ -5,9 +5,10 @@ import { listOrderFaults } from '../../../../dev/drawings/rayCast';
 import type { Camera, ProjectedFace } from '../../../models/FrameView';
 import type { Solid } from '../../../models/Geometry';
 import { findMarkAt } from './findMarkAt';
+import { measureRotatingFrame } from './frameExtent';
 import { buildPartitionTree } from './partitionTree';
 import { projectFaces } from './projectFrame';
-import { createProjector, DEFAULT_CAMERA, measureFrame } from './projector';
+import { createProjector, DEFAULT_CAMERA } from './projector';
 
 const VIEWPORT = { width: 358, height: 240 };
 const FROM_ABOVE = { azimuth: 0, elevation: 90 };
@@ -27,7 +28,7 @@ const beamsArbitrary = fc.array(
 );
 
 function projectSolids(solids: Solid[], camera: Camera) {
-  const projector = createProjector(measureFrame(solids), VIEWPORT, camera);
+  const projector = createProjector(measureRotatingFrame(solids), VIEWPORT, camera);
   return { faces: projectFaces(buildPartitionTree(solids), projector), project: projector.project };
 }
 
