@@ -14,6 +14,10 @@ const solver = createDormerSolver({
     },
     createHeightDimension('faceHeight', [0, faceHeight]),
   ],
+  locateArcEnds: ({ arch, wallHeight }) => [
+    { x: -arch.halfWidth, y: wallHeight },
+    { x: arch.halfWidth, y: wallHeight },
+  ],
 });
 
 export const barrelDormer = defineCalculator({

@@ -1,4 +1,4 @@
-import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
+import { MIN_RIB_HEIGHT } from '../../../constants/curves';
 import type { CircularArch, Curve } from '../../../models/Curve';
 import { intersectSlopes } from '../../geometry';
 
@@ -36,13 +36,13 @@ export function measureExtent(inputs: DormerInputs): DormerExtent {
   const slopes = intersectSlopes(mainPitch, dormerPitch);
   const faceHeight = wallHeight + rise;
   const crownPlanDepth = slopes.getPlanDepth(faceHeight);
+  const lastRibDepth = slopes.getPlanDepth(faceHeight - MIN_RIB_HEIGHT);
   return {
     faceHeight,
     closingRate: slopes.closingRate,
     crownPlanDepth,
     crownSlopeDistance: slopes.getSlopeDistance(faceHeight),
-    // A rib exactly at the top of the valley would have no height.
-    ribCount: Math.ceil((crownPlanDepth - LENGTH_TOLERANCE) / rafterSpacing),
+    ribCount: Math.max(1, Math.ceil(lastRibDepth / rafterSpacing)),
   };
 }
 

@@ -33,17 +33,36 @@ function drawOutline(halfCurve: Point[], halfWidth: number, lengthKey: string): 
   };
 }
 
-function annotateFace({ arch, wallHeight, faceHeight, faceCurve }: Dormer): Annotation[] {
+/** What one kind of face adds to the drawing. */
+export interface FaceMarks {
+  /** Marks the inputs and results that only this kind of dormer has. */
+  annotateFace: (dormer: Dormer) => Annotation[];
+  /** The ends of the arc that `arcAngle` measures, which shares its center with the crown. */
+  locateArcEnds: (dormer: Dormer) => [Point, Point];
+}
+
+function locateCrownCenter({ arch, faceHeight }: Dormer): Point {
+  return { x: 0, y: faceHeight - arch.arcRadius };
+}
+
+function annotateArch(dormer: Dormer): Annotation[] {
+  const { arch, wallHeight, faceHeight, faceCurve } = dormer;
   const { x, y } = faceCurve(0.25);
-  const center = { x: 0, y: faceHeight - arch.arcRadius };
   return [
     makePermanent(createHeightDimension('rise', [wallHeight, faceHeight])),
-    createRadiusCallout('arcRadius', { x: -x, y }, center, faceHeight),
+    createRadiusCallout('arcRadius', { x: -x, y }, locateCrownCenter(dormer), arch.arcRadius),
   ];
 }
 
-/** `annotateShape` marks the inputs and results that only one kind of dormer has. */
-export function createFaceView(annotateShape: (dormer: Dormer) => Annotation[]): DormerView {
+function drawArcAngle(dormer: Dormer, [from, to]: [Point, Point]): Drawing {
+  const vertex = locateCrownCenter(dormer);
+  return {
+    shapes: [{ role: 'layoutLine', points: [from, vertex, to] }],
+    annotations: [{ type: 'angle', key: 'arcAngle', vertex, from, to }],
+  };
+}
+
+export function createFaceView({ annotateFace, locateArcEnds }: FaceMarks): DormerView {
   return {
     id: 'face',
     label: 'Face',
@@ -51,11 +70,11 @@ export function createFaceView(annotateShape: (dormer: Dormer) => Annotation[]):
       'The dormer’s face, {width} wide with a rise of {rise}, and numbered stations out from its center line.',
     draw(_inputs, { dormer, values, tables }, selectedKey) {
       const annotations = [
+        ...annotateArch(dormer),
         ...annotateFace(dormer),
-        ...annotateShape(dormer),
         createWidthDimension('stepLength', [0, values.stepLength]),
       ];
-      return mergeDrawings(
+      const face = mergeDrawings(
         drawOutline(traceCurve(dormer.faceCurve), dormer.arch.halfWidth, 'arcLength'),
         { shapes: [], annotations },
         drawOrdinates({
@@ -65,6 +84,10 @@ export function createFaceView(annotateShape: (dormer: Dormer) => Annotation[]):
           selectedKey,
         }),
       );
+      // The arc's center can lie far below the face, and would shrink the drawing at other times.
+      return selectedKey === 'arcAngle'
+        ? mergeDrawings(face, drawArcAngle(dormer, locateArcEnds(dormer)))
+        : face;
     },
   };
 }
@@ -82,8 +105,10 @@ export const valleyView: DormerView = {
     });
     const annotations = [
       makePermanent(createHeightDimension('crownSlopeDistance', [0, values.crownSlopeDistance])),
-      createHeightDimension('ribSlopeSpacing', [0, values.ribSlopeSpacing], { x: -halfWidth }),
     ];
+    if (dormer.ribCount > 1) {
+      annotations.push(createHeightDimension('ribSlopeSpacing', [0, values.ribSlopeSpacing]));
+    }
     if (values.wallSlopeDistance !== undefined) {
       annotations.push(
         createHeightDimension('wallSlopeDistance', [0, values.wallSlopeDistance], {

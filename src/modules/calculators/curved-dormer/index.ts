@@ -1,12 +1,11 @@
 import type { CircularArch } from '../../../models/Curve';
-import type { Annotation } from '../../../models/Drawing';
 import type { Solver } from '../../../models/Solver';
 import { drawTemplate } from '../../drawing';
 import curveCatalog from '../catalogs/curve.json';
 import curvedDormerCatalog from '../catalogs/curvedDormer.json';
 import lumberCatalog from '../catalogs/lumber.json';
 import { createDormer, type Dormer, type DormerInputs } from './dormer';
-import { createFaceView, valleyView } from './faceViews';
+import { createFaceView, type FaceMarks, valleyView } from './faceViews';
 import { ribView } from './ribView';
 import { sideView } from './sideView';
 import { buildDormerSolids } from './solids';
@@ -14,10 +13,9 @@ import { type DormerSolution, type DormerView, solveDormer } from './solver';
 import { validateDormer } from './validation';
 
 /** What sets one kind of curved dormer apart from another. */
-interface DormerShape {
+interface DormerShape extends FaceMarks {
   createArch: (halfWidth: number, rise: number) => CircularArch;
   calculateFaceValues: (dormer: Dormer) => Record<string, number>;
-  annotateFace: (dormer: Dormer) => Annotation[];
 }
 
 export const CURVED_DORMER_CATALOGS = [lumberCatalog, curveCatalog, curvedDormerCatalog];
@@ -48,7 +46,7 @@ export function createDormerSolver(
       const dormer = createDormer(inputs, shape.createArch(inputs.width / 2, inputs.rise));
       return solveDormer(inputs, dormer, shape.calculateFaceValues(dormer));
     },
-    views: [createFaceView(shape.annotateFace), valleyView, sideView, ribView],
+    views: [createFaceView(shape), valleyView, sideView, ribView],
     templates: TEMPLATES,
     buildSolids: buildDormerSolids,
   };

@@ -73,7 +73,6 @@ function drawRoofs(inputs: DormerInputs, { dormer }: DormerSolution): Drawing {
       { type: 'dimension', key: 'crownLength', from: crown, to: valleyTop, side: 'aligned' },
       { type: 'callout', key: 'crownSlopeDistance', points: [FACE_FOOT, valleyTop] },
       makePermanent(createHeightDimension('rise', [wallHeight, faceHeight])),
-      createWidthDimension('rafterSpacing', [0, inputs.rafterSpacing]),
     ],
   };
 }
@@ -103,10 +102,11 @@ export const sideView: DormerView = {
       keys: ['ribCount'],
     }));
     const crowns = ribs.map((rib) => traceRib(inputs, rib)[1]);
-    const side = mergeDrawings(drawRoofs(inputs, solution), {
-      shapes: ribLines,
-      annotations: drawStations('ribs', crowns),
-    });
+    const annotations: Annotation[] = drawStations('ribs', crowns);
+    if (ribs.length > 1) {
+      annotations.push(createWidthDimension('rafterSpacing', [0, inputs.rafterSpacing]));
+    }
+    const side = mergeDrawings(drawRoofs(inputs, solution), { shapes: ribLines, annotations });
     const selected = findSelectedRow('ribs', ribs, selectedKey);
     return selected
       ? mergeDrawings(side, drawSelectedRib(inputs, selected.row, selected.stationKey))

@@ -7,9 +7,6 @@ import type { PlanInputs, PlanSolution } from './planSolver';
 
 const CENTER = { x: 0, y: 0, z: 0 };
 
-/** A straight rafter is slimmer than a sawn rib. */
-const INNER_SCALE = 0.92;
-
 /** Straight rafters, mitered against their neighbors at the peak, on the oval plate. */
 export function buildPlanSolids(inputs: PlanInputs, { plate, tables }: PlanSolution): Solid[] {
   const { semiAxisA, semiAxisB, rise } = inputs;
@@ -27,17 +24,18 @@ export function buildPlanSolids(inputs: PlanInputs, { plate, tables }: PlanSolut
     return buildHalfRib(
       topEdge,
       { origin: CENTER, xAxis, yAxis: VERTICAL, thickness, cuts, mark },
-      { innerScale: INNER_SCALE, segmentCount: 1 },
+      { segmentCount: 1 },
     );
   });
 
   const origin = { x: 0, y: 0, z: -thickness / 2 };
   const plateHalves = [1, -1].flatMap((side) =>
-    buildRib(
-      plate.getPoint,
-      { origin, xAxis: { x: 1, y: 0, z: 0 }, yAxis: { x: 0, y: side, z: 0 }, thickness },
-      { innerScale: INNER_SCALE },
-    ),
+    buildRib(plate.getPoint, {
+      origin,
+      xAxis: { x: 1, y: 0, z: 0 },
+      yAxis: { x: 0, y: side, z: 0 },
+      thickness,
+    }),
   );
   return [...rafters, ...plateHalves];
 }

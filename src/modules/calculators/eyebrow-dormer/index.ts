@@ -10,6 +10,10 @@ const solver = createDormerSolver({
   annotateFace: ({ arch }) => [
     createWidthDimension('reversalOffset', [-arch.halfWidth / 2, 0], { y: arch.rise / 2 }),
   ],
+  locateArcEnds: ({ arch }) => [
+    { x: -arch.halfWidth / 2, y: arch.rise / 2 },
+    { x: 0, y: arch.rise },
+  ],
 });
 
 export const eyebrowDormer = defineCalculator({

@@ -19,20 +19,27 @@ function locateRadiusEnd(rib: Arch) {
 
 export function annotateBarrelRib(_inputs: object, rib: Arch): Annotation[] {
   const { halfWidth, rise } = rib;
-  const center = { x: halfWidth, y: rise - createSegmentalArch(halfWidth, rise).arcRadius };
+  const { arcRadius } = createSegmentalArch(halfWidth, rise);
+  const center = { x: halfWidth, y: rise - arcRadius };
   return [
     makePermanent(createHeightDimension('rise', [0, rise], { x: halfWidth })),
-    createRadiusCallout('arcRadius', locateRadiusEnd(rib), center, halfWidth),
+    createRadiusCallout('arcRadius', locateRadiusEnd(rib), center, arcRadius),
   ];
 }
 
 export function annotateGothicRib({ arcRadius }: { arcRadius: number }, rib: Arch): Annotation[] {
   const { halfWidth, rise } = rib;
   const center = { x: arcRadius, y: 0 };
+  const isCenterInsideSpan = arcRadius <= 2 * halfWidth;
   return [
     makePermanent(createHeightDimension('crownHeight', [0, rise], { x: halfWidth })),
-    createRadiusCallout('arcRadius', locateRadiusEnd(rib), center, 2 * halfWidth),
-    createWidthDimension('centerOffset', [halfWidth, arcRadius]),
+    createRadiusCallout(
+      'arcRadius',
+      locateRadiusEnd(rib),
+      center,
+      isCenterInsideSpan ? arcRadius : halfWidth,
+    ),
+    ...(isCenterInsideSpan ? [createWidthDimension('centerOffset', [halfWidth, arcRadius])] : []),
   ];
 }
 

@@ -21,7 +21,10 @@ export function createHeightDimension(
   return { type: 'dimension', key, from: { x, y: fromY }, to: { x, y: toY }, side };
 }
 
-/** A line from `arcPoint` toward `center`. It stops at `maxLength`, since a flat arc's is far off. */
+/**
+ * A line from `arcPoint` toward `center`. A flat arc's center is far outside the drawing, so the line
+ * stops at y = 0 or at `maxLength`.
+ */
 export function createRadiusCallout(
   key: string,
   arcPoint: Point,
@@ -29,7 +32,8 @@ export function createRadiusCallout(
   maxLength: number,
 ): Callout {
   const radius = Math.hypot(center.x - arcPoint.x, center.y - arcPoint.y);
-  const fraction = Math.min(1, maxLength / radius);
+  const baseFraction = center.y < 0 ? arcPoint.y / (arcPoint.y - center.y) : 1;
+  const fraction = Math.min(baseFraction, maxLength / radius);
   const end = {
     x: arcPoint.x + fraction * (center.x - arcPoint.x),
     y: arcPoint.y + fraction * (center.y - arcPoint.y),
