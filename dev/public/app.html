@@ -25,6 +25,10 @@
       textarea {
         outline: none;
       }
+      /* Expo's reload badge would cover the tab bar. */
+      .__expo_fast_refresh {
+        display: none !important;
+      }
     </style>
   </head>
   <body>

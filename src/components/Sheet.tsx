@@ -93,7 +93,11 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={requestClose}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          style={[
+            styles.content,
+            !isOpen && styles.closing,
+            { paddingBottom: insets.bottom + SPACING.lg },
+          ]}
         >
           <View style={styles.header}>
             <AppText variant="title" role="heading" style={styles.title}>
@@ -128,6 +132,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   handle: { width: 36, backgroundColor: colors.border },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.sm },
+  // A second tap must not repeat an action while the sheet slides away.
+  closing: { pointerEvents: 'none' },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   title: { flex: 1 },
   body: { gap: SPACING.lg },

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { RootStackParamList } from '../../models/routes';
+import { DrawingViewerScreen } from '../canvas';
 import { STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
@@ -10,6 +11,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="DrawingViewer" component={DrawingViewerScreen} />
     </Stack.Navigator>
   );
 }

@@ -5,6 +5,7 @@ import { SAVE_FAILED_MESSAGE } from '../../constants/storageMessages';
 import { useSettings } from '../../hooks/useSettings';
 import { useToast } from '../../hooks/useToast';
 import type { Settings } from '../../models/Settings';
+import { BackupSection } from '../projects';
 import { AboutSection } from './AboutSection';
 import { DisplaySection } from './DisplaySection';
 import { MeasurementsSection } from './MeasurementsSection';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
       <ScreenScrollView>
         <MeasurementsSection settings={settings} onChange={changeSettings} />
         <DisplaySection settings={settings} onChange={changeSettings} />
+        <BackupSection />
         <AboutSection />
       </ScreenScrollView>
     </Screen>
