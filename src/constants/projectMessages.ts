@@ -1,5 +1,3 @@
-export const SAVE_FAILED_MESSAGE = "Couldn't save";
-
 export const NO_PROJECTS_MESSAGE = 'No projects yet — save a calculation to start one.';
 
 export const NEWER_DATABASE_MESSAGE =

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { timestampSchema } from './timestamp';
+
 export const bookmarkSchema = z.object({
   entryId: z.string().min(1),
-  createdAt: z.iso.datetime(),
+  createdAt: timestampSchema,
 });
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { timestampSchema } from './timestamp';
 import { nameSchema, noteSchema } from './userText';
 
 export const calcRecordSchema = z.object({
@@ -11,8 +12,8 @@ export const calcRecordSchema = z.object({
   inputs: z.record(z.string(), z.number()),
   variant: z.string().optional(),
   note: noteSchema,
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 export type CalcRecord = z.infer<typeof calcRecordSchema>;

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
+import { timestampSchema } from './timestamp';
 import { nameSchema } from './userText';
 
 export const projectSchema = z.object({
   id: z.string().min(1),
   name: nameSchema,
-  createdAt: z.iso.datetime(),
+  createdAt: timestampSchema,
   /** Also advances when one of its records is saved or edited. */
-  updatedAt: z.iso.datetime(),
+  updatedAt: timestampSchema,
 });
 
 export type Project = z.infer<typeof projectSchema>;

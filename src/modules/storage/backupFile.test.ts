@@ -24,6 +24,12 @@ test.each([
   expect(parseText(text)).toEqual({ ok: true, backup: SAMPLE_BACKUP });
 });
 
+test('converts a timestamp with an offset to UTC', () => {
+  expect(parseWithSecondRecord({ createdAt: '2027-01-04T10:00:00-05:00' })).toMatchObject({
+    backup: { records: [{}, { createdAt: '2027-01-04T15:00:00.000Z' }] },
+  });
+});
+
 test.each([
   ['an empty file', '', 'notJson'],
   ['a truncated backup', FILE_TEXT.slice(0, 500), 'notJson'],

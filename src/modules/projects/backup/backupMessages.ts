@@ -14,7 +14,7 @@ const FAILURE_CAUSES = {
   tooLarge: `This file is over ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`,
   unreadable: "This file couldn't be read. If it is in the cloud, download it first.",
   notUtf8: "This file isn't a Kingpost backup. If you edited a backup, save it again as UTF-8.",
-  notJson: "This file isn't a Kingpost backup, or it is incomplete.",
+  notJson: "This file isn't a Kingpost backup, or it was cut short or has a typing mistake.",
   notBackup: "This file isn't a Kingpost backup.",
   newerVersion: 'This backup is from a newer version of Kingpost. Update the app to import it.',
 };

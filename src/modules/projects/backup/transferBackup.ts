@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { MAX_BACKUP_BYTES } from '../../../constants/projectLimits';
-import { SAVE_FAILED_MESSAGE } from '../../../constants/projectMessages';
+import { SAVE_FAILED_MESSAGE } from '../../../constants/storageMessages';
 import type { Backup } from '../../../models/Backup';
 import type { Documents, Services } from '../../../models/Services';
 import { parseBackupFile, serializeBackup } from '../../storage';

@@ -1,5 +1,5 @@
 import { UNDO_WINDOW_MILLISECONDS } from '../../../constants/projectLimits';
-import { SAVE_FAILED_MESSAGE } from '../../../constants/projectMessages';
+import { SAVE_FAILED_MESSAGE } from '../../../constants/storageMessages';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import type { Deletion, Repo } from '../../../models/Repo';

@@ -4,7 +4,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { ActionSheet } from '../../../components/ActionSheet';
-import { SAVE_FAILED_MESSAGE } from '../../../constants/projectMessages';
+import { SAVE_FAILED_MESSAGE } from '../../../constants/storageMessages';
 import { useToast } from '../../../hooks/useToast';
 import type { CalcRecord } from '../../../models/CalcRecord';
 import { useProjectWriter } from '../data/queries';

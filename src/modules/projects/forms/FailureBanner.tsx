@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { SAVE_FAILED_MESSAGE } from '../../../constants/projectMessages';
+import { SAVE_FAILED_MESSAGE } from '../../../constants/storageMessages';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
