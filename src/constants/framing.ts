@@ -22,3 +22,7 @@ export const LENGTH_BASIS_LABELS: Record<LengthBasis, string> = {
   longPointToLongPoint: 'Long point to long point',
   endToEnd: 'End to end',
 };
+
+/** The widths of a sheet of sheathing, in inches. */
+export const SHEET_WIDTH = 48;
+export const METRIC_SHEET_WIDTH = 1200 / MILLIMETERS_PER_INCH;

@@ -1,4 +1,30 @@
+import type { Solver } from '../../../models/Solver';
+import { buildFrameSolids, validateSeat } from '../../framing';
+import lumber from '../catalogs/lumber.json';
+import rafter from '../catalogs/rafter.json';
 import { defineCalculator } from '../engine/defineCalculator';
 import definition from './definition.json';
+import { listGableLayoutRuns } from './gableRoof';
+import {
+  type CommonRafterGiven,
+  type CommonRafterInputs,
+  type CommonRafterSolution,
+  resolveInputs,
+  solve,
+} from './solver';
+import { views } from './views';
 
-export const commonRafter = defineCalculator({ definition, solvers: {} });
+const solver: Solver<CommonRafterGiven, CommonRafterInputs, CommonRafterSolution> = {
+  resolveInputs,
+  validate: (inputs) => validateSeat(inputs, [inputs.pitch]),
+  solve,
+  views,
+  buildSolids: (_inputs, roof) => buildFrameSolids(roof),
+  buildLayoutRuns: (_inputs, roof) => listGableLayoutRuns(roof),
+};
+
+export const commonRafter = defineCalculator({
+  definition,
+  catalogs: [lumber, rafter],
+  solvers: { default: solver },
+});

@@ -1,4 +1,32 @@
+import type { Solver } from '../../../models/Solver';
+import { buildFrameSolids, listHipRoofLayoutRuns } from '../../framing';
+import corner from '../catalogs/corner.json';
+import hipRoof from '../catalogs/hipRoof.json';
+import lumber from '../catalogs/lumber.json';
+import rafter from '../catalogs/rafter.json';
 import { defineCalculator } from '../engine/defineCalculator';
 import definition from './definition.json';
+import {
+  type EqualHipGiven,
+  type EqualHipInputs,
+  type EqualHipSolution,
+  resolveInputs,
+  solve,
+  validate,
+} from './solver';
+import { views } from './views';
 
-export const equalHip = defineCalculator({ definition, solvers: {} });
+const solver: Solver<EqualHipGiven, EqualHipInputs, EqualHipSolution> = {
+  resolveInputs,
+  validate,
+  solve,
+  views,
+  buildSolids: (_inputs, roof) => buildFrameSolids(roof),
+  buildLayoutRuns: (_inputs, roof) => listHipRoofLayoutRuns(roof),
+};
+
+export const equalHip = defineCalculator({
+  definition,
+  catalogs: [lumber, rafter, corner, hipRoof],
+  solvers: { default: solver },
+});

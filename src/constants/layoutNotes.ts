@@ -1,0 +1,10 @@
+/** Where the tape hooks for each kind of layout run, and which side of the mark the rafter goes on. */
+export const LAYOUT_NOTES = {
+  plate:
+    'Facing the wall from outside, hook the tape on its left corner. Each rafter goes on the far side of its mark.',
+  sidePlates:
+    'Hook the tape on the corner at the left end of the plan, for both walls, so that the rafters line up in pairs. Each goes on the far side of its mark.',
+  ridge:
+    'Hook the tape on the end at the left of the plan, and square each mark across. The rafters go on the far side of it.',
+  hip: 'Hook the tape on the long point of the top cut and pull down the top edge. Each mark is a jack’s long point, and the jack goes below it.',
+} as const;

@@ -1,0 +1,88 @@
+import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
+import type { Point } from '../../../models/Geometry';
+import { createDimension, drawFramePlan, mergeDrawings } from '../../drawing';
+import type { HipRoof, HipRoofDesign } from '../../framing';
+import { createRectangle, intersectPlanes } from '../../geometry';
+
+/** The keys that differ between the hip roof calculators. */
+interface HipRoofPlanKeys {
+  run: string;
+  span: string;
+  planAngle: string;
+  keysByMark: Record<string, string[]>;
+}
+
+/** Where the front left hip crosses the outside of the higher plate. */
+export function locateHipHeel({ planes: { front, left } }: HipRoof): Point {
+  const { wall } = left.plateHeight > front.plateHeight ? left : front;
+  const { x, y } = intersectPlanes(front.surface, left.surface, wall);
+  return { x, y };
+}
+
+function annotateHip(design: HipRoofDesign, roof: HipRoof, planAngleKey: string): Annotation[] {
+  const { overhang, adjacentRun, mainRun } = design;
+  const heel = locateHipHeel(roof);
+  const peak = { x: adjacentRun, y: mainRun };
+  const eaveCorner = { x: -overhang, y: -overhang };
+  const alongWall = { x: peak.x, y: heel.y };
+  return [
+    { type: 'callout', key: 'hipLength', points: [heel, peak], isPermanent: true },
+    { type: 'callout', key: 'hipCutLength', points: [heel, peak] },
+    { type: 'callout', key: 'hipTailLength', points: [eaveCorner, heel] },
+    ...createDimension('hipPlanLength', [heel, peak], 'aligned'),
+    { type: 'angle', key: planAngleKey, vertex: heel, from: alongWall, to: peak },
+  ];
+}
+
+export function drawHipRoofPlan(
+  design: HipRoofDesign,
+  roof: HipRoof,
+  keys: HipRoofPlanKeys,
+  selectedKey: string | undefined,
+): Drawing {
+  const { mainRun, adjacentRun, overhang, rafterSpacing } = design;
+  const { front, right } = roof.planes;
+  const length = front.wallLength;
+  const span = 2 * mainRun;
+  const eaveEnd = right ? length + overhang : length;
+  const ridgeStart = { x: adjacentRun, y: mainRun };
+  const ridgeEnd = { x: right ? length - adjacentRun : length, y: mainRun };
+  const traceHips = (x: number, peak: Point) => [
+    { x, y: -overhang },
+    peak,
+    { x, y: span + overhang },
+  ];
+  const plan = drawFramePlan(roof, {
+    outline: createRectangle(-overhang, -overhang, eaveEnd, span + overhang),
+    roofLines: [
+      traceHips(-overhang, ridgeStart),
+      [ridgeStart, ridgeEnd],
+      right ? traceHips(eaveEnd, ridgeEnd) : [],
+    ],
+    keysByMark: keys.keysByMark,
+    selectedKey,
+  });
+
+  const openRidge: Shape[] = right ? [] : [{ role: 'guide', points: [ridgeStart, ridgeEnd] }];
+  const frontRight = front.to;
+  const frontCommon = { x: adjacentRun, y: 0 };
+  const firstJack = { x: adjacentRun - rafterSpacing, y: 0 };
+  const halfRidge = (roof.cutLengths.ridge ?? 0) / 2;
+  const getRidgePoint = (offset: number) => ({ x: length / 2 + offset, y: mainRun });
+  return mergeDrawings(plan, {
+    shapes: openRidge,
+    annotations: [
+      ...createDimension(keys.run, [frontRight, { x: length, y: mainRun }], 'right', true),
+      ...createDimension(keys.span, [frontRight, { x: length, y: span }], 'right'),
+      ...(right ? createDimension('buildingLength', [front.from, frontRight], 'bottom', true) : []),
+      ...createDimension('overhang', [{ x: length, y: -overhang }, frontRight], 'right'),
+      ...createDimension('rafterSpacing', [firstJack, frontCommon], 'bottom'),
+      ...createDimension(
+        'ridgeLength',
+        [getRidgePoint(-halfRidge), getRidgePoint(halfRidge)],
+        'top',
+      ),
+      ...annotateHip(design, roof, keys.planAngle),
+    ],
+  });
+}

@@ -1,0 +1,26 @@
+import type { Drawing, Shape } from '../../../models/Drawing';
+import type { Frame } from '../../../models/Frame';
+import type { Point } from '../../../models/Geometry';
+import { drawCenterLine, labelSelectedMark, type MemberSelection } from './memberShapes';
+
+interface FramePlanOptions extends MemberSelection {
+  /** The edge of the roof in plan. */
+  outline: Point[];
+  /** The center lines of hips, valleys and ridges, which are drawn when the frame has no members. */
+  roofLines: Point[][];
+}
+
+/** The frame from above, in its own x and y: the roof, its walls, and each member's center line. */
+export function drawFramePlan({ roofPlanes, members }: Frame, options: FramePlanOptions): Drawing {
+  const project = ({ x, y }: Point) => ({ x, y });
+  const roofLines = members.length > 0 ? [] : options.roofLines;
+  return {
+    shapes: [
+      { role: 'surface', points: options.outline, keys: ['roofArea'] },
+      ...roofPlanes.map(({ from, to }): Shape => ({ role: 'wall', points: [from, to] })),
+      ...roofLines.map((points): Shape => ({ role: 'beam', points })),
+      ...members.map((member) => drawCenterLine(member, project, options)),
+    ],
+    annotations: labelSelectedMark(members, project, options),
+  };
+}

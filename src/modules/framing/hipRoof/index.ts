@@ -1,0 +1,3 @@
+export { frameHipRoof, type HipRoof, resolveHipRoofDepths } from './frameHipRoof';
+export type { HipRoofDesign } from './hipRoofPlanes';
+export { listHipRoofLayoutRuns } from './layoutRuns';
