@@ -8,7 +8,7 @@ export const SCREEN_SEGMENT_COUNT = 48;
 export const SOLID_SEGMENT_COUNT = 10;
 
 /** More ordinate lines than this fill a drawing in, so only every nth one is drawn. */
-export const MAX_ORDINATE_LINE_COUNT = 25;
+export const MAX_ORDINATE_LINE_COUNT = 13;
 
 /** A dormer rib lower than this, in inches, is a rounding residue at the top of the valley. */
 export const MIN_RIB_HEIGHT = 1 / 32;
