@@ -1,13 +1,13 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
+import { PREVIEW_CONFIG } from '../../e2e/support/browser';
 import type { Colors } from '../../src/constants/theme';
 import type { Tile } from './contactSheetTiles';
 
 const FONT_PATH =
   require.resolve('@expo-google-fonts/barlow-semi-condensed/600SemiBold/BarlowSemiCondensed_600SemiBold.ttf');
-const SYSTEM_CHROMIUM_PATH = '/usr/bin/chromium';
 const SHEET_WIDTH = 1500;
 
 /** Writes the tiles side by side into one PNG. */
@@ -20,8 +20,7 @@ export async function writeContactSheet(tiles: Tile[], colors: Colors, outputPat
     svg { display: block; background: ${colors.canvas}; outline: 1px solid ${colors.border}; border-radius: 16px; }
   </style>${tiles.map(({ title, svg }) => `<div>${title}${svg}</div>`).join('')}`;
 
-  const executablePath = existsSync(SYSTEM_CHROMIUM_PATH) ? SYSTEM_CHROMIUM_PATH : undefined;
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(PREVIEW_CONFIG.use.launchOptions);
   try {
     const viewport = { width: SHEET_WIDTH, height: 100 };
     const page = await browser.newPage({ viewport, deviceScaleFactor: 1.5 });

@@ -1,0 +1,84 @@
+import { listClippedParts, listOverlappingLabels } from '../../../dev/drawings/layoutFaults';
+import { listOrderFaults } from '../../../dev/drawings/rayCast';
+import { calculateValid, listVariantCases } from '../../../dev/testing/calculatorCases';
+import type { CalculationRequest } from '../../models/Calculation';
+import type { Figure } from '../../models/Drawing';
+import { DEFAULT_SETTINGS, type DisplaySettings } from '../../models/Settings';
+import { buildFigure, buildGuideFigure, buildSolids, findViewId, listViews } from '../calculators';
+import { DEFAULT_CAMERA, layoutFigure } from '.';
+import { ADVANCE_WIDTHS } from './layout/textMetrics';
+
+const SMALLEST_CARD = { width: 288, height: 200 };
+const SMALLEST_GUIDE = { width: 288, height: 130 };
+const METRIC: DisplaySettings = { ...DEFAULT_SETTINGS, unitSystem: 'metric', angleFormat: 'dms' };
+
+/** Every annotation that should show but has no label. Stations are thinned on purpose. */
+function listMissingLabels(figure: Figure, viewport: typeof SMALLEST_CARD): string[] {
+  const drawnKeys = layoutFigure(figure, viewport).labels.map(({ key }) => key);
+  return figure.drawing.annotations
+    .filter(({ key, text }) => text ?? figure.labels[key])
+    .filter(
+      ({ key, type, isPermanent }) =>
+        key === figure.selectedKey || (isPermanent && type !== 'station'),
+    )
+    .map(({ key }) => key)
+    .filter((key) => !drawnKeys.includes(key));
+}
+
+function listLayoutFaults(figures: Figure[], viewport: typeof SMALLEST_CARD): string[] {
+  return figures.flatMap((figure) => {
+    const layout = layoutFigure(figure, viewport);
+    return [
+      ...listOverlappingLabels(layout),
+      ...listClippedParts(layout).map((part) => `${part} is clipped`),
+      ...listMissingLabels(figure, viewport).map((key) => `${key} is missing`),
+    ].map((fault) => `${figure.selectedKey ?? figure.description}: ${fault}`);
+  });
+}
+
+/** Each view alone, and with each result that it can show selected. */
+function buildResultFigures(request: CalculationRequest, settings: DisplaySettings): Figure[] {
+  const calculation = calculateValid(request);
+  return listViews(request).flatMap(({ id }) => [
+    buildFigure(calculation, id, settings),
+    ...Object.keys(calculation.values)
+      .filter((key) => findViewId(calculation, key, id) === id)
+      .map((key) => buildFigure(calculation, id, settings, key)),
+  ]);
+}
+
+describe.each(listVariantCases())('$name', ({ definition, exampleRequest }) => {
+  const buildGuideFigures = () =>
+    definition.inputs.map(({ key }) => buildGuideFigure(exampleRequest, key));
+
+  test('shows every label of its results clear of the others on the smallest phone', () => {
+    expect(
+      listLayoutFaults(buildResultFigures(exampleRequest, DEFAULT_SETTINGS), SMALLEST_CARD),
+    ).toEqual([]);
+  });
+
+  test('shows every label of its guides clear of the others on the smallest phone', () => {
+    expect(listLayoutFaults(buildGuideFigures(), SMALLEST_GUIDE)).toEqual([]);
+  });
+
+  test('draws only characters that the font has', () => {
+    const figures = [
+      ...buildResultFigures(exampleRequest, DEFAULT_SETTINGS),
+      ...buildResultFigures(exampleRequest, METRIC),
+      ...buildGuideFigures(),
+    ];
+    const texts = figures.flatMap(({ drawing, labels }) =>
+      drawing.annotations.map(({ key, text }) => text ?? labels[key] ?? ''),
+    );
+    const characters = [...new Set(texts.join(''))];
+    expect(characters.filter((character) => !(character in ADVANCE_WIDTHS))).toEqual([]);
+  });
+
+  test('draws no member of its frame through another', () => {
+    const solids = buildSolids(calculateValid(exampleRequest));
+    const faults = [30, 210].flatMap((azimuth) =>
+      listOrderFaults(solids, { ...DEFAULT_CAMERA, azimuth }, 1),
+    );
+    expect(faults).toEqual([]);
+  });
+});
