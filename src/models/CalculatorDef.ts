@@ -73,6 +73,16 @@ export const outputDefSchema = z.strictObject({
   formulaNote: z.string(),
   /** The sentence in Steps that tells an apprentice why the formula holds. */
   explanation: z.string(),
+  /** The first case whose inputs were all given replaces the formula note and the explanation. */
+  cases: z
+    .array(
+      z.strictObject({
+        whenGiven: z.array(z.string()),
+        formulaNote: z.string(),
+        explanation: z.string(),
+      }),
+    )
+    .optional(),
   /** Where it is measured from or marked, when the label leaves doubt. */
   hint: z.string().optional(),
   /** The solver leaves it out for some inputs, and its row is then hidden. */

@@ -20,7 +20,7 @@ export interface BayAnglesInputs {
 }
 
 const WALL_RAFTER = 'wall rafter';
-const drawWallRafterSideCut = createSideCutDrawer(WALL_RAFTER);
+const drawWallRafterSideCut = createSideCutDrawer(WALL_RAFTER, STICK_CAPTIONS.awayFromHouse);
 const drawWallRafterBevel = createSawBevelDrawer(FACE_CAPTIONS.sawOnSide('rafter'));
 
 export const planView: DrawingView<BayAnglesInputs, CornerSolution> = {
@@ -37,7 +37,7 @@ export const stickView = createStickView({
     { prefix: 'side', name: STICK_CAPTIONS.baySide },
   ],
   drawers: {
-    hipHouseCutAngle: createSideCutDrawer('hip'),
+    hipHouseCutAngle: createSideCutDrawer('hip', STICK_CAPTIONS.baySide),
     hipHouseBevelAngle: createSawBevelDrawer(FACE_CAPTIONS.sawOnSide('hip')),
     wallRafterPlumbAngle: createPlumbCutDrawer(WALL_RAFTER),
     wallRafterLevelAngle: createLevelCutDrawer(WALL_RAFTER),

@@ -17,7 +17,7 @@ type Side = Pick<Dimension, 'from' | 'to' | 'side'> & { key: keyof TriangleInput
 /** The right-angle mark, as a fraction of the shorter leg. */
 const SQUARE_MARK_SIZE = 0.12;
 
-/** Sides that were given are drawn solid, and the others dashed. */
+/** The sides in `inputs` are drawn solid, and the others dashed. */
 export function drawTriangle(
   inputs: TriangleInputs,
   { rise, run }: Triangle,
@@ -57,4 +57,15 @@ export function drawTriangle(
     { type: 'angle', key: 'levelAngle', vertex: peak, from: foot, to: corner },
   ];
   return { shapes, annotations };
+}
+
+/** Names the two given values, in the empty corner above the diagonal. Their keys are their names. */
+export function createGivenCaption(givenKeys: string[], { rise, run }: Triangle): Annotation {
+  return {
+    type: 'caption',
+    key: 'given',
+    text: `Given: ${givenKeys.join(' and ')}`,
+    point: { x: 0.15 * run, y: rise + 0.05 * run },
+    isPermanent: true,
+  };
 }

@@ -2,7 +2,12 @@ import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { InputError, Solution } from '../../../models/Calculation';
 import type { Solver } from '../../../models/Solver';
 import { atan2Degrees, cosDegrees, sinDegrees, tanDegrees } from '../../geometry';
-import { drawTriangle, type Triangle, type TriangleInputs } from './triangleDrawing';
+import {
+  createGivenCaption,
+  drawTriangle,
+  type Triangle,
+  type TriangleInputs,
+} from './triangleDrawing';
 
 interface TriangleSolution extends Solution {
   values: Triangle;
@@ -11,8 +16,12 @@ interface TriangleSolution extends Solution {
 /** In the order of the form's fields. */
 const INPUT_KEYS = ['rise', 'run', 'diagonal', 'pitch'] as const;
 
+function listGivenKeys(inputs: TriangleInputs): string[] {
+  return INPUT_KEYS.filter((key) => inputs[key] !== undefined);
+}
+
 function validate(inputs: TriangleInputs): InputError[] {
-  const givenKeys = INPUT_KEYS.filter((key) => inputs[key] !== undefined);
+  const givenKeys = listGivenKeys(inputs);
   if (givenKeys.length < 2) {
     const inputKey = inputs.rise === undefined ? 'rise' : 'run';
     return [{ inputKey, code: 'tooFewValues', parameters: {} }];
@@ -56,11 +65,22 @@ export const triangleSolver: Solver<TriangleInputs, TriangleInputs, TriangleSolu
   solve,
   views: [
     {
+      id: 'guide',
+      label: 'Guide',
+      description: 'A right triangle.',
+      isGuideOnly: true,
+      draw: (_inputs, { values }) => drawTriangle(values, values, undefined),
+    },
+    {
       id: 'triangle',
       label: 'Triangle',
       description:
         'A right triangle with a rise of {rise}, a run of {run} and a diagonal of {diagonal}.',
-      draw: (inputs, { values }, selectedKey) => drawTriangle(inputs, values, selectedKey),
+      draw(inputs, { values }, selectedKey) {
+        const { shapes, annotations } = drawTriangle(inputs, values, selectedKey);
+        const caption = createGivenCaption(listGivenKeys(inputs), values);
+        return { shapes, annotations: [...annotations, caption] };
+      },
     },
   ],
 };

@@ -9,6 +9,7 @@ import { evaluateFormula } from '../../../../dev/testing/evaluateFormula';
 import { DEFAULT_SETTINGS } from '../../../models/Settings';
 import { calculate, describeHeadline, describeSteps, resolveCompleteInputs } from '..';
 import { listPlaceholderKeys } from '../engine/placeholders';
+import { applyCase } from '../wording/quantities';
 
 describe.each(listVariantCases())('$name', (variantCase) => {
   const { definition, exampleRequest } = variantCase;
@@ -63,9 +64,11 @@ describe.each(listVariantCases())('$name', (variantCase) => {
   });
 
   test('has formula notes that evaluate to its values', () => {
-    checkUsualCalculations(({ values, completeInputs }) => {
+    checkUsualCalculations((calculation) => {
+      const { values, completeInputs } = calculation;
       const mismatches = definition.outputs
         .filter(({ key }) => key in values)
+        .map((output) => applyCase(output, calculation))
         .map(({ key, formulaNote }) => ({
           key,
           value: values[key],

@@ -46,7 +46,7 @@ export function createLevelCutDrawer(member: string): StickDrawer {
 }
 
 /** A cheek at the member's upper end. A positive angle has its short point on the lower edge. */
-export function createSideCutDrawer(member: string): StickDrawer {
+export function createSideCutDrawer(member: string, lowerEdgeName?: string): StickDrawer {
   return ({ key, value, sideName }) =>
     drawFaceAngle({
       key,
@@ -55,7 +55,7 @@ export function createSideCutDrawer(member: string): StickDrawer {
       referenceName: STICK_CAPTIONS.edge,
       rotation: value,
       wasteEnd: 'right',
-      lowerEdgeName: sideName,
+      lowerEdgeName: lowerEdgeName ?? sideName,
       rightEndName: STICK_CAPTIONS.peak,
     });
 }

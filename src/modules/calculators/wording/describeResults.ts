@@ -7,7 +7,7 @@ import { replacePlaceholders } from '../engine/placeholders';
 import { getVariant } from '../lookup';
 import { describeSteepBevel } from './describeSteepBevel';
 import { formatOutput } from './formatInUnit';
-import { findQuantityDef, findValue, getTerm } from './quantities';
+import { applyCase, findQuantityDef, findValue, getTerm } from './quantities';
 
 export interface ResultRow {
   key: string;
@@ -64,7 +64,9 @@ export function describeResults(
       title,
       rows: outputs.flatMap((output) => {
         const value = calculation.values[output.key];
-        return value === undefined ? [] : describeRow(definition, output, value, settings);
+        return value === undefined
+          ? []
+          : describeRow(definition, applyCase(output, calculation), value, settings);
       }),
     }))
     .filter(({ rows }) => rows.length > 0);

@@ -6,7 +6,7 @@ import { listPlaceholderKeys, replacePlaceholders } from '../engine/placeholders
 import { getVariant } from '../lookup';
 import { describeFormula } from './describeResults';
 import { formatOutput } from './formatInUnit';
-import { findQuantityDef, findValue, getTerm } from './quantities';
+import { applyCase, findQuantityDef, findValue, getTerm } from './quantities';
 
 export interface Step {
   key: string;
@@ -57,7 +57,9 @@ function getStepLabel(output: OutputDef, outputs: OutputDef[]): string {
 
 export function describeSteps(calculation: Calculation, settings: DisplaySettings): Step[] {
   const { definition } = getVariant(calculation.request);
-  const outputs = definition.outputs.filter(({ key }) => key in calculation.values);
+  const outputs = definition.outputs
+    .filter(({ key }) => key in calculation.values)
+    .map((output) => applyCase(output, calculation));
   return sortByDependency(outputs).map((output) => ({
     key: output.key,
     label: getStepLabel(output, outputs),

@@ -16,3 +16,13 @@ export function findValue(calculation: Calculation, key: string): number | undef
 export function getTerm(quantity: QuantityDef): string {
   return quantity.term ?? quantity.label.toLowerCase();
 }
+
+/** The output with the formula note and explanation that suit the inputs that were given. */
+export function applyCase(output: OutputDef, { resolvedInputs }: Calculation): OutputDef {
+  const match = output.cases?.find(({ whenGiven }) =>
+    whenGiven.every((key) => key in resolvedInputs),
+  );
+  return match
+    ? { ...output, formulaNote: match.formulaNote, explanation: match.explanation }
+    : output;
+}

@@ -1,6 +1,6 @@
 import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
-import { cosDegrees, sinDegrees } from '../../geometry';
+import { cosDegrees, sinDegrees, tanDegrees } from '../../geometry';
 import { CAPTION_GAP, createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
 import { offsetPoint, ORIGIN, rotatePoint } from './polar';
 import { clipPolygon, createRectangle } from './polygons';
@@ -24,8 +24,9 @@ interface FaceAngle {
   rightEndName?: string;
 }
 
-const FACE_WIDTH = 5;
-/** A line that runs almost along the stick is cut short at this distance from its midpoint. */
+const MAX_FACE_WIDTH = 5;
+const MIN_FACE_WIDTH = 1.5;
+/** A line that runs almost along the stick gets a narrower face, and past that is cut short. */
 const MAX_HALF_RUN = 7;
 const WASTE_LENGTH = 1.5;
 const STOCK_LENGTH = 8;
@@ -42,8 +43,13 @@ function drawStock(face: Point[], lineDirection: number, wasteEnd: FaceAngle['wa
   ];
 }
 
-function createCaptions(angle: FaceAngle, left: number, right: number): Annotation[] {
-  const edgeOffset = FACE_WIDTH / 2 + CAPTION_GAP;
+function createCaptions(
+  angle: FaceAngle,
+  left: number,
+  right: number,
+  width: number,
+): Annotation[] {
+  const edgeOffset = width / 2 + CAPTION_GAP;
   const stockX = angle.wasteEnd === 'left' ? right - STOCK_LENGTH / 2 : left + STOCK_LENGTH / 2;
   const captions = [
     { key: 'face', text: angle.faceName, point: { x: stockX, y: 0 } },
@@ -61,14 +67,16 @@ export function drawFaceAngle(angle: FaceAngle): Drawing {
   const { referenceDirection, wasteEnd, slope = 0 } = angle;
   const lineDirection = referenceDirection + angle.rotation;
   const runPerInch = Math.abs(cosDegrees(lineDirection));
+  const fittingWidth = 2 * MAX_HALF_RUN * Math.abs(tanDegrees(lineDirection));
+  const width = Math.min(Math.max(fittingWidth, MIN_FACE_WIDTH), MAX_FACE_WIDTH);
   const halfLength = Math.min(
-    FACE_WIDTH / 2 / Math.abs(sinDegrees(lineDirection)),
+    width / 2 / Math.abs(sinDegrees(lineDirection)),
     MAX_HALF_RUN / runPerInch,
   );
   const halfRun = halfLength * runPerInch;
   const left = -halfRun - (wasteEnd === 'left' ? WASTE_LENGTH : STOCK_LENGTH);
   const right = halfRun + (wasteEnd === 'right' ? WASTE_LENGTH : STOCK_LENGTH);
-  const face = createRectangle(left, -FACE_WIDTH / 2, right, FACE_WIDTH / 2);
+  const face = createRectangle(left, -width / 2, right, width / 2);
   const isFromSquare = referenceDirection === FACE_DIRECTIONS.square;
   const outwardDirection = sinDegrees(lineDirection) > 0 ? -90 : 90;
 
@@ -77,13 +85,13 @@ export function drawFaceAngle(angle: FaceAngle): Drawing {
       ...shape,
       points: shape.points.map((point) => rotatePoint(point, slope)),
     })),
-    annotations: createCaptions(angle, left, right),
+    annotations: createCaptions(angle, left, right, width),
   };
   const line = drawMeasuredLine({
     key: angle.key,
     vertex: offsetPoint(ORIGIN, lineDirection + slope, -halfLength),
     referenceDirection: referenceDirection + slope,
-    referenceLength: isFromSquare ? FACE_WIDTH + REFERENCE_OVERRUN : FACE_WIDTH,
+    referenceLength: isFromSquare ? width + REFERENCE_OVERRUN : MAX_FACE_WIDTH,
     referenceName: angle.referenceName,
     nameDirection: isFromSquare ? undefined : outwardDirection + slope,
     lineDirection: lineDirection + slope,

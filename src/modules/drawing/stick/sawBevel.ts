@@ -20,9 +20,12 @@ const BLADE_OVERRUN = 1;
 
 /** The stick in section, seen along the pencil line, with the saw's shoe on top and its blade tilted. */
 export function drawSawBevel({ key, bevel, faceName }: SawBevel): Drawing {
-  const bladeDirection = -90 + bevel;
-  const cutLength = Math.min(STOCK_THICKNESS / Math.abs(cosDegrees(bevel)), MAX_CUT_LENGTH);
-  const cutRun = cutLength * sinDegrees(bevel);
+  // A bevel past 90° is the same plane as a blade tilted the other way.
+  const isPastLevel = bevel > 90;
+  const tilt = isPastLevel ? bevel - 180 : bevel;
+  const bladeDirection = -90 + tilt;
+  const cutLength = Math.min(STOCK_THICKNESS / cosDegrees(tilt), MAX_CUT_LENGTH);
+  const cutRun = cutLength * sinDegrees(tilt);
   const left = Math.min(0, cutRun) - STOCK_LENGTH;
   const section = createRectangle(left, -STOCK_THICKNESS, Math.max(0, cutRun) + 1.5, 0);
   const shoe = createRectangle(-STOCK_LENGTH / 2, 0, 1, SHOE_THICKNESS);
@@ -51,14 +54,14 @@ export function drawSawBevel({ key, bevel, faceName }: SawBevel): Drawing {
       ),
     ],
   };
-  const tilt = drawMeasuredLine({
+  const measuredLine = drawMeasuredLine({
     key,
     vertex: ORIGIN,
     referenceDirection: -90,
     referenceLength: STOCK_THICKNESS + BLADE_OVERRUN,
     referenceName: STICK_CAPTIONS.square,
-    lineDirection: bladeDirection,
-    lineLength: cutLength,
+    lineDirection: -90 + bevel,
+    lineLength: isPastLevel ? 2 * BLADE_OVERRUN : cutLength,
   });
-  return mergeDrawings(tilt, saw);
+  return mergeDrawings(measuredLine, saw);
 }
