@@ -1,3 +1,5 @@
+import type { Calculation } from './Calculation';
+import type { Drawing } from './Drawing';
 import type { Point } from './Geometry';
 
 export interface Size {
@@ -29,4 +31,11 @@ export interface TemplateLayout {
   tiles: Tile[];
   /** The tiles and the map that precedes them. */
   pageCount: number;
+}
+
+export interface TiledTemplate {
+  calculation: Calculation;
+  label: string;
+  drawing: Drawing;
+  layout: TemplateLayout;
 }

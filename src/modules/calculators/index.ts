@@ -36,3 +36,6 @@ export { describeSteepBevel } from './wording/describeSteepBevel';
 export { describeSteps, type Step } from './wording/describeSteps';
 export { describeLumberOrder, type OrderRow } from './wording/describeLumberOrder';
 export { describeCutList, describePiece, type PieceRow } from './wording/describePiece';
+export { describePieceMarks, type PieceMark } from './wording/describePieceMarks';
+export { describeSawCuts, type SawCut } from './wording/describeSawCuts';
+export { buildPieceFigure } from './pieceFigure';

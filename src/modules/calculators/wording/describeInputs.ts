@@ -8,6 +8,7 @@ export interface InputRow {
   key: string;
   label: string;
   text: string;
+  kind: InputDef['kind'];
   section: InputDef['section'];
 }
 
@@ -30,7 +31,7 @@ export function describeInputs(calculation: Calculation, settings: DisplaySettin
     const text = isTapeInches
       ? formatInches(value, settings)
       : formatQuantity(kind, value, settings);
-    return { key, label, text, section };
+    return { key, label, text, kind, section };
   });
 }
 

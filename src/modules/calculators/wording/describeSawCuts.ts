@@ -64,13 +64,14 @@ export function nameEnds(entry: CutListEntry): { head: string; foot: string } {
   return { head: 'Top cut', foot: hasTail ? 'Tail cut' : 'Bottom cut' };
 }
 
-export function describeSawCuts(
-  entry: CutListEntry,
-  settings: DisplaySettings,
-): { head: SawCut[]; foot: SawCut[] } {
+/** The head's settings, then the foot's unless they are the same. */
+export function describeSawCuts(entry: CutListEntry, settings: DisplaySettings): SawCut[] {
+  const { head, foot } = entry;
   const names = nameEnds(entry);
-  return {
-    head: describeEnd(names.head, entry.head, settings),
-    foot: describeEnd(names.foot, entry.foot, settings),
-  };
+  const hasSameEnds =
+    head.cheeks.length === foot.cheeks.length &&
+    head.cheeks.every((cheek) => foot.cheeks.every((other) => isSameSetting(cheek, other)));
+  return hasSameEnds
+    ? describeEnd('Both ends', head, settings)
+    : [...describeEnd(names.head, head, settings), ...describeEnd(names.foot, foot, settings)];
 }

@@ -17,7 +17,7 @@ const ellipse = calculateValid({
 
 async function printTemplate(calculation, template, paperSize = 'letter') {
   const layout = tileDrawing(template.drawing, paperSize);
-  const bytes = await writeTemplatePdf(calculation, { ...template, layout }, DEFAULT_SETTINGS);
+  const bytes = await writeTemplatePdf({ ...template, calculation, layout }, DEFAULT_SETTINGS);
   return { layout, pages: (await PDFDocument.load(bytes)).getPages() };
 }
 

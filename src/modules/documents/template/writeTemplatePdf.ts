@@ -2,9 +2,8 @@ import { PDFDocument, PrintScaling, StandardFonts } from '@cantoo/pdf-lib';
 
 import { POINTS_PER_INCH, TEMPLATE_MARGINS } from '../../../constants/paper';
 import type { Calculation } from '../../../models/Calculation';
-import type { Drawing } from '../../../models/Drawing';
 import type { DisplaySettings } from '../../../models/Settings';
-import type { TemplateLayout } from '../../../models/Template';
+import type { TiledTemplate } from '../../../models/Template';
 import { describeInputs, getVariant } from '../../calculators';
 import { drawCheckRuler } from './drawCheckRuler';
 import { drawMapPage } from './drawMapPage';
@@ -12,12 +11,6 @@ import { describeTilePosition, drawTilePage, getPageNumber } from './drawTilePag
 import { TemplatePage } from './TemplatePage';
 
 const INPUTS_PER_LINE = 4;
-
-export interface TiledTemplate {
-  label: string;
-  drawing: Drawing;
-  layout: TemplateLayout;
-}
 
 function listInputLines(calculation: Calculation, settings: DisplaySettings): string[] {
   const inputs = describeInputs(calculation, settings).map(({ label, text }) => `${label} ${text}`);
@@ -28,8 +21,7 @@ function listInputLines(calculation: Calculation, settings: DisplaySettings): st
 
 /** Written directly as PDF, because HTML printed by the system is never exactly to scale. */
 export async function writeTemplatePdf(
-  calculation: Calculation,
-  { label, drawing, layout }: TiledTemplate,
+  { calculation, label, drawing, layout }: TiledTemplate,
   settings: DisplaySettings,
 ): Promise<Uint8Array> {
   const title = `${getVariant(calculation.request).calculator.name}: ${label}`;

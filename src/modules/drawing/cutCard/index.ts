@@ -1,1 +1,1 @@
-export {};
+export { drawPiece } from './drawPiece';

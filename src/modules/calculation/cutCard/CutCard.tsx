@@ -1,0 +1,97 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { FigureText } from '../../../components/FigureText';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { RADIUS, SPACING } from '../../../constants/theme';
+import { createStylesHook } from '../../../hooks/createStylesHook';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../../hooks/useFontScale';
+import { useSettings } from '../../../hooks/useSettings';
+import type { Calculation } from '../../../models/Calculation';
+import type { CutListEntry } from '../../../models/Member';
+import {
+  buildPieceFigure,
+  describePiece,
+  describePieceMarks,
+  describeSawCuts,
+  summarizeInputs,
+} from '../../calculators';
+import { FigureCanvas } from '../../canvas';
+import { toSpokenText } from '../../units';
+import { MarkRow } from './MarkRow';
+import { SawSettings } from './SawSettings';
+
+const DRAWING_HEIGHT = 184;
+const LARGE_TEXT_DRAWING_HEIGHT = 240;
+
+function listNotes({ hand, leftCount, rightCount, needsWallRelief }: CutListEntry): string[] {
+  const hasBothHands = leftCount > 0 && rightCount > 0;
+  return [
+    hand &&
+      `Drawn ${hand}-hand: its long point is on the ${hand} face, looking up the piece from its foot.` +
+        (hasBothHands ? ' The other hand is its mirror image.' : ''),
+    needsWallRelief && 'A lower corner meets the outside of the wall. Trim it to clear.',
+  ].filter((note) => typeof note === 'string');
+}
+
+export function CutCard({ calculation, entry }: { calculation: Calculation; entry: CutListEntry }) {
+  const styles = useStyles();
+  const { settings } = useSettings();
+  const isLargeText = useIsLargeText();
+  const figure = useMemo(() => buildPieceFigure(entry, settings), [entry, settings]);
+  const piece = describePiece(entry, settings);
+  const marks = describePieceMarks(entry, settings);
+  const summary = summarizeInputs(calculation, settings);
+  const stock = `${piece.size} from ${piece.stockLength} stock`;
+  const detailLines = [
+    [piece.tapeText, piece.quantity, stock],
+    [...summary.rows.filter(({ kind }) => kind === 'pitch').map(({ text }) => text), summary.detail],
+  ].map((parts) => parts.filter(Boolean).join(' · '));
+  useAnnouncement(`${piece.name} ${piece.mark}, ${toSpokenText(piece.lengthText)}`);
+
+  return (
+    <>
+      <AppText variant="caption" color="textMuted">
+        {piece.basis}
+      </AppText>
+      <FigureText variant="figureHero">{piece.lengthText}</FigureText>
+      {detailLines.map((line) => (
+        <AppText key={line} variant="secondary" color="textMuted" aria-label={toSpokenText(line)}>
+          {line}
+        </AppText>
+      ))}
+      <View style={styles.drawing}>
+        <FigureCanvas
+          figure={figure}
+          height={isLargeText ? LARGE_TEXT_DRAWING_HEIGHT : DRAWING_HEIGHT}
+        />
+      </View>
+      {listNotes(entry).map((note) => (
+        <AppText key={note} variant="caption" color="textMuted" style={styles.note}>
+          {note}
+        </AppText>
+      ))}
+      <SawSettings cuts={describeSawCuts(entry, settings)} />
+      {marks.length > 0 && <SectionHeader title="Mark it" />}
+      <Card>
+        {marks.map((mark) => (
+          <MarkRow key={mark.label} {...mark} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  drawing: {
+    marginTop: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  note: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+}));

@@ -1,0 +1,58 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { FigureText } from '../../../components/FigureText';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { RADIUS, SPACING } from '../../../constants/theme';
+import { createStylesHook } from '../../../hooks/createStylesHook';
+import type { SawCut } from '../../calculators';
+import { toSpokenText } from '../../units';
+
+function SettingTile({ label, text }: { label: string; text: string }) {
+  const styles = useStyles();
+  return (
+    <View accessible aria-label={`${label}, ${toSpokenText(text)}`} style={styles.tile}>
+      <AppText variant="caption" color="textMuted">
+        {label}
+      </AppText>
+      <FigureText variant="figureLarge">{text}</FigureText>
+    </View>
+  );
+}
+
+export function SawSettings({ cuts }: { cuts: SawCut[] }) {
+  const styles = useStyles();
+  return cuts.map(({ name, miter, bevel, sideCut, bevelNote }) => (
+    <Fragment key={name}>
+      <SectionHeader title={`Set the saw · ${name}`} />
+      <View style={styles.tiles}>
+        <SettingTile label="Miter, on the face" text={miter} />
+        <SettingTile label="Blade bevel" text={bevel} />
+      </View>
+      {sideCut && (
+        <AppText variant="caption" color="textMuted" style={styles.note}>
+          {`Side cut ${sideCut.text} from the length, on the top edge (${sideCut.squarePair}).`}
+        </AppText>
+      )}
+      {bevelNote !== undefined && (
+        <AppText variant="caption" color="accentText" style={styles.note}>
+          {bevelNote}
+        </AppText>
+      )}
+    </Fragment>
+  ));
+}
+
+const useStyles = createStylesHook((colors) => ({
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tile: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  note: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+}));

@@ -1,0 +1,48 @@
+import { encode } from 'html-entities';
+
+/** Markup that is already safe to insert. */
+export interface Html {
+  markup: string;
+}
+
+export type HtmlContent = Html | string | number | false | undefined | HtmlContent[];
+
+function toMarkup(content: HtmlContent): string {
+  if (content === undefined || content === false) return '';
+  if (Array.isArray(content)) return content.map(toMarkup).join('');
+  return typeof content === 'object' ? content.markup : encode(String(content));
+}
+
+/** A template tag that escapes every string put into it, so a user's text can never become markup. */
+export function html(literals: TemplateStringsArray, ...contents: HtmlContent[]): Html {
+  return { markup: literals.map((literal, index) => literal + toMarkup(contents[index])).join('') };
+}
+
+interface Column {
+  label: string;
+  /** Figures are right-aligned and never wrap. */
+  isFigure?: boolean;
+}
+
+/** The title is in the table's head, so it stays with the first row and repeats on each page. */
+export function renderTable(
+  heading: { title: string; note?: string },
+  columns: Column[],
+  rows: HtmlContent[][],
+): Html {
+  const getClass = (index: number) => (columns[index]?.isFigure ? 'figure' : '');
+  const renderRow = (cells: HtmlContent[]) =>
+    html`<tr>${cells.map((cell, index) => html`<td class="${getClass(index)}">${cell}</td>`)}</tr>`;
+  return html`<table>
+    <thead>
+      <tr><th class="title" colspan="${columns.length}">${heading.title}${renderDetail(heading.note)}</th></tr>
+      <tr>${columns.map(({ label }, index) => html`<th class="${getClass(index)}">${label}</th>`)}</tr>
+    </thead>
+    <tbody>${rows.map(renderRow)}</tbody>
+  </table>`;
+}
+
+/** A smaller line under a cell's main text. */
+export function renderDetail(text: string | undefined): HtmlContent {
+  return text !== undefined && html`<small>${text}</small>`;
+}
