@@ -26,14 +26,12 @@ function tileTemplates({ records }: SheetSource, paperSize: PaperSize, unitSyste
   const [record, secondRecord] = records;
   const calculation = record && !secondRecord ? calculate({ ...record, unitSystem }) : undefined;
   if (calculation?.status !== 'ok') return [];
-  return listTemplates(calculation).map(
-    ({ label, drawing }): TiledTemplate => ({
-      calculation,
-      label,
-      drawing,
-      layout: tileDrawing(drawing, paperSize),
-    }),
-  );
+  return listTemplates(calculation).map(({ label, drawing }): TiledTemplate => ({
+    calculation,
+    label,
+    drawing,
+    layout: tileDrawing(drawing, paperSize),
+  }));
 }
 
 function TemplateRow(props: { template: TiledTemplate; title: string; tasks: DocumentTasks }) {
@@ -98,7 +96,12 @@ export function TemplateList({ source, paperSize, tasks }: TemplateListProps) {
       <SectionHeader title="Full-size templates" style={styles.header} />
       <Card>
         {templates.map((template) => (
-          <TemplateRow key={template.label} template={template} title={source.title} tasks={tasks} />
+          <TemplateRow
+            key={template.label}
+            template={template}
+            title={source.title}
+            tasks={tasks}
+          />
         ))}
       </Card>
     </View>

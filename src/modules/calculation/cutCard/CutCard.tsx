@@ -48,7 +48,10 @@ export function CutCard({ calculation, entry }: { calculation: Calculation; entr
   const stock = `${piece.size} from ${piece.stockLength} stock`;
   const detailLines = [
     [piece.tapeText, piece.quantity, stock],
-    [...summary.rows.filter(({ kind }) => kind === 'pitch').map(({ text }) => text), summary.detail],
+    [
+      ...summary.rows.filter(({ kind }) => kind === 'pitch').map(({ text }) => text),
+      summary.detail,
+    ],
   ].map((parts) => parts.filter(Boolean).join(' · '));
   useAnnouncement(`${piece.name} ${piece.mark}, ${toSpokenText(piece.lengthText)}`);
 

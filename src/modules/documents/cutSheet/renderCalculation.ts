@@ -71,7 +71,9 @@ function renderTables(calculation: Calculation, settings: DisplaySettings): Html
       ...columns.map((column) => formatQuantity(column.kind, row[column.key] ?? NaN, settings)),
     ]);
     const figureColumns = columns.map(({ label }) => ({ label, isFigure: true }));
-    return rows.length > 0 && renderTable({ title, note }, [{ label: '#' }, ...figureColumns], rows);
+    return (
+      rows.length > 0 && renderTable({ title, note }, [{ label: '#' }, ...figureColumns], rows)
+    );
   });
 }
 

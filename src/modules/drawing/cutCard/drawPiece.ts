@@ -69,7 +69,9 @@ export function drawPiece(entry: CutListEntry): Drawing {
 
   const captions = [createCaption('topEdge', { x: left + depth * 0.6, y: overEdge }, 'Top edge')];
   if (outlines.seatLine) {
-    captions.push(createCaption('seatLength', { x: movePoint(outlines.seatLine[0]).x, y: underFace }));
+    captions.push(
+      createCaption('seatLength', { x: movePoint(outlines.seatLine[0]).x, y: underFace }),
+    );
   }
   if (head.cheeks.some(({ line }) => line !== 'square')) {
     captions.push(createCaption('miterAngle', { x: right - depth * 0.5, y: underFace }));

@@ -21,7 +21,12 @@ function listEdges(polygon: Point[]): [Point, Point][] {
 /** The stretches of x that hold a cut or a mark, and so must keep their true shape. */
 function listCutIntervals(outlines: PieceOutlines): Interval[] {
   const { face, topEdge, shortPointLines, heelLine } = outlines;
-  return [...listEdges(face), ...listEdges(topEdge), ...shortPointLines, ...(heelLine ? [heelLine] : [])]
+  return [
+    ...listEdges(face),
+    ...listEdges(topEdge),
+    ...shortPointLines,
+    ...(heelLine ? [heelLine] : []),
+  ]
     .filter(([from, to]) => Math.abs(from.y - to.y) > LENGTH_TOLERANCE)
     .map(([from, to]) => ({ start: Math.min(from.x, to.x), end: Math.max(from.x, to.x) }))
     .sort((first, second) => first.start - second.start);
