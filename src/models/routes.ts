@@ -20,6 +20,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** With `recordId`, it opens on that record's results. */
   Calculator: { calculatorId: string; recordId?: string };
+  /** Knowledge, pushed over a calculator so that Back returns to its results. */
+  CalculatorKnowledge: { calculatorId: string };
   CutCard: { request: CalculationRequest; mark: string };
   DrawingViewer: { request: CalculationRequest; viewId: string; selectedKey?: string };
 };

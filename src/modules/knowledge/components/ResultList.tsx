@@ -1,0 +1,105 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { SPACING } from '../../../constants/theme';
+import type { GlossaryTerm } from '../../../models/GlossaryTerm';
+import type { KnowledgeEntry } from '../../../models/KnowledgeEntry';
+import { useSheetSubject } from '../hooks/useSheetSubject';
+import type { ResultRow, ResultSection } from '../results/buildSections';
+import { flattenSections, type ListItem } from '../results/flattenSections';
+import { CalculatorLinkRow } from './CalculatorLinkRow';
+import { EntryMenu } from './EntryMenu';
+import { EntryRow } from './EntryRow';
+import { SectionCell } from './SectionCell';
+import { TermRow } from './TermRow';
+import { TermSheet } from './TermSheet';
+
+export type ResultListRef = FlashListRef<ListItem>;
+
+interface ResultListProps {
+  ref: Ref<ResultListRef>;
+  sections: ResultSection[];
+  bookmarkedIds: readonly string[];
+  header: ReactElement;
+  emptyState: ReactElement;
+  bottomInset: number;
+  onBookmarkChange: (entryId: string, isBookmarked: boolean) => void;
+  onCalculatorPress: (calculatorId: string) => void;
+}
+
+export function ResultList({
+  ref,
+  sections,
+  bookmarkedIds,
+  header,
+  emptyState,
+  bottomInset,
+  onBookmarkChange,
+  onCalculatorPress,
+}: ResultListProps) {
+  const items = useMemo(() => flattenSections(sections), [sections]);
+  const menu = useSheetSubject<KnowledgeEntry>();
+  const definition = useSheetSubject<GlossaryTerm>();
+
+  function renderRow(row: ResultRow) {
+    switch (row.type) {
+      case 'entry':
+        return (
+          <EntryRow
+            entry={row.entry}
+            tokens={row.tokens}
+            isBookmarked={bookmarkedIds.includes(row.entry.id)}
+            onBookmarkChange={onBookmarkChange}
+            onLongPress={menu.open}
+          />
+        );
+      case 'term':
+        return <TermRow term={row.term} tokens={row.tokens} onPress={definition.open} />;
+      case 'calculatorLink':
+        return <CalculatorLinkRow calculatorId={row.calculatorId} onPress={onCalculatorPress} />;
+    }
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={ref}
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ row }) => row.type}
+        renderItem={({ item }) => <SectionCell item={item}>{renderRow(item.row)}</SectionCell>}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={items.some(({ row }) => row.type === 'entry') ? LinkNote : null}
+        contentContainerStyle={{ paddingBottom: SPACING.xl + bottomInset }}
+        // New results start at the top instead of following a row that was in view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      {menu.subject && <EntryMenu entry={menu.subject} isOpen={menu.isOpen} onClose={menu.close} />}
+      {definition.subject && (
+        <TermSheet
+          term={definition.subject}
+          isOpen={definition.isOpen}
+          onClose={definition.close}
+        />
+      )}
+    </>
+  );
+}
+
+function LinkNote() {
+  return (
+    <AppText variant="caption" color="textMuted" style={styles.note}>
+      Entries open in your browser. If a page has moved, press and hold its entry for an archived
+      copy.
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingTop: SPACING.md, paddingHorizontal: SPACING.lg + SPACING.xs },
+});

@@ -1,0 +1,3 @@
+export { GlossaryText } from './GlossaryText';
+export { KnowledgeScreen } from './KnowledgeScreen';
+export { RelatedEntries } from './RelatedEntries';
