@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { SAVE_FAILED_MESSAGE } from '../../../constants/messages';
+import { SAVE_FAILED_MESSAGE } from '../../../constants/storageMessages';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 
