@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { RootStackParamList } from '../../models/routes';
 import { DrawingViewerScreen } from '../canvas';
+import { KnowledgeScreen } from '../knowledge';
 import { STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
@@ -12,6 +13,7 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="DrawingViewer" component={DrawingViewerScreen} />
+      <Stack.Screen name="CalculatorKnowledge" component={KnowledgeScreen} />
     </Stack.Navigator>
   );
 }

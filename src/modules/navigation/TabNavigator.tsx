@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 
 import type { TabParamList } from '../../models/routes';
 import { HomeScreen } from '../home';
+import { KnowledgeScreen } from '../knowledge';
 import { SettingsScreen } from '../settings';
 import { ProjectsNavigator } from './ProjectsNavigator';
 import { TabBar } from './TabBar';
@@ -15,6 +16,7 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Projects" component={ProjectsNavigator} />
+      <Tab.Screen name="Knowledge" component={KnowledgeScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
