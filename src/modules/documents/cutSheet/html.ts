@@ -26,14 +26,14 @@ interface Column {
 
 /** The title is in the table's head, so it stays with the first row and repeats on each page. */
 export function renderTable(
-  heading: { title: string; note?: string },
+  heading: { title: string; note?: string; className?: string },
   columns: Column[],
   rows: HtmlContent[][],
 ): Html {
   const getClass = (index: number) => (columns[index]?.isFigure ? 'figure' : '');
   const renderRow = (cells: HtmlContent[]) =>
     html`<tr>${cells.map((cell, index) => html`<td class="${getClass(index)}">${cell}</td>`)}</tr>`;
-  return html`<table>
+  return html`<table class="${heading.className}">
     <thead>
       <tr><th class="title" colspan="${columns.length}">${heading.title}${renderDetail(heading.note)}</th></tr>
       <tr>${columns.map(({ label }, index) => html`<th class="${getClass(index)}">${label}</th>`)}</tr>

@@ -53,7 +53,7 @@ function renderNotices(calculation: Calculation, settings: DisplaySettings): Htm
 function renderResults(calculation: Calculation, settings: DisplaySettings): HtmlContent {
   return describeResults(calculation, settings).map(({ title, rows }) =>
     renderTable(
-      { title },
+      { title, className: 'results' },
       [{ label: 'Result' }, { label: 'Found by' }, { label: 'Value', isFigure: true }],
       rows.map(({ label, hawkindaleCode, hint, formulaNote, bevelNote, text, squarePair }) => [
         [hawkindaleCode ? `${label} (${hawkindaleCode})` : label, renderDetail(hint)],

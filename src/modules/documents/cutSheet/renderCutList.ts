@@ -18,14 +18,20 @@ function renderPieceRow(entry: CutListEntry, settings: DisplaySettings): HtmlCon
     describeSawCuts(entry, settings).map(({ name, miter, bevel }) =>
       renderDetail(`${name}: ${miter} / ${bevel}`),
     ),
-    describePieceMarks(entry, settings).map(({ label, text }) => renderDetail(`${label} ${text}`)),
+    describePieceMarks(entry, settings).map(
+      ({ label, text }) => html`<span class="mark">${label} <strong>${text}</strong></span> `,
+    ),
   ];
 }
 
 export function renderCutList(cutList: CutListEntry[], settings: DisplaySettings): HtmlContent {
   if (cutList.length === 0) return undefined;
   return renderTable(
-    { title: 'Cut list', note: 'Lengths are along the top edge, with every deduction made.' },
+    {
+      title: 'Cut list',
+      note: 'Lengths are along the top edge, with every deduction made.',
+      className: 'pieces',
+    },
     [
       { label: 'Mark' },
       { label: 'Piece' },
@@ -55,7 +61,7 @@ export function renderLumberOrder(
       html`<b>${size}</b>`,
       html`<b>${stockLength}</b>`,
       html`<b>${count}</b>`,
-      [cuts.join('; '), renderDetail(warning)],
+      [cuts.map((cut) => html`<div>${cut}</div>`), renderDetail(warning)],
     ]),
   );
 }

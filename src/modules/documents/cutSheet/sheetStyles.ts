@@ -25,6 +25,12 @@ export function renderSheetStyles(paperSize: PaperSize): Html {
       .contents { margin: 4pt 0 0; overflow-wrap: anywhere; }
       .note { padding-left: 8pt; border-left: 2pt solid #000; white-space: pre-wrap; overflow-wrap: anywhere; }
       .notice { padding: 4pt 8pt; border: 0.75pt solid #000; }
+      .pieces td:not(:last-child) { white-space: nowrap; }
+      .results { break-inside: avoid; page-break-inside: avoid; }
+      .results td { padding-top: 2pt; padding-bottom: 2pt; }
+      .results td:first-child { width: 44%; }
+      .results td:last-child { width: 16%; }
+      .mark { display: inline-block; margin-right: 6pt; font-size: 8pt; }
       .tape { display: inline-block; min-width: 78pt; white-space: nowrap; }
       .new-page { break-before: page; page-break-before: always; }
       footer { margin-top: 12pt; font-size: 8pt; }`,

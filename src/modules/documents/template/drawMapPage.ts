@@ -12,7 +12,7 @@ const MAX_MAP_SCALE = 0.25;
 const INSTRUCTIONS = [
   'Print at actual size (100%), never "fit to page", and check the ruler below with your tape.',
   'Trim each page to its gray frame and match the crosses. Pages that the curve misses are left out.',
-  'On a long curve, place each page from zero with the two measurements in its footer.',
+  'On a long curve, place each page from zero with the two measurements at its corner.',
 ].join('\n');
 
 /** Maps the drawing's coordinates to the page, so that every tile fits under the heading. */

@@ -58,9 +58,27 @@ function drawNeighborLabels(page: TemplatePage, layout: TemplateLayout, tile: Ti
   }
 }
 
-export function drawTilePage(page: TemplatePage, layout: TemplateLayout, tile: Tile): void {
+/** Locates the tile with a tape, so that error does not add up from page to page. */
+function describeTilePosition({ origin }: Tile, settings: DisplaySettings): string {
+  const across = `${formatLength(Math.abs(origin.x), settings)} ${origin.x < 0 ? 'left' : 'right'}`;
+  const up = `${formatLength(Math.abs(origin.y), settings)} ${origin.y < 0 ? 'down' : 'up'}`;
+  return `This corner is ${across} and ${up} from zero.`;
+}
+
+export function drawTilePage(
+  page: TemplatePage,
+  layout: TemplateLayout,
+  tile: Tile,
+  settings: DisplaySettings,
+): void {
   drawAlignmentMarks(page, layout);
   drawNeighborLabels(page, layout, tile);
+  // Inside the frame, so that it survives trimming.
+  page.drawText(
+    `Page ${getPageNumber(layout, tile)}. ${describeTilePosition(tile, settings)}`,
+    { x: FRAME_ORIGIN.x + 0.2, y: FRAME_ORIGIN.y + 0.1 },
+    { size: 8 },
+  );
   for (const { points, isGuide } of tile.strokes) {
     const pagePoints = points.map(({ x, y }) => ({
       x: x - tile.origin.x + FRAME_ORIGIN.x,
@@ -68,11 +86,4 @@ export function drawTilePage(page: TemplatePage, layout: TemplateLayout, tile: T
     }));
     page.drawLine(pagePoints, isGuide ? 'guide' : 'curve');
   }
-}
-
-/** Locates the tile with a tape, so that error does not add up from page to page. */
-export function describeTilePosition({ origin }: Tile, settings: DisplaySettings): string {
-  const across = `${formatLength(Math.abs(origin.x), settings)} ${origin.x < 0 ? 'left' : 'right'}`;
-  const up = `${formatLength(Math.abs(origin.y), settings)} ${origin.y < 0 ? 'down' : 'up'}`;
-  return `Lower left cross: ${across}, ${up} from zero`;
 }

@@ -7,7 +7,7 @@ import type { TiledTemplate } from '../../../models/Template';
 import { describeInputs, getVariant } from '../../calculators';
 import { drawCheckRuler } from './drawCheckRuler';
 import { drawMapPage } from './drawMapPage';
-import { describeTilePosition, drawTilePage, getPageNumber } from './drawTilePage';
+import { drawTilePage, getPageNumber } from './drawTilePage';
 import { TemplatePage } from './TemplatePage';
 
 const INPUTS_PER_LINE = 4;
@@ -45,8 +45,7 @@ export async function writeTemplatePdf(
   const inputLines = listInputLines(calculation, settings);
   drawMapPage(addPage(1, 'Map, not to scale'), layout, { title, inputLines, drawing });
   for (const tile of layout.tiles) {
-    const caption = `${label} · ${describeTilePosition(tile, settings)}`;
-    drawTilePage(addPage(getPageNumber(layout, tile), caption), layout, tile);
+    drawTilePage(addPage(getPageNumber(layout, tile), title), layout, tile, settings);
   }
   return pdf.save();
 }

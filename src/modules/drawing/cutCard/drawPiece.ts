@@ -4,8 +4,7 @@ import type { Point } from '../../../models/Geometry';
 import type { CutListEntry } from '../../../models/Member';
 import { type Shortening, shortenPiece } from './shortenPiece';
 
-/** In depths of the stock: the longest plain stretch drawn, and the space above the top edge view. */
-const MAX_GAP = 3.4;
+/** In depths of the stock: the space between the face and the view of the top edge. */
 const VIEW_SPACING = 1.3;
 
 /** The draftsman's zigzag, which says that the piece is longer than it is drawn. */
@@ -58,7 +57,7 @@ function createCaption(key: string, point: Point, text?: string): Annotation {
  */
 export function drawPiece(entry: CutListEntry): Drawing {
   const { outlines, depth, thickness, head } = entry;
-  const shortening = shortenPiece(outlines, MAX_GAP * depth);
+  const shortening = shortenPiece(outlines, depth);
   const { movePoint } = shortening;
   const edgeTop = -depth * (1 + VIEW_SPACING);
   const topEdge = outlines.topEdge.map(({ x, y }) => movePoint({ x, y: edgeTop - thickness + y }));

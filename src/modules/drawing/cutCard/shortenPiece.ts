@@ -2,6 +2,10 @@ import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { Point } from '../../../models/Geometry';
 import type { PieceOutlines } from '../../../models/Member';
 
+/** In depths of the stock: how long the longest plain stretch is drawn, and any other. */
+const MAX_BODY_DEPTHS = 5;
+const MAX_TAIL_DEPTHS = 1.8;
+
 interface Interval {
   start: number;
   end: number;
@@ -32,23 +36,30 @@ function listCutIntervals(outlines: PieceOutlines): Interval[] {
     .sort((first, second) => first.start - second.start);
 }
 
-function listLongGaps(intervals: Interval[], maxGap: number): Interval[] {
+function listGaps(intervals: Interval[]): Interval[] {
   const gaps: Interval[] = [];
   let reach = intervals[0]?.end ?? 0;
   for (const { start, end } of intervals) {
-    if (start - reach > maxGap) gaps.push({ start: reach, end: start });
+    if (start > reach) gaps.push({ start: reach, end: start });
     reach = Math.max(reach, end);
   }
   return gaps;
 }
 
-/** Shortens each plain stretch of a piece to `maxGap`, so that its cuts can be drawn large and true. */
-export function shortenPiece(outlines: PieceOutlines, maxGap: number): Shortening {
-  const gaps = listLongGaps(listCutIntervals(outlines), maxGap);
+/** Shortens each plain stretch of a piece, so that its cuts can be drawn large and true. */
+export function shortenPiece(outlines: PieceOutlines, depth: number): Shortening {
+  const gaps = listGaps(listCutIntervals(outlines))
+    .sort((first, second) => second.end - second.start - (first.end - first.start))
+    .map(({ start, end }, index) => ({
+      start,
+      end,
+      removedLength: end - start - depth * (index === 0 ? MAX_BODY_DEPTHS : MAX_TAIL_DEPTHS),
+    }))
+    .filter(({ removedLength }) => removedLength > 0);
   const moveX = (x: number) =>
-    gaps.reduce((movedX, { start, end }) => {
+    gaps.reduce((movedX, { start, end, removedLength }) => {
       const fractionPassed = Math.min(1, Math.max(0, (x - start) / (end - start)));
-      return movedX - fractionPassed * (end - start - maxGap);
+      return movedX - fractionPassed * removedLength;
     }, x);
   return {
     movePoint: ({ x, y }) => ({ x: moveX(x), y }),
