@@ -122,7 +122,8 @@ export function frameGableRoof(design: GableRoofDesign, unitSystem: UnitSystem):
       ...placePlates([front, back], design.plateWidth),
       ...(buildingLength === undefined ? ridges : []),
     ],
-    hasRoomForStock: run >= design.plateWidth && length >= design.rafterThickness,
+    hasRoomForStock:
+      run - ridgeThickness / 2 >= design.plateWidth && length >= design.rafterThickness,
     cutListNotices: [
       ...(buildingLength === undefined ? [ONE_PAIR_NOTICE] : []),
       ...(ridgeThickness > 0 ? listDepthNotices('ridge', ridgeDepth, minimumDepth) : []),

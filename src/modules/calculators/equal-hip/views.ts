@@ -1,15 +1,25 @@
+import { METRIC_SHEET_WIDTH, SHEET_WIDTH } from '../../../constants/framing';
 import type { DrawingView } from '../../../models/Solver';
+import { drawSheetCut } from '../../drawing';
+import { createStickView } from '../corner/stickView';
 import { drawCommonRafterElevation } from '../roof/commonRafterElevation';
-import { createDetailView, getHipSection, getRidgeSection } from '../roof/detailView';
+import { createDetailView, getHipSection, getRidgeSection, HIP_DRAWERS } from '../roof/detailView';
 import { drawHipRoofPlan } from '../roof/hipRoofPlan';
 import { type EqualHipInputs, type EqualHipSolution, toHipRoofDesign } from './solver';
 
 const PLAN_KEYS = {
   run: 'run',
-  span: 'span',
   planAngle: 'planAngle',
   keysByMark: { J1: ['jackDifference'], J2: ['jackDifference'], R: ['ridgeLength'] },
 };
+
+const stickView = createStickView({
+  drawers: {
+    ...HIP_DRAWERS,
+    sheathingOffset: ({ key, value }) => drawSheetCut(key, value, SHEET_WIDTH),
+    metricSheathingOffset: ({ key, value }) => drawSheetCut(key, value, METRIC_SHEET_WIDTH),
+  },
+});
 
 export const views: DrawingView<EqualHipInputs, EqualHipSolution>[] = [
   {
@@ -26,12 +36,15 @@ export const views: DrawingView<EqualHipInputs, EqualHipSolution>[] = [
     draw: ({ run }, solution, selectedKey) =>
       drawCommonRafterElevation(solution, solution.planes.front, run, selectedKey),
   },
-  createDetailView((inputs: EqualHipInputs) => ({
-    ridge: getRidgeSection(inputs),
-    hip: getHipSection(inputs),
-    pitch: inputs.pitch,
-    overhang: inputs.overhang,
-    lumber: inputs,
-    tailKey: 'tailLength',
-  })),
+  createDetailView(
+    (inputs: EqualHipInputs) => ({
+      ridge: getRidgeSection(inputs),
+      hip: getHipSection(inputs),
+      pitch: inputs.pitch,
+      overhang: inputs.overhang,
+      lumber: inputs,
+      tailKey: 'tailLength',
+    }),
+    stickView,
+  ),
 ];

@@ -13,6 +13,15 @@ export function resolveRun({ run, span = NaN }: { run?: number; span?: number })
   return { run: resolvedRun, span: 2 * resolvedRun };
 }
 
+/** The top of the ridge is level with the long point of a common that is `cutLength` long. */
+export function calculateRidgeHeight(
+  heightAbovePlate: number,
+  pitch: number,
+  cutLength: number | undefined,
+) {
+  return cutLength && heightAbovePlate + cutLength * sinDegrees(pitch);
+}
+
 /** The outputs of `catalogs/rafter.json`. `cutLength` is measured from the member, if it can be cut. */
 export function getCommonRafterValues(inputs: CommonRafterInputs, cutLength: number | undefined) {
   const { pitch, run, overhang, seatLength, heightAbovePlate } = inputs;
@@ -25,6 +34,6 @@ export function getCommonRafterValues(inputs: CommonRafterInputs, cutLength: num
     commonLevelAngle: 90 - pitch,
     seatLength,
     heightAbovePlate,
-    ridgeHeight: cutLength && heightAbovePlate + cutLength * sinDegrees(pitch),
+    ridgeHeight: calculateRidgeHeight(heightAbovePlate, pitch, cutLength),
   };
 }

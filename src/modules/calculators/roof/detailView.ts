@@ -1,11 +1,46 @@
+import type { Drawing } from '../../../models/Drawing';
 import type { DrawingView } from '../../../models/Solver';
-import { drawRafterDetail, type RafterDetail } from '../../drawing';
+import { drawHipSection, drawRafterDetail, type RafterDetail } from '../../drawing';
+import type { StickAngle, StickDrawer } from '../corner/stickDrawers';
 import { createStickView } from '../corner/stickView';
 
-/** The rafter's cuts at true scale, or the selected angle on its stick. */
+/** The section of a hip between equal pitches, which has no shift and no sides to name. */
+function drawCenteredHip({ value: hipDrop, getValue }: StickAngle): Drawing {
+  const edgeOffset = getValue('hipThickness') / 2;
+  const { shapes, annotations } = drawHipSection({
+    mainEdgeOffset: edgeOffset,
+    adjacentEdgeOffset: edgeOffset,
+    hipShift: 0,
+    hipDrop,
+  });
+  return {
+    shapes: shapes.filter(({ keys }) => !keys?.includes('hipShift')),
+    annotations: annotations.filter(({ key }) => key === 'hipDrop' || key === 'hipThickness'),
+  };
+}
+
+function drawHipBirdsmouth({ key, value, getValue }: StickAngle): Drawing {
+  const lumber = {
+    rafterThickness: getValue('hipThickness'),
+    rafterDepth: getValue('hipDepth'),
+    plateWidth: getValue('plateWidth'),
+    heightAbovePlate: value,
+  };
+  const pitch = getValue('hipPlumbAngle');
+  const overhang = getValue('overhang');
+  return drawRafterDetail({ pitch, overhang, lumber, heightKey: key, seatKeys: [] }, key);
+}
+
+/** The hip's results that are not angles, for `createStickView`. */
+export const HIP_DRAWERS: Record<string, StickDrawer> = {
+  hipDrop: drawCenteredHip,
+  hipHeightAbovePlate: drawHipBirdsmouth,
+};
+
+/** The rafter's cuts at true scale, or what `stickView` draws for the selected result. */
 export function createDetailView<Inputs extends object>(
   getDetail: (inputs: Inputs, selectedKey: string | undefined) => RafterDetail,
-  stickView: DrawingView = createStickView(),
+  stickView: DrawingView = createStickView({ drawers: HIP_DRAWERS }),
 ): DrawingView<Inputs> {
   return {
     id: 'detail',
@@ -13,10 +48,10 @@ export function createDetailView<Inputs extends object>(
     description:
       'A close view of the selected cut. The rafter stands {heightAbovePlate} above the plate at its heel.',
     draw(inputs, solution, selectedKey) {
-      const stick =
-        selectedKey === undefined ? undefined : stickView.draw(inputs, solution, selectedKey);
-      const hasSelectedAngle = stick?.annotations.some(({ key }) => key === selectedKey);
-      return stick && hasSelectedAngle ? stick : drawRafterDetail(getDetail(inputs, selectedKey));
+      const isResultSelected = selectedKey !== undefined && selectedKey in solution.values;
+      const stick = isResultSelected ? stickView.draw(inputs, solution, selectedKey) : undefined;
+      if (stick?.annotations.some(({ key }) => key === selectedKey)) return stick;
+      return drawRafterDetail(getDetail(inputs, selectedKey), selectedKey);
     },
   };
 }

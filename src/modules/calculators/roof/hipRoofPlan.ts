@@ -7,7 +7,6 @@ import { createRectangle, intersectPlanes } from '../../geometry';
 /** The keys that differ between the hip roof calculators. */
 interface HipRoofPlanKeys {
   run: string;
-  span: string;
   planAngle: string;
   keysByMark: Record<string, string[]>;
 }
@@ -73,7 +72,7 @@ export function drawHipRoofPlan(
     shapes: openRidge,
     annotations: [
       ...createDimension(keys.run, [frontRight, { x: length, y: mainRun }], 'right', true),
-      ...createDimension(keys.span, [frontRight, { x: length, y: span }], 'right'),
+      ...createDimension('span', [frontRight, { x: length, y: span }], 'right'),
       ...(right ? createDimension('buildingLength', [front.from, frontRight], 'bottom', true) : []),
       ...createDimension('overhang', [{ x: length, y: -overhang }, frontRight], 'right'),
       ...createDimension('rafterSpacing', [firstJack, frontCommon], 'bottom'),

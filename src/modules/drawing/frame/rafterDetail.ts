@@ -1,8 +1,7 @@
 import { PLATE_DEPTH } from '../../../constants/framing';
-import type { Drawing, Shape } from '../../../models/Drawing';
+import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
 import type { RafterLumber } from '../../../models/Frame';
-import type { Point, Vector3 } from '../../../models/Geometry';
-import type { LumberSize } from '../../../models/Member';
+import type { Point } from '../../../models/Geometry';
 import { calculateSeatLength, createRoofPlane, placeRafter } from '../../framing';
 import {
   cosDegrees,
@@ -13,29 +12,30 @@ import {
 } from '../../geometry';
 import { mergeDrawings } from '../curves';
 import { outlineProfile } from './frameElevation';
+import { drawSection, drawSectionRow, listSectionKeys, type LumberSection } from './lumberSections';
 import { createDimension } from './slopeTriangle';
-
-/** A piece drawn end on. Its dimensions have the keys `${key}Thickness` and `${key}Depth`. */
-interface DetailSection extends LumberSize {
-  key: string;
-  caption: string;
-}
 
 export interface RafterDetail {
   pitch: number;
   overhang: number;
-  lumber: RafterLumber;
+  lumber: Omit<RafterLumber, 'seatLength'>;
   /** What the top cut bears on. */
-  ridge?: DetailSection;
-  hip?: DetailSection;
+  ridge?: LumberSection;
+  hip?: LumberSection;
   /** The keys of the seat, when they are not just `seatLength`. The first is always shown. */
   seatKeys?: string[];
+  /** The key of the height on the heel line, when it is not `heightAbovePlate`. */
+  heightKey?: string;
   tailKey?: string;
+  /** Blocking on top of the plate, drawn with the key `plateHeightDifference`. */
+  plateRaise?: number;
+  /** Names the rafter's side of the roof. */
+  caption?: string;
 }
 
 /** Lengths along the slope, in rafter depths: the longest tail shown whole, and the rafter's stub. */
-const MAX_TAIL_DEPTHS = 4;
-const STUB_DEPTHS = 2.5;
+const MAX_TAIL_DEPTHS = 2.5;
+const STUB_DEPTHS = 2;
 
 /** The zigzag across a rafter that is drawn shorter than it is. */
 function drawBreakLine(top: Point, pitch: number, depth: number): Shape {
@@ -55,67 +55,61 @@ function drawBreakLine(top: Point, pitch: number, depth: number): Shape {
   return { role: 'wall', points };
 }
 
-function drawSection(section: DetailSection | undefined, topLeft: Point): Drawing {
-  if (!section?.thickness) return { shapes: [], annotations: [] };
-  const { key, caption, thickness, depth } = section;
-  const topRight = { x: topLeft.x + thickness, y: topLeft.y };
-  const bottomRight = { x: topRight.x, y: topLeft.y - depth };
-  const keys = [`${key}Thickness`, `${key}Depth`];
-  const points = createRectangle(topLeft.x, bottomRight.y, topRight.x, topLeft.y);
-  const captionPoint = { x: topLeft.x + thickness / 2, y: bottomRight.y - depth / 4 };
+/** The top of the plate is y = 0, and the outside of the wall x = 0. */
+function drawWall({ lumber: { plateWidth }, plateRaise = 0 }: RafterDetail): Drawing {
+  const plateBottom = -plateRaise - PLATE_DEPTH;
+  const plate = createRectangle(0, plateBottom, plateWidth, -plateRaise);
+  const blocking = createRectangle(0, -plateRaise, plateWidth, 0);
+  const studSides = [0, plateWidth].map((x): Shape => ({
+    role: 'guide',
+    points: [
+      { x, y: plateBottom },
+      { x, y: plateBottom - PLATE_DEPTH / 2 },
+    ],
+  }));
+  const insideCorner = { x: plateWidth, y: 0 };
   return {
-    shapes: [{ role: 'stock', isClosed: true, points, keys }],
+    shapes: [
+      { role: 'wall', isClosed: true, points: plate, keys: ['plateWidth'] },
+      { role: 'wall', isClosed: true, points: plateRaise > 0 ? blocking : [] },
+      ...studSides,
+    ],
     annotations: [
-      ...createDimension(keys[0], [topLeft, topRight], 'aligned'),
-      ...(key === 'rafter' ? [] : createDimension(keys[1], [topRight, bottomRight], 'aligned')),
-      {
-        type: 'caption',
-        key: `${key}Caption`,
-        text: caption,
-        point: captionPoint,
-        isPermanent: true,
-      },
+      ...createDimension('plateWidth', [{ x: 0, y: 0 }, insideCorner], 'bottom'),
+      ...createDimension(
+        'plateHeightDifference',
+        [insideCorner, { x: plateWidth, y: -plateRaise }],
+        'aligned',
+        true,
+      ),
     ],
   };
 }
 
-function drawBirdsmouth(detail: RafterDetail, seatLength: number): Drawing {
-  const { plateWidth, heightAbovePlate } = detail.lumber;
+function markBirdsmouth(detail: RafterDetail, seatLength: number): Drawing {
+  const { heightKey = 'heightAbovePlate', seatKeys = ['seatLength'] } = detail;
   const corner = { x: 0, y: 0 };
-  const heel = { x: 0, y: heightAbovePlate };
-  const plateBottom = [0, plateWidth].map((x) => ({ x, y: -PLATE_DEPTH }));
+  const heel = { x: 0, y: detail.lumber.heightAbovePlate };
   return {
-    shapes: [
-      {
-        role: 'wall',
-        isClosed: true,
-        points: createRectangle(0, -PLATE_DEPTH, plateWidth, 0),
-        keys: ['plateWidth'],
-      },
-      ...plateBottom.map((point): Shape => ({
-        role: 'wall',
-        points: [point, { x: point.x, y: 2 * point.y }],
-      })),
-      { role: 'layoutLine', points: [corner, heel] },
-    ],
+    shapes: [{ role: 'layoutLine', points: [corner, heel], keys: [heightKey] }],
     annotations: [
-      ...createDimension('heightAbovePlate', [corner, heel], 'left', true),
-      ...createDimension('plateWidth', [corner, { x: plateWidth, y: 0 }], 'bottom'),
-      ...(detail.seatKeys ?? ['seatLength']).flatMap((key, index) =>
+      ...createDimension(heightKey, [corner, heel], 'left', true),
+      ...seatKeys.flatMap((key, index) =>
         createDimension(key, [corner, { x: seatLength, y: 0 }], 'bottom', index === 0),
       ),
     ],
   };
 }
 
-/** A common rafter's tail, birdsmouth and top cut at true scale, with its middle left out. */
-export function drawRafterDetail(detail: RafterDetail): Drawing {
-  const { pitch, lumber, ridge, hip, tailKey } = detail;
+function drawProfile(detail: RafterDetail): Drawing {
+  const { pitch, lumber, ridge, tailKey, caption } = detail;
   const { rafterThickness: thickness, rafterDepth: depth, heightAbovePlate } = lumber;
   const [cosine, sine] = [cosDegrees(pitch), sinDegrees(pitch)];
   const seatLength = calculateSeatLength(lumber, pitch);
-  const overhang = Math.min(detail.overhang, MAX_TAIL_DEPTHS * depth * cosine);
-  const stubRun = STUB_DEPTHS * depth * cosine;
+  // A steep plumb cut reaches far down the slope, and a break line must clear it.
+  const plumbCutRun = depth * sine;
+  const overhang = Math.min(detail.overhang, MAX_TAIL_DEPTHS * depth * cosine + plumbCutRun / 2);
+  const stubRun = STUB_DEPTHS * depth * cosine + plumbCutRun;
   const run = Math.max(seatLength, lumber.plateWidth) + stubRun;
   const getTop = (x: number) => ({ x, y: heightAbovePlate + x * tanDegrees(pitch) });
 
@@ -131,39 +125,54 @@ export function drawRafterDetail(detail: RafterDetail): Drawing {
     position: 0,
     head: [createPlumbPlane({ x: run, y: 0 }, roofPlane.inward)],
   });
-  const profile = outlineProfile(rafter, ({ x, z }: Vector3) => ({ x, y: z }));
-
-  // Square lines across the rafter start far enough down the top edge to clear the top cut.
-  const getSquareTop = (bottomX: number) => getTop(bottomX - depth * sine);
-  const depthTop = getSquareTop(run - stubRun * 0.2);
-  const depthBottom = { x: depthTop.x + depth * sine, y: depthTop.y - depth * cosine };
   const isTailWhole = overhang === detail.overhang;
-  const breakTops = [
-    getSquareTop(run - stubRun * 0.6),
-    ...(isTailWhole ? [] : [getSquareTop(-overhang / 2)]),
-  ];
-
-  const sectionLeft = run + (ridge?.thickness ?? 0) + depth * 1.5;
-  const sectionTop = getTop(run).y;
+  const breakRuns = [run - stubRun / 2, ...(isTailWhole ? [] : [-overhang / 2])];
+  const peak = getTop(run);
+  const captions: Annotation[] = caption
+    ? [
+        {
+          type: 'caption',
+          key: 'side',
+          text: caption,
+          point: { x: 0, y: peak.y },
+          isPermanent: true,
+        },
+      ]
+    : [];
   return mergeDrawings(
     {
       shapes: [
-        { role: 'stock', isClosed: true, points: profile },
-        ...breakTops.map((top) => drawBreakLine(top, pitch, depth)),
+        {
+          role: 'stock',
+          isClosed: true,
+          points: outlineProfile(rafter, ({ x, z }) => ({ x, y: z })),
+        },
+        ...breakRuns.map((x) => drawBreakLine(getTop(x - plumbCutRun / 2), pitch, depth)),
       ],
       annotations: [
-        ...createDimension('rafterDepth', [depthTop, depthBottom], 'aligned'),
-        ...(isTailWhole
-          ? createDimension(tailKey, [getTop(-overhang), getTop(0)], 'aligned', true)
-          : []),
+        ...(isTailWhole ? createDimension(tailKey, [getTop(-overhang), getTop(0)], 'aligned') : []),
+        ...captions,
       ],
     },
-    drawBirdsmouth(detail, seatLength),
-    drawSection(ridge, getTop(run)),
-    drawSection(
-      { key: 'rafter', caption: 'Rafter', thickness, depth },
-      { x: sectionLeft, y: sectionTop },
-    ),
-    drawSection(hip, { x: sectionLeft + thickness + depth * 1.5, y: sectionTop }),
+    drawWall(detail),
+    markBirdsmouth(detail, seatLength),
+    ...(ridge?.thickness
+      ? [drawSection(ridge, peak, { x: run + ridge.thickness / 2, y: peak.y + depth / 3 })]
+      : []),
   );
+}
+
+/**
+ * A common rafter's tail, birdsmouth and top cut at true scale, with its middle left out. While a
+ * thickness or depth is selected, it shows the stock end on instead.
+ */
+export function drawRafterDetail(detail: RafterDetail, selectedKey: string | undefined): Drawing {
+  const { rafterThickness: thickness, rafterDepth: depth } = detail.lumber;
+  const sections = [
+    { key: 'rafter', caption: 'Rafter', thickness, depth },
+    detail.hip,
+    detail.ridge,
+  ].flatMap((section) => (section?.thickness ? [section] : []));
+  const isSizeSelected = sections.flatMap(listSectionKeys).some((key) => key === selectedKey);
+  return isSizeSelected ? drawSectionRow(sections) : drawProfile(detail);
 }

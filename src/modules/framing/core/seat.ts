@@ -54,14 +54,17 @@ export function resolveSharedSeat(given: GivenRafterLumber, pitches: number[]): 
 /** Refuses a typed seat that cuts through the rafter, or that leaves a side with no seat. */
 export function validateSeat(lumber: RafterLumber, pitches: number[]): InputError[] {
   const { rafterDepth, heightAbovePlate } = lumber;
+  const steepPitch = Math.max(...pitches);
   if (heightAbovePlate <= 0) {
-    const maximum = rafterDepth / sinDegrees(Math.max(...pitches));
+    const maximum = rafterDepth / sinDegrees(steepPitch);
     return [{ inputKey: 'seatLength', code: 'seatTooLong', parameters: { maximum } }];
   }
   const maximum = rafterDepth / cosDegrees(Math.min(...pitches));
   if (heightAbovePlate <= maximum) return [];
-  const code = 'heightAbovePlateTooLarge';
-  return [{ inputKey: 'heightAbovePlate', code, parameters: { maximum } }];
+  const minimum = calculateSeatLength({ rafterDepth, heightAbovePlate: maximum }, steepPitch);
+  return minimum > LENGTH_TOLERANCE
+    ? [{ inputKey: 'seatLength', code: 'noShallowSeat', parameters: { minimum, maximum } }]
+    : [{ inputKey: 'heightAbovePlate', code: 'heightAbovePlateTooLarge', parameters: { maximum } }];
 }
 
 function createWarning(code: string, parameters: Notice['parameters']): Notice {

@@ -164,7 +164,7 @@ export function frameHipRoof(
       ...listedRidges,
     ],
     context: [...placeContext(design, roofPlanes, ends), ...(right ? [] : ridges)],
-    hasRoomForStock: Math.min(mainRun, adjacentRun) >= design.plateWidth,
+    hasRoomForStock: Math.min(mainRun - ridgeThickness / 2, start) >= design.plateWidth,
     cutListNotices: listCutListNotices(design, isPairMoved),
   });
 

@@ -1,0 +1,142 @@
+import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
+import type { Annotation } from '../../../models/Drawing';
+import type { DrawingView } from '../../../models/Solver';
+import {
+  createDimension,
+  drawFrameElevation,
+  drawHipSection,
+  drawSlopeTriangle,
+  mergeDrawings,
+  type RafterDetail,
+} from '../../drawing';
+import { placeHipStock, solveHipCorner, tanDegrees } from '../../geometry';
+import type { StickDrawer } from '../corner/stickDrawers';
+import { createStickView, MAIN_AND_ADJACENT } from '../corner/stickView';
+import { createDetailView, getHipSection, getRidgeSection, HIP_DRAWERS } from '../roof/detailView';
+import { drawHipRoofPlan, locateHipHeel } from '../roof/hipRoofPlan';
+import type { IrregularHipInputs } from './inputs';
+import type { IrregularHipSolution } from './solver';
+
+type View = DrawingView<IrregularHipInputs, IrregularHipSolution>;
+
+const PLAN_KEYS = {
+  run: 'mainRun',
+  planAngle: 'mainPlanAngle',
+  keysByMark: {
+    M1: ['mainJackDifference'],
+    M2: ['mainJackDifference'],
+    A1: ['adjacentJackDifference'],
+    A2: ['adjacentJackDifference'],
+    R: ['ridgeLength'],
+  },
+};
+
+const drawPlan: View['draw'] = (inputs, roof, selectedKey) => {
+  const { mainRun, adjacentRun, span } = inputs;
+  const { front } = roof.planes;
+  const heel = locateHipHeel(roof);
+  const peak = { x: adjacentRun, y: mainRun };
+  const mainCenter = { x: Math.max(adjacentRun, front.wallLength / 2), y: 1.5 * mainRun };
+  const annotations: Annotation[] = [
+    {
+      type: 'callout',
+      key: 'mainPitch',
+      points: [
+        { ...mainCenter, y: span },
+        { ...mainCenter, y: mainRun },
+      ],
+      isPermanent: true,
+    },
+    {
+      type: 'callout',
+      key: 'adjacentPitch',
+      points: [{ x: 0, y: mainRun }, peak],
+      isPermanent: true,
+    },
+    {
+      type: 'angle',
+      key: 'adjacentPlanAngle',
+      vertex: heel,
+      from: { x: heel.x, y: mainRun },
+      to: peak,
+    },
+    ...createDimension('adjacentRun', [{ x: 0, y: span }, peak], 'top', true),
+    ...createDimension('hipCornerOffset', [front.from, heel], heel.x > heel.y ? 'bottom' : 'left'),
+  ];
+  return mergeDrawings(drawHipRoofPlan(inputs, roof, PLAN_KEYS, selectedKey), {
+    shapes: [],
+    annotations,
+  });
+};
+
+/** Looks along the main wall, or along the end wall while something of that side is selected. */
+const drawElevation: View['draw'] = (inputs, roof, selectedKey) => {
+  const isAdjacent = /^(adjacent|K$|A\d)/.test(selectedKey ?? '');
+  const side = isAdjacent ? 'adjacent' : 'main';
+  const roofPlane = isAdjacent ? roof.planes.left : roof.planes.front;
+  const { values } = roof;
+  return mergeDrawings(
+    drawFrameElevation(roof, roofPlane, { selectedKey }),
+    drawSlopeTriangle(roofPlane, {
+      run: inputs[`${side}Run`],
+      keys: {
+        pitch: `${side}Pitch`,
+        run: `${side}Run`,
+        rise: isAdjacent ? undefined : 'rise',
+        lineLength: `${side}CommonLength`,
+        tailLength: `${side}TailLength`,
+      },
+      cutLengths: { [`${side}CommonCutLength`]: values[`${side}CommonCutLength`] },
+      heights: isAdjacent ? {} : { ridgeHeight: values.ridgeHeight },
+    }),
+  );
+};
+
+/** The steeper side has the raised plate and the typed seat, so it shows unless the other is selected. */
+function getDetail(inputs: IrregularHipInputs, selectedKey: string | undefined): RafterDetail {
+  const { mainPitch, adjacentPitch, overhang } = inputs;
+  const [steepSide, shallowSide] =
+    mainPitch > adjacentPitch ? (['main', 'adjacent'] as const) : (['adjacent', 'main'] as const);
+  const side = selectedKey?.startsWith(shallowSide) ? shallowSide : steepSide;
+  const pitch = inputs[`${side}Pitch`];
+  return {
+    pitch,
+    overhang,
+    lumber: inputs,
+    ridge: getRidgeSection(inputs),
+    hip: getHipSection(inputs),
+    seatKeys: [`${side}SeatLength`, ...(side === steepSide ? ['seatLength'] : [])],
+    tailKey: `${side}TailLength`,
+    plateRaise: overhang * (tanDegrees(pitch) - tanDegrees(Math.min(mainPitch, adjacentPitch))),
+    caption: STICK_CAPTIONS[`${side}Side`],
+  };
+}
+
+const drawShiftedHip: StickDrawer = ({ getValue }) => {
+  const corner = solveHipCorner(getValue('mainPitch'), getValue('adjacentPitch'), 90);
+  return drawHipSection(placeHipStock(corner, getValue('hipThickness')));
+};
+
+export const views: View[] = [
+  {
+    id: 'plan',
+    label: 'Plan',
+    description:
+      'The roof from above: {mainPitch} along the ridge and {adjacentPitch} at the hip end.',
+    draw: drawPlan,
+  },
+  {
+    id: 'elevation',
+    label: 'Elevation',
+    description:
+      'The roof from the side of a common rafter. It rises {rise} over a main run of {mainRun}.',
+    draw: drawElevation,
+  },
+  createDetailView(
+    getDetail,
+    createStickView({
+      sides: MAIN_AND_ADJACENT,
+      drawers: { ...HIP_DRAWERS, hipDrop: drawShiftedHip, hipShift: drawShiftedHip },
+    }),
+  ),
+];
