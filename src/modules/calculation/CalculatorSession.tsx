@@ -1,0 +1,96 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BackHeader } from '../../components/BackHeader';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { FORM_MESSAGES } from '../../constants/formMessages';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { getVariant } from '../calculators';
+import { ArithmeticPanel } from './arithmetic/ArithmeticPanel';
+import { BladeTransition } from './BladeTransition';
+import { CalculatorForm } from './form/CalculatorForm';
+import { useFormView } from './form/useFormView';
+import { CalculatorResults } from './results/CalculatorResults';
+import { ResultActions } from './results/ResultActions';
+import type { ResultsTab } from './results/resultsItems';
+import { useCalculatorSession, type SessionOptions } from './useCalculatorSession';
+import { VariantSelector } from './VariantSelector';
+
+/** An open calculator, once everything that it starts from has loaded. */
+export function CalculatorSession(options: SessionOptions) {
+  const openLink = useOpenLink();
+  const session = useCalculatorSession(options);
+  const { store, calculation } = session;
+  const variant = useFormView(store, (view) => view.variant);
+  const { calculator, definition } = getVariant({ calculatorId: options.calculatorId, variant });
+  // Both outlive the results, so that Edit and Calculate come back to the same tab and record.
+  const [tab, setTab] = useState<ResultsTab>('results');
+  const [record, setRecord] = useState(options.record);
+
+  function renderBody() {
+    if (session.isBladeSpinning) return <BladeTransition onFinish={session.stopBlade} />;
+    if (calculation) {
+      return (
+        <>
+          <CalculatorResults
+            calculation={calculation}
+            preferredTab={tab}
+            onSelectTab={setTab}
+            onEdit={session.editInputs}
+          />
+          <ResultActions calculation={calculation} record={record} onSaved={setRecord} />
+        </>
+      );
+    }
+    return (
+      <>
+        <VariantSelector
+          variants={calculator.variants}
+          variantId={variant}
+          onChange={(variantId) => store.dispatch({ type: 'selectVariant', variant: variantId })}
+        />
+        {definition.panel === 'form' && (
+          <CalculatorForm
+            store={store}
+            hasVariants={calculator.variants.length > 1}
+            warning={session.isRecordInvalid ? FORM_MESSAGES.invalidRecord : undefined}
+            onCalculate={session.submitForm}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen isFullWidth>
+      <BackHeader
+        title={calculator.name}
+        actions={
+          <>
+            <IconButton
+              icon={CircleQuestionMark}
+              label="Help"
+              onPress={() => openLink(calculator.helpUrl)}
+            />
+            <IconButton icon={RotateCcw} label="Reset" onPress={session.resetForm} />
+          </>
+        }
+      />
+      {renderBody()}
+      {calculator.variants.some(({ panel }) => panel === 'arithmetic') && (
+        // It stays mounted behind the other variants, so that its tape is kept.
+        <View style={definition.panel === 'arithmetic' ? styles.shown : styles.hidden}>
+          <ArithmeticPanel key={session.resetCount} />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  hidden: { display: 'none' },
+});

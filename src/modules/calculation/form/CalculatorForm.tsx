@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useFontScale';
+import { NoticeBanner } from '../NoticeBanner';
+import { useIsWideLayout } from '../useIsWideLayout';
+import { FieldList } from './FieldList';
+import { FormKeypad } from './FormKeypad';
+import type { FormStore } from './formStore';
+import { GuideDrawing } from './GuideDrawing';
+import { useDraftIdleTimer } from './useDraftIdleTimer';
+
+/** The header, the keypad and about four fields. The guide takes what they leave. */
+const RESERVED_HEIGHT = 590;
+const VARIANT_SELECTOR_HEIGHT = 58;
+const MIN_GUIDE_HEIGHT = 112;
+const MAX_GUIDE_HEIGHT = 220;
+
+/** Below this, a guide that stayed in view would leave no room for a field and its message. */
+const MIN_HEIGHT_FOR_FIXED_GUIDE = { normalText: 640, largeText: 740 };
+
+interface CalculatorFormProps {
+  store: FormStore;
+  hasVariants: boolean;
+  /** Shown above the fields. */
+  warning: string | undefined;
+  onCalculate: () => void;
+}
+
+export function CalculatorForm({ store, hasVariants, warning, onCalculate }: CalculatorFormProps) {
+  useDraftIdleTimer(store);
+  const isWide = useIsWideLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  const selectorHeight = hasVariants ? VARIANT_SELECTOR_HEIGHT : 0;
+  const safeHeight = useSafeAreaFrame().height - top - bottom - selectorHeight;
+  const textSize = useIsLargeText() ? 'largeText' : 'normalText';
+  const isGuideFixed = isWide || safeHeight >= MIN_HEIGHT_FOR_FIXED_GUIDE[textSize];
+  const height = Math.min(
+    MAX_GUIDE_HEIGHT,
+    Math.max(MIN_GUIDE_HEIGHT, safeHeight - RESERVED_HEIGHT),
+  );
+
+  const header = (
+    <>
+      {!isGuideFixed && <GuideDrawing store={store} style={{ height }} />}
+      {warning !== undefined && <NoticeBanner level="warning" text={warning} />}
+    </>
+  );
+  return (
+    <>
+      <View style={[styles.body, isWide && styles.wideBody]}>
+        {isGuideFixed && (
+          <GuideDrawing
+            store={store}
+            style={isWide ? styles.sideGuide : [styles.topGuide, { height }]}
+          />
+        )}
+        <View style={styles.body}>
+          <FieldList store={store} header={header} />
+        </View>
+      </View>
+      <FormKeypad store={store} onCalculate={onCalculate} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  wideBody: { flexDirection: 'row' },
+  topGuide: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  sideGuide: { flex: 1, marginLeft: SPACING.lg, marginBottom: SPACING.lg },
+});

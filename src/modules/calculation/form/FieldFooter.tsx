@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { SPACING } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useServices } from '../../../hooks/useServices';
+import { toSpokenText } from '../../units';
+import type { FormStore } from './formStore';
+import type { FieldView } from './formView';
+import { useFormView } from './useFormView';
+
+function describeCompactField({ isFocused, echo, hint }: FieldView): string {
+  return isFocused ? [echo && `= ${echo}`, hint].filter(Boolean).join(' · ') : '';
+}
+
+interface FieldFooterProps {
+  store: FormStore;
+  fieldKey: string;
+  isCompact: boolean;
+}
+
+/** The line under a field: its error, or the echo and hint that a compact field has no room for. */
+export function FieldFooter({ store, fieldKey, isCompact }: FieldFooterProps) {
+  const { haptics } = useServices();
+  const field = useFormView(store, (view) => view.fields[fieldKey]);
+  const error = field?.message?.tone === 'error' ? field.message.text : undefined;
+
+  useAnnouncement(field && error && toSpokenText(`${field.label}: ${error}`));
+  useEffect(() => {
+    if (error !== undefined) haptics.playError();
+  }, [error, haptics]);
+
+  const text = field?.message?.text ?? (field && isCompact ? describeCompactField(field) : '');
+  if (text === '') return null;
+  return (
+    <AppText
+      variant={field?.message ? 'secondary' : 'caption'}
+      color={error === undefined ? 'textMuted' : 'error'}
+      style={styles.footer}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { FigureText } from '../../../components/FigureText';
+import { Touchable } from '../../../components/Touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
+import { useSettings } from '../../../hooks/useSettings';
+import type { Calculation } from '../../../models/Calculation';
+import { getVariant, summarizeInputs } from '../../calculators';
+import { toSpokenText } from '../../units';
+
+interface InputSummaryProps {
+  calculation: Calculation;
+  onEdit: () => void;
+}
+
+/** The collapsed form. */
+export function InputSummary({ calculation, onEdit }: InputSummaryProps) {
+  const { settings } = useSettings();
+  const summary = summarizeInputs(calculation, settings);
+  const variantLabel = getVariant(calculation.request).definition.label;
+  const detail = [variantLabel, summary.detail].filter(Boolean).join(' · ');
+  const spokenInputs = [...summary.rows.map(({ label, text }) => `${label} ${text}`), detail];
+
+  return (
+    <View style={styles.summary}>
+      <View accessible aria-label={toSpokenText(spokenInputs.join(', '))} style={styles.inputs}>
+        <View style={styles.rows}>
+          {summary.rows.map(({ key, label, text }) => (
+            <View key={key} style={styles.row}>
+              <AppText variant="secondary" color="textMuted">
+                {label}
+              </AppText>
+              <FigureText variant="figureSmall">{text}</FigureText>
+            </View>
+          ))}
+        </View>
+        {detail !== '' && (
+          <AppText variant="caption" color="textMuted">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      <Touchable aria-label="Edit" onPress={onEdit} style={styles.edit}>
+        <AppText variant="heading" color="accentText" maxScale={1.5}>
+          Edit
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'flex-start', paddingBottom: SPACING.sm },
+  inputs: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: SPACING.xs },
+  rows: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  row: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 5,
+  },
+  edit: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACING.xs,
+  },
+});

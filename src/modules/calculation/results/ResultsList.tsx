@@ -1,0 +1,71 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../../constants/theme';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useSettings } from '../../../hooks/useSettings';
+import type { Calculation } from '../../../models/Calculation';
+import { listItems, type ResultsItem, type ResultsTab } from './resultsItems';
+import { ResultsListItem } from './ResultsListItem';
+import type { DrawingSelection } from './useDrawingSelection';
+
+interface ResultsListProps extends Pick<FlashListProps<ResultsItem>, 'onScroll'> {
+  calculation: Calculation;
+  tab: ResultsTab;
+  selection: DrawingSelection;
+  header: ReactElement;
+  width: number;
+  /** The height at the top of the list that a selection covers with the drawing. */
+  coveredHeight: number;
+}
+
+export function ResultsList(props: ResultsListProps) {
+  const { calculation, tab, selection, header, width, coveredHeight, onScroll } = props;
+  const navigation = useAppNavigation();
+  const { settings } = useSettings();
+  const listRef = useRef<FlashListRef<ResultsItem>>(null);
+  const items = useMemo(() => listItems(calculation, tab, settings), [calculation, tab, settings]);
+
+  function selectItem(key: string, index: number) {
+    selection.toggleSelection(key);
+    const list = listRef.current;
+    const layout = list?.getLayout(index);
+    if (!list || !layout || key === selection.selectedKey) return;
+    const maxOffset = list.getFirstItemOffset() + layout.y - coveredHeight;
+    if (list.getAbsoluteLastScrollOffset() > maxOffset) {
+      list.scrollToOffset({ offset: maxOffset, animated: true });
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="results-list"
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={({ item, index }) => (
+        <ResultsListItem
+          item={item}
+          cardWidth={width - 2 * SPACING.lg}
+          isSelected={item.key === selection.selectedKey}
+          onPress={() => selectItem(item.key, index)}
+          onOpenCutCard={() =>
+            navigation.navigate('CutCard', { request: calculation.request, mark: item.key })
+          }
+        />
+      )}
+      ListHeaderComponent={header}
+      // Another tab's rows replace these, and the list must not scroll to follow one of them.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onScroll={onScroll}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+});

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SPACING } from '../../../constants/theme';
+import { RelatedEntries } from '../../knowledge';
+import { NoticeBanner } from '../NoticeBanner';
+import { PieceItem } from './PieceItem';
+import { ResultItem } from './ResultItem';
+import type { ResultsItem } from './resultsItems';
+import { StepItem } from './StepItem';
+import { StationItem, TableHeader } from './TableItems';
+
+interface ResultsListItemProps {
+  item: ResultsItem;
+  cardWidth: number;
+  isSelected: boolean;
+  onPress: () => void;
+  onOpenCutCard: () => void;
+}
+
+export function ResultsListItem(props: ResultsListItemProps) {
+  const { item, cardWidth, isSelected, onPress, onOpenCutCard } = props;
+  const selectionProps = { isSelected, onPress };
+  switch (item.type) {
+    case 'heading':
+      return (
+        <>
+          <SectionHeader title={item.title} />
+          {item.note !== undefined && (
+            <AppText variant="secondary" color="textMuted" style={styles.note}>
+              {item.note}
+            </AppText>
+          )}
+        </>
+      );
+    case 'notice':
+      return (
+        <View style={styles.notice}>
+          <NoticeBanner level={item.level} text={item.text} />
+        </View>
+      );
+    case 'result':
+      return <ResultItem result={item.result} position={item.position} {...selectionProps} />;
+    case 'piece':
+      return (
+        <PieceItem
+          piece={item.piece}
+          position={item.position}
+          onOpenCutCard={onOpenCutCard}
+          {...selectionProps}
+        />
+      );
+    case 'tableHeader':
+      return <TableHeader labels={item.labels} cardWidth={cardWidth} />;
+    case 'station':
+      return (
+        <StationItem
+          number={item.number}
+          cells={item.cells}
+          position={item.position}
+          cardWidth={cardWidth}
+          {...selectionProps}
+        />
+      );
+    case 'step':
+      return <StepItem number={item.number} step={item.step} {...selectionProps} />;
+    case 'relatedEntries':
+      return <RelatedEntries calculatorId={item.calculatorId} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
+  notice: { paddingTop: SPACING.md },
+});
