@@ -49,6 +49,10 @@ export function Display({ state, readout, onAction }: DisplayProps) {
           value={state.entry}
           placeholder={expression === '' ? `Such as ${example}` : undefined}
           onChangeText={(text) => onAction({ type: 'setEntry', text })}
+          onKeyPress={({ nativeEvent: { key } }) => {
+            // An empty field reports no text change, but the sum before it can still be shortened.
+            if (key === 'Backspace' && state.entry === '') onAction({ type: 'backspace' });
+          }}
           onSubmitEditing={() => onAction({ type: 'equals', unitSystem })}
           submitBehavior="submit"
           maxLength={MAX_ENTRY_LENGTH}
