@@ -7,11 +7,7 @@ import { createDetailView, getHipSection, getRidgeSection, HIP_DRAWERS } from '.
 import { drawHipRoofPlan } from '../roof/hipRoofPlan';
 import { type EqualHipInputs, type EqualHipSolution, toHipRoofDesign } from './solver';
 
-const PLAN_KEYS = {
-  run: 'run',
-  planAngle: 'planAngle',
-  keysByMark: { J1: ['jackDifference'], J2: ['jackDifference'], R: ['ridgeLength'] },
-};
+const PLAN_KEYS = { runKey: 'run', planAngleKey: 'planAngle', jackDifferenceKey: 'jackDifference' };
 
 const stickView = createStickView({
   drawers: {
@@ -27,7 +23,7 @@ export const views: DrawingView<EqualHipInputs, EqualHipSolution>[] = [
     label: 'Plan',
     description: 'The hip roof from above, with a run of {run} and hips {hipLength} long.',
     draw: (inputs, solution, selectedKey) =>
-      drawHipRoofPlan(toHipRoofDesign(inputs), solution, PLAN_KEYS, selectedKey),
+      drawHipRoofPlan(toHipRoofDesign(inputs), solution, { ...PLAN_KEYS, isHipLabeled: selectedKey === undefined }, selectedKey),
   },
   {
     id: 'elevation',

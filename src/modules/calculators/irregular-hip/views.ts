@@ -19,25 +19,19 @@ import type { IrregularHipSolution } from './solver';
 
 type View = DrawingView<IrregularHipInputs, IrregularHipSolution>;
 
-const PLAN_KEYS = {
-  run: 'mainRun',
-  planAngle: 'mainPlanAngle',
-  keysByMark: {
-    M1: ['mainJackDifference'],
-    M2: ['mainJackDifference'],
-    A1: ['adjacentJackDifference'],
-    A2: ['adjacentJackDifference'],
-    R: ['ridgeLength'],
-  },
-};
+const PLAN_OPTIONS = { runKey: 'mainRun', planAngleKey: 'mainPlanAngle', jackDifferenceKey: 'mainJackDifference', isHipLabeled: false };
 
 const drawPlan: View['draw'] = (inputs, roof, selectedKey) => {
-  const { mainRun, adjacentRun, span } = inputs;
+  const { mainRun, adjacentRun, span, rafterSpacing } = inputs;
+  const isPermanent = selectedKey === undefined;
   const { front } = roof.planes;
   const heel = locateHipHeel(roof);
   const peak = { x: adjacentRun, y: mainRun };
   const mainCenter = { x: Math.max(adjacentRun, front.wallLength / 2), y: 1.5 * mainRun };
+  const jackStep = rafterSpacing * tanDegrees(roof.values.adjacentPlanAngle);
+  const kingExcess = [peak, { x: Math.max(0, peak.x - jackStep), y: peak.y }];
   const annotations: Annotation[] = [
+{ type: 'callout', key: 'adjacentJackDifference', points: kingExcess },
     {
       type: 'callout',
       key: 'mainPitch',
@@ -45,13 +39,13 @@ const drawPlan: View['draw'] = (inputs, roof, selectedKey) => {
         { ...mainCenter, y: span },
         { ...mainCenter, y: mainRun },
       ],
-      isPermanent: true,
+      isPermanent,
     },
     {
       type: 'callout',
       key: 'adjacentPitch',
       points: [{ x: 0, y: mainRun }, peak],
-      isPermanent: true,
+      isPermanent,
     },
     {
       type: 'angle',
@@ -63,7 +57,7 @@ const drawPlan: View['draw'] = (inputs, roof, selectedKey) => {
     ...createDimension('adjacentRun', [{ x: 0, y: span }, peak], 'top', true),
     ...createDimension('hipCornerOffset', [front.from, heel], heel.x > heel.y ? 'bottom' : 'left'),
   ];
-  return mergeDrawings(drawHipRoofPlan(inputs, roof, PLAN_KEYS, selectedKey), {
+  return mergeDrawings(drawHipRoofPlan(inputs, roof, PLAN_OPTIONS, selectedKey), {
     shapes: [],
     annotations,
   });

@@ -4,11 +4,13 @@ import { createDimension, drawFramePlan, mergeDrawings } from '../../drawing';
 import type { HipRoof, HipRoofDesign } from '../../framing';
 import { createRectangle, intersectPlanes } from '../../geometry';
 
-/** The keys that differ between the hip roof calculators. */
-interface HipRoofPlanKeys {
-  run: string;
-  planAngle: string;
-  keysByMark: Record<string, string[]>;
+/** What differs between the hip roof calculators. */
+interface HipRoofPlanOptions {
+  runKey: string;
+  planAngleKey: string;
+  jackDifferenceKey: string;
+  /** Whether the hip's length shows without being selected. */
+  isHipLabeled: boolean;
 }
 
 /** Where the front left hip crosses the outside of the higher plate. */
@@ -18,25 +20,28 @@ export function locateHipHeel({ planes: { front, left } }: HipRoof): Point {
   return { x, y };
 }
 
-function annotateHip(design: HipRoofDesign, roof: HipRoof, planAngleKey: string): Annotation[] {
-  const { overhang, adjacentRun, mainRun } = design;
+function annotateHip(design: HipRoofDesign, roof: HipRoof, options: HipRoofPlanOptions): Annotation[] {
+  const { overhang, adjacentRun, mainRun, rafterSpacing } = design;
   const heel = locateHipHeel(roof);
   const peak = { x: adjacentRun, y: mainRun };
   const eaveCorner = { x: -overhang, y: -overhang };
   const alongWall = { x: peak.x, y: heel.y };
+  const jackStep = (rafterSpacing * (mainRun + overhang)) / (adjacentRun + overhang);
+  const commonExcess = [peak, { x: peak.x, y: Math.max(0, peak.y - jackStep) }];
   return [
-    { type: 'callout', key: 'hipLength', points: [heel, peak], isPermanent: true },
+    { type: 'callout', key: options.jackDifferenceKey, points: commonExcess },
+    { type: 'callout', key: 'hipLength', points: [heel, peak], isPermanent: options.isHipLabeled },
     { type: 'callout', key: 'hipCutLength', points: [heel, peak] },
     { type: 'callout', key: 'hipTailLength', points: [eaveCorner, heel] },
     ...createDimension('hipPlanLength', [heel, peak], 'aligned'),
-    { type: 'angle', key: planAngleKey, vertex: heel, from: alongWall, to: peak },
+    { type: 'angle', key: options.planAngleKey, vertex: heel, from: alongWall, to: peak },
   ];
 }
 
 export function drawHipRoofPlan(
   design: HipRoofDesign,
   roof: HipRoof,
-  keys: HipRoofPlanKeys,
+  options: HipRoofPlanOptions,
   selectedKey: string | undefined,
 ): Drawing {
   const { mainRun, adjacentRun, overhang, rafterSpacing } = design;
@@ -58,7 +63,7 @@ export function drawHipRoofPlan(
       [ridgeStart, ridgeEnd],
       right ? traceHips(eaveEnd, ridgeEnd) : [],
     ],
-    keysByMark: keys.keysByMark,
+    keysByMark: { R: ['ridgeLength'] },
     selectedKey,
   });
 
@@ -66,22 +71,24 @@ export function drawHipRoofPlan(
   const frontRight = front.to;
   const frontCommon = { x: adjacentRun, y: 0 };
   const firstJack = { x: adjacentRun - rafterSpacing, y: 0 };
+  // A spacing wider than the hip end would widen the drawing even while it is hidden.
+  const hasSpacing = selectedKey === 'rafterSpacing';
   const halfRidge = (roof.cutLengths.ridge ?? 0) / 2;
   const getRidgePoint = (offset: number) => ({ x: length / 2 + offset, y: mainRun });
   return mergeDrawings(plan, {
     shapes: openRidge,
     annotations: [
-      ...createDimension(keys.run, [frontRight, { x: length, y: mainRun }], 'right', true),
+      ...createDimension(options.runKey, [frontRight, { x: length, y: mainRun }], 'right', true),
       ...createDimension('span', [frontRight, { x: length, y: span }], 'right'),
       ...(right ? createDimension('buildingLength', [front.from, frontRight], 'bottom', true) : []),
       ...createDimension('overhang', [{ x: length, y: -overhang }, frontRight], 'right'),
-      ...createDimension('rafterSpacing', [firstJack, frontCommon], 'bottom'),
+      ...(hasSpacing ? createDimension('rafterSpacing', [firstJack, frontCommon], 'bottom') : []),
       ...createDimension(
         'ridgeLength',
         [getRidgePoint(-halfRidge), getRidgePoint(halfRidge)],
         'top',
       ),
-      ...annotateHip(design, roof, keys.planAngle),
+      ...annotateHip(design, roof, options),
     ],
   });
 }

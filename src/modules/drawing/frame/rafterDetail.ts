@@ -79,7 +79,7 @@ function drawWall({ lumber: { plateWidth }, plateRaise = 0 }: RafterDetail): Dra
       ...createDimension(
         'plateHeightDifference',
         [insideCorner, { x: plateWidth, y: -plateRaise }],
-        'aligned',
+        'right',
         true,
       ),
     ],
