@@ -7,7 +7,7 @@ const PORT = process.env['KINGPOST_PORT'] ?? '8081';
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Without a result, Playwright uses the browser from `npx playwright install chromium`. */
-function findChromium(): string | undefined {
+export function findChromium(): string | undefined {
   const searchPath: string = process.env['PATH'] ?? '';
   const directories = searchPath.split(delimiter);
   const candidates = BROWSER_NAMES.flatMap((name) => directories.map((path) => join(path, name)));
