@@ -12,14 +12,14 @@ import {
   toConvexSolid,
 } from '../../../../dev/testing/convexSolids';
 import type { Calculation } from '../../../models/Calculation';
-import { buildSolids, calculate, getVariant, listTemplates } from '..';
+import { buildSolids, calculate, findVariant, getVariant, listTemplates } from '..';
 import { drawView, hasKey } from '../figures';
 
 const TOLERANCE = 0.001;
 const MAX_SOLID_COUNT = 400;
 
 const CURVED_CASES = listVariantCases().filter(
-  ({ exampleRequest }) => getVariant(exampleRequest).solver.templates,
+  ({ exampleRequest }) => findVariant(exampleRequest)?.solver.templates,
 );
 
 describe.each(CURVED_CASES)('$name', (variantCase) => {
