@@ -27,7 +27,7 @@ function listOrdinates({ arch }: Dormer, rib: RibRow, ribNumber: number, stepCou
 }
 
 function createNotice(code: string, parameters: Notice['parameters']): Notice {
-  return { code, parameters, level: 'info', scope: 'cutList' };
+  return { code, parameters, level: 'info', scope: 'results' };
 }
 
 /** Divides each rib's own half width into steps. The notices say how the table was shortened. */
