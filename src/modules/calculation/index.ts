@@ -1,1 +1,2 @@
 export { CalculatorScreen } from './CalculatorScreen';
+export { CutCardScreen } from './cutCard/CutCardScreen';

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { RootStackParamList } from '../../models/routes';
-import { CalculatorScreen } from '../calculation';
+import { CalculatorScreen, CutCardScreen } from '../calculation';
 import { DrawingViewerScreen } from '../canvas';
 import { KnowledgeScreen } from '../knowledge';
 import { STACK_OPTIONS } from './stackOptions';
@@ -14,6 +14,7 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Calculator" component={CalculatorScreen} />
+      <Stack.Screen name="CutCard" component={CutCardScreen} />
       <Stack.Screen name="DrawingViewer" component={DrawingViewerScreen} />
       <Stack.Screen name="CalculatorKnowledge" component={KnowledgeScreen} />
     </Stack.Navigator>

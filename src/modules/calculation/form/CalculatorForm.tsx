@@ -12,7 +12,7 @@ import { GuideDrawing } from './GuideDrawing';
 import { useDraftIdleTimer } from './useDraftIdleTimer';
 
 /** The header, the keypad and about four fields. The guide takes what they leave. */
-const RESERVED_HEIGHT = 590;
+const RESERVED_HEIGHT = 598;
 const VARIANT_SELECTOR_HEIGHT = 58;
 const MIN_GUIDE_HEIGHT = 112;
 const MAX_GUIDE_HEIGHT = 220;

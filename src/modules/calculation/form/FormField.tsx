@@ -3,6 +3,7 @@ import { Pressable, TextInput, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { RADIUS, SPACING } from '../../../constants/theme';
+import { FONT_FAMILIES } from '../../../constants/typography';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useTextInputProps } from '../../../hooks/useTextInputProps';
 import { useTheme } from '../../../hooks/useTheme';
@@ -70,6 +71,7 @@ export function FormField({ store, fieldKey, isCompact }: FormFieldProps) {
             style={[
               textInputProps.style,
               styles.input,
+              field.text === '' && styles.empty,
               field.isReplaceable && { color: colors.accentText },
             ]}
           />
@@ -106,5 +108,6 @@ const useStyles = createStylesHook((colors) => ({
   invalid: { borderColor: colors.error },
   body: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', paddingRight: SPACING.xs },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  empty: { fontFamily: FONT_FAMILIES.regular },
   input: { flex: 1, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RADIUS } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
-import type { CardPosition } from './resultsItems';
+import type { CardPosition } from './listItem';
 
 export const ROW_PADDING = 14;
 

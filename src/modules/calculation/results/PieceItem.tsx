@@ -11,7 +11,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import type { PieceRow } from '../../calculators';
 import { toSpokenText } from '../../units';
 import { CardRow, ROW_PADDING } from './CardRow';
-import type { CardPosition } from './resultsItems';
+import type { CardPosition } from './listItem';
 import { useCopyValue } from './useCopyValue';
 
 interface PieceItemProps {

@@ -1,11 +1,16 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import { useState } from 'react';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
+import { useIsLargeText } from '../../../hooks/useFontScale';
 import type { CalcRecord } from '../../../models/CalcRecord';
 import type { Calculation } from '../../../models/Calculation';
+import type { SheetSource } from '../../../models/CutSheet';
+import { getVariant } from '../../calculators';
+import { DocumentSheet } from '../../documents';
 import { SaveSheet } from '../../projects';
 
 interface ResultActionsProps {
@@ -15,23 +20,43 @@ interface ResultActionsProps {
   onSaved: (record: CalcRecord) => void;
 }
 
+/** The sheet prints the results on screen, even when they differ from the record's. */
+function buildSheetSource(calculation: Calculation, record: CalcRecord | undefined): SheetSource {
+  const { calculatorId, variant } = calculation.request;
+  const inputs = calculation.resolvedInputs;
+  return {
+    title: record?.name ?? getVariant(calculation.request).calculator.name,
+    records: [{ calculatorId, variant, inputs, name: record?.name, note: record?.note }],
+  };
+}
+
 export function ResultActions({ calculation, record, onSaved }: ResultActionsProps) {
-  const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'document' | 'save'>();
+  const source = useMemo(() => buildSheetSource(calculation, record), [calculation, record]);
+  const hasRoomForIcons = !useIsLargeText();
+  const closeSheet = () => setOpenSheet(undefined);
   return (
     <>
       <BottomBar>
         <Button
+          label="Cut sheet"
+          variant="secondary"
+          icon={hasRoomForIcons ? Share : undefined}
+          onPress={() => setOpenSheet('document')}
+        />
+        <Button
           label="Save"
-          icon={FolderPlus}
-          onPress={() => setIsSaveSheetOpen(true)}
+          icon={hasRoomForIcons ? FolderPlus : undefined}
+          onPress={() => setOpenSheet('save')}
           style={styles.button}
         />
       </BottomBar>
+      <DocumentSheet source={source} isOpen={openSheet === 'document'} onClose={closeSheet} />
       <SaveSheet
-        isOpen={isSaveSheetOpen}
+        isOpen={openSheet === 'save'}
         calculation={calculation}
         record={record}
-        onClose={() => setIsSaveSheetOpen(false)}
+        onClose={closeSheet}
         onSaved={onSaved}
       />
     </>

@@ -8,7 +8,7 @@ import { useIsLargeText } from '../../../hooks/useFontScale';
 import type { ResultRow } from '../../calculators';
 import { toSpokenText } from '../../units';
 import { CardRow, ROW_PADDING } from './CardRow';
-import type { CardPosition } from './resultsItems';
+import type { CardPosition } from './listItem';
 import { useCopyValue } from './useCopyValue';
 
 interface ResultItemProps {

@@ -6,7 +6,8 @@ import { SPACING } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSettings } from '../../../hooks/useSettings';
 import type { Calculation } from '../../../models/Calculation';
-import { listItems, type ResultsItem, type ResultsTab } from './resultsItems';
+import type { ResultsItem } from './listItem';
+import { listItems, type ResultsTab } from './resultsItems';
 import { ResultsListItem } from './ResultsListItem';
 import type { DrawingSelection } from './useDrawingSelection';
 

@@ -5,9 +5,11 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { RelatedEntries } from '../../knowledge';
 import { NoticeBanner } from '../NoticeBanner';
+import { LayoutMarks, LayoutTitle } from './LayoutItems';
+import { OrderItem } from './OrderItem';
 import { PieceItem } from './PieceItem';
 import { ResultItem } from './ResultItem';
-import type { ResultsItem } from './resultsItems';
+import type { ResultsItem } from './listItem';
 import { StepItem } from './StepItem';
 import { StationItem, TableHeader } from './TableItems';
 
@@ -51,6 +53,12 @@ export function ResultsListItem(props: ResultsListItemProps) {
           {...selectionProps}
         />
       );
+    case 'order':
+      return <OrderItem order={item.order} position={item.position} />;
+    case 'layoutTitle':
+      return <LayoutTitle title={item.title} note={item.note} />;
+    case 'layoutMarks':
+      return <LayoutMarks marks={item.marks} position={item.position} cardWidth={cardWidth} />;
     case 'tableHeader':
       return <TableHeader labels={item.labels} cardWidth={cardWidth} />;
     case 'station':

@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { toSpokenText } from '../../units';
 import { CardRow, ROW_PADDING } from './CardRow';
-import type { CardPosition, TableCell } from './resultsItems';
+import type { CardPosition, TableCell } from './listItem';
 
 /** Holds `11' 11-15/16"` with only slight shrinking. */
 const MIN_CELL_WIDTH = 76;

@@ -1,51 +1,13 @@
 import type { Calculation, Notice } from '../../../models/Calculation';
 import type { TableDef } from '../../../models/CalculatorDef';
 import type { DisplaySettings } from '../../../models/Settings';
-import {
-  describeCutList,
-  describeMessage,
-  describeResults,
-  describeSteps,
-  getVariant,
-  type PieceRow,
-  type ResultRow,
-  type Step,
-} from '../../calculators';
+import { describeMessage, describeResults, describeSteps, getVariant } from '../../calculators';
 import { getStationKey } from '../../drawing';
 import { formatQuantity } from '../../units';
+import { listCutListItems } from './cutListItems';
+import { createHeading, getPosition, type ResultsItem } from './listItem';
 
 export type ResultsTab = 'results' | 'cutList' | 'tables' | 'steps';
-
-/** A virtualized list cannot wrap its rows in a card, so the first and last round their corners. */
-export interface CardPosition {
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-export interface TableCell {
-  label: string;
-  text: string;
-}
-
-/** A row of the list. The `key` of a result, piece, station or step also selects it in the drawing. */
-export type ResultsItem = { key: string } & (
-  | { type: 'heading'; title: string; note?: string }
-  | { type: 'notice'; level: Notice['level']; text: string }
-  | { type: 'result'; result: ResultRow; position: CardPosition }
-  | { type: 'piece'; piece: PieceRow; position: CardPosition }
-  | { type: 'tableHeader'; labels: string[] }
-  | { type: 'station'; number: number; cells: TableCell[]; position: CardPosition }
-  | { type: 'step'; number: number; step: Step }
-  | { type: 'relatedEntries'; calculatorId: string }
-);
-
-function getPosition(index: number, rows: unknown[]): CardPosition {
-  return { isFirst: index === 0, isLast: index === rows.length - 1 };
-}
-
-function createHeading(title: string, note?: string): ResultsItem {
-  return { type: 'heading', key: `heading.${title}`, title, note };
-}
 
 function listNotices(
   calculation: Calculation,
@@ -71,18 +33,6 @@ function listResultItems(calculation: Calculation, settings: DisplaySettings): R
       key: result.key,
       result,
       position: getPosition(index, rows),
-    })),
-  ]);
-}
-
-function listPieceItems(calculation: Calculation, settings: DisplaySettings): ResultsItem[] {
-  return describeCutList(calculation.cutList, settings).flatMap(({ title, pieces }) => [
-    createHeading(title),
-    ...pieces.map((piece, index): ResultsItem => ({
-      type: 'piece',
-      key: piece.mark,
-      piece,
-      position: getPosition(index, pieces),
     })),
   ]);
 }
@@ -146,7 +96,7 @@ export function listItems(
     case 'cutList':
       return [
         ...listNotices(calculation, 'cutList', settings),
-        ...listPieceItems(calculation, settings),
+        ...listCutListItems(calculation, settings),
       ];
     case 'tables':
       return listTableItems(calculation, settings);
