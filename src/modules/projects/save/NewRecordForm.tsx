@@ -59,7 +59,7 @@ export function NewRecordForm(options: NewRecordOptions) {
         />
       )}
       {form.error && <FailureBanner error={form.error} />}
-      <Button label="Save" isBusy={form.isBusy} onPress={form.submit} />
+      <Button label="Save calculation" isBusy={form.isBusy} onPress={form.submit} />
     </>
   );
 }

@@ -19,7 +19,7 @@ interface SaveStepsProps {
 
 export function SaveSheet({ isOpen, ...stepsProps }: SaveStepsProps & { isOpen: boolean }) {
   return (
-    <FormSheet isOpen={isOpen} title="Save calculation" onClose={stepsProps.onClose}>
+    <FormSheet isOpen={isOpen} title="Save to a project" onClose={stepsProps.onClose}>
       <SaveSteps {...stepsProps} />
     </FormSheet>
   );

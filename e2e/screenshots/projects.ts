@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import backupVersion1 from '../../dev/fixtures/backupVersion1.json';
+import { fillFields } from '../support/calculator';
+import { defineScene } from '../support/defineScene';
+import { chooseAction, importBackup, openProject, openSaveSheet } from '../support/projects';
+import { openTab, press } from '../support/test';
+
+const SAMPLE = { data: 'sample', bladeSpeed: 0 } as const;
+
+const openProjects = (page: Page) => openTab(page, 'Projects');
+
+defineScene('projects-empty', {}, openProjects);
+defineScene('projects-loading', { storage: 'pending' }, openProjects);
+defineScene('projects-error', { storage: 'all' }, openProjects);
+defineScene('projects-list', SAMPLE, openProjects);
+
+defineScene('projects-create', SAMPLE, async (page) => {
+  await openProjects(page);
+  await press(page, 'New project');
+  await fillFields(page, {
+    'Project name': 'Hillside house, east wing, dormers, porch roofs and the pool pavilion',
+  });
+});
+
+defineScene('projects-confirm-deletion', SAMPLE, async (page) => {
+  await openProjects(page);
+  await chooseAction(page, 'Garage', 'Delete project');
+});
+
+defineScene('projects-detail', SAMPLE, (page) => openProject(page, 'Garage'));
+defineScene('projects-detail-empty', SAMPLE, (page) => openProject(page, 'Shed'));
+defineScene('projects-detail-long', SAMPLE, (page) => openProject(page, 'Lake house'));
+
+defineScene('projects-detail-flagged', { ...SAMPLE, unitSystem: 'metric' }, async (page) => {
+  await openProject(page, 'Lake house');
+  await page.getByRole('button', { name: /^Master bedroom/ }).hover();
+  await page.mouse.wheel(0, 3000);
+});
+
+defineScene('projects-record-menu', SAMPLE, async (page) => {
+  await openProject(page, 'Garage');
+  await press(page, 'Options for Main roof');
+});
+
+defineScene('projects-note', SAMPLE, async (page) => {
+  await openProject(page, 'Lake house');
+  await press(page, /^Note:/);
+});
+
+defineScene('projects-undo', SAMPLE, async (page) => {
+  await openProject(page, 'Garage');
+  await chooseAction(page, 'Main roof', 'Delete');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+});
+
+defineScene('projects-save-first', { bladeSpeed: 0 }, openSaveSheet);
+defineScene('projects-save', SAMPLE, openSaveSheet);
+
+defineScene('projects-save-search', SAMPLE, async (page) => {
+  await page.evaluate(() => window.kingpost.repo.createProject('Cabin'));
+  await openSaveSheet(page);
+  await fillFields(page, { Project: 'barn' });
+});
+
+defineScene('projects-save-failed', { storage: 'all', bladeSpeed: 0 }, async (page) => {
+  await openSaveSheet(page);
+  await fillFields(page, { 'New project name': 'Garage' });
+  await press(page, 'Save calculation');
+});
+
+defineScene('projects-save-update', SAMPLE, async (page) => {
+  await openProject(page, 'Garage');
+  await press(page, /^Main roof,/);
+  await press(page, 'Save');
+});
+
+defineScene('projects-backup-imported', {}, (page) =>
+  importBackup(page, JSON.stringify(backupVersion1)),
+);
+
+defineScene('projects-backup-refused', {}, (page) => importBackup(page, 'Rafter,Length'));
