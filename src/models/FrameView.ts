@@ -21,8 +21,3 @@ export interface ProjectedFace {
   /** From 0, in full shadow, to `SHADE_COUNT - 1`, in full light. */
   shade: number;
 }
-
-export interface ProjectedLine {
-  points: [Point, Point];
-  mark: string | undefined;
-}

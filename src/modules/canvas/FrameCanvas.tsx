@@ -14,7 +14,6 @@ import {
   measureFixedFrame,
   measureRotatingFrame,
   NO_MAGNIFICATION,
-  projectCenterLines,
   projectFaces,
 } from '../drawing';
 import { createFacePaints, drawCenterLines, drawFaces } from './paint/drawFrame';
@@ -83,10 +82,7 @@ export function FrameCanvas({
     () =>
       createPicture((canvas) => {
         if (faces) drawFaces(canvas, faces, paints, selectedMark);
-        else if (isMeasured) {
-          const lines = projectCenterLines(finiteSolids, projector);
-          drawCenterLines(canvas, lines, colors, selectedMark);
-        }
+        else if (isMeasured) drawCenterLines(canvas, finiteSolids, projector, colors, selectedMark);
       }),
     [faces, paints, selectedMark, isMeasured, finiteSolids, projector, colors],
   );

@@ -2,7 +2,8 @@ import { listClippedParts, listOverlappingLabels } from '../../../dev/drawings/l
 import { listOrderFaults } from '../../../dev/drawings/rayCast';
 import { calculateValid, listVariantCases } from '../../../dev/testing/calculatorCases';
 import type { CalculationRequest } from '../../models/Calculation';
-import type { Figure } from '../../models/Drawing';
+import type { Annotation, Figure } from '../../models/Drawing';
+import type { FigureLayout, Size } from '../../models/FigureLayout';
 import { DEFAULT_SETTINGS, type DisplaySettings } from '../../models/Settings';
 import { buildFigure, buildGuideFigure, buildSolids, findViewId, listViews } from '../calculators';
 import { DEFAULT_CAMERA, layoutFigure } from '.';
@@ -12,26 +13,28 @@ const SMALLEST_CARD = { width: 288, height: 200 };
 const SMALLEST_GUIDE = { width: 288, height: 130 };
 const METRIC: DisplaySettings = { ...DEFAULT_SETTINGS, unitSystem: 'metric', angleFormat: 'dms' };
 
-/** Every annotation that should show but has no label. Stations are thinned on purpose. */
-function listMissingLabels(figure: Figure, viewport: typeof SMALLEST_CARD): string[] {
-  const drawnKeys = layoutFigure(figure, viewport).labels.map(({ key }) => key);
-  return figure.drawing.annotations
-    .filter(({ key, text }) => text ?? figure.labels[key])
-    .filter(
-      ({ key, type, isPermanent }) =>
-        key === figure.selectedKey || (isPermanent && type !== 'station'),
-    )
-    .map(({ key }) => key)
-    .filter((key) => !drawnKeys.includes(key));
+/** Stations are thinned on purpose, and a callout may give way to the selected length. */
+function isRequired({ key, type, isPermanent }: Annotation, selectedKey: string | undefined) {
+  if (key === selectedKey) return true;
+  const isOptional = type === 'station' || (type === 'callout' && selectedKey !== undefined);
+  return isPermanent === true && !isOptional;
 }
 
-function listLayoutFaults(figures: Figure[], viewport: typeof SMALLEST_CARD): string[] {
+function listMissingLabels(figure: Figure, layout: FigureLayout): string[] {
+  return figure.drawing.annotations
+    .filter(({ key, text }) => text ?? figure.labels[key])
+    .filter((annotation) => isRequired(annotation, figure.selectedKey))
+    .map(({ key }) => key)
+    .filter((key) => !layout.labels.some((label) => label.key === key));
+}
+
+function listLayoutFaults(figures: Figure[], viewport: Size): string[] {
   return figures.flatMap((figure) => {
     const layout = layoutFigure(figure, viewport);
     return [
       ...listOverlappingLabels(layout),
       ...listClippedParts(layout).map((part) => `${part} is clipped`),
-      ...listMissingLabels(figure, viewport).map((key) => `${key} is missing`),
+      ...listMissingLabels(figure, layout).map((key) => `${key} is missing`),
     ].map((fault) => `${figure.selectedKey ?? figure.description}: ${fault}`);
   });
 }

@@ -1,8 +1,16 @@
 import { PointMode, type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
 
 import type { DrawingPalette } from '../../../models/FigureLayout';
-import type { ProjectedFace, ProjectedLine } from '../../../models/FrameView';
-import { createShadeColors, getMemberTone, type MemberTone, SEAM_WIDTH } from '../../drawing';
+import type { ProjectedFace } from '../../../models/FrameView';
+import type { Solid } from '../../../models/Geometry';
+import {
+  createShadeColors,
+  getMemberTone,
+  type MemberTone,
+  projectCenterLines,
+  type Projector,
+  SEAM_WIDTH,
+} from '../../drawing';
 import { createFillPaint, createStrokePaint } from './paints';
 
 /** The paints of each shade of each tone. */
@@ -38,13 +46,14 @@ export function drawFaces(
 
 export function drawCenterLines(
   canvas: SkCanvas,
-  lines: ProjectedLine[],
+  solids: Solid[],
+  projector: Projector,
   palette: DrawingPalette,
   selectedMark: string | undefined,
 ): void {
   const drawTone = (tone: MemberTone, paint: SkPaint) => {
-    const toneLines = lines.filter(({ mark }) => getMemberTone(mark, selectedMark) === tone);
-    const points = toneLines.flatMap((line) => line.points);
+    const toneSolids = solids.filter(({ mark }) => getMemberTone(mark, selectedMark) === tone);
+    const points = projectCenterLines(toneSolids, projector);
     if (points.length > 0) canvas.drawPoints(PointMode.Lines, points, paint);
   };
   drawTone('context', createStrokePaint(palette.textMuted, 1, 0.5));

@@ -1,4 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
@@ -34,16 +33,14 @@ async function openViewer(params: Partial<RootStackParamList['DrawingViewer']> =
   const initialParams = { request: HIP_ROOF, viewId: '3d', ...params };
   await renderApp({
     children: (
-      <NavigationContainer>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen
-            name="DrawingViewer"
-            component={DrawingViewerScreen}
-            initialParams={initialParams}
-          />
-          <Stack.Screen name="CutCard" component={CutCardProbe} />
-        </Stack.Navigator>
-      </NavigationContainer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen
+          name="DrawingViewer"
+          component={DrawingViewerScreen}
+          initialParams={initialParams}
+        />
+        <Stack.Screen name="CutCard" component={CutCardProbe} />
+      </Stack.Navigator>
     ),
   });
   const canvas = screen.queryByRole('img');

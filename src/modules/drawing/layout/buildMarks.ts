@@ -1,9 +1,9 @@
 import type { Annotation, Dimension } from '../../../models/Drawing';
 import { buildAngleMark } from './angleMarks';
 import { buildDimensionMark } from './dimensionMarks';
-import type { Lane } from './dimensionMarks';
-import type { Mark, MarkContext } from './marks';
-import { getBounds, getDistance } from './screenGeometry';
+import type { Lane } from './lanes';
+import { getPreferredBox, type Mark, type MarkContext } from './marks';
+import { doBoxesOverlap, getBounds, getDistance } from './screenGeometry';
 import { buildStationMarks } from './stationMarks';
 import { buildCalloutMark, buildCaptionMark } from './textMarks';
 
@@ -20,6 +20,16 @@ function compareDimensions(first: Dimension, second: Dimension): number {
   return (
     Number(!first.isPermanent) - Number(!second.isPermanent) ||
     getMeasuredLength(first) - getMeasuredLength(second)
+  );
+}
+
+/** Two lengths on one line would be confused, so a callout gives way to the selected length there. */
+function isSuperseded({ label }: Mark, lengthMarks: Mark[]): boolean {
+  if (!label || label.content.role === 'selected') return false;
+  return lengthMarks.some(
+    (other) =>
+      other.label?.content.role === 'selected' &&
+      doBoxesOverlap(getPreferredBox(other.label), getPreferredBox(label)),
   );
 }
 
@@ -43,17 +53,22 @@ export function buildMarks(
   ]);
   const laneContext = { ...context, bounds };
 
-  const marks: Mark[] = [];
+  const dimensionMarks: Mark[] = [];
   const lanes: Lane[] = [];
   const dimensions = annotations.filter((annotation) => annotation.type === 'dimension');
   for (const dimension of dimensions.sort(compareDimensions)) {
     const mark = buildDimensionMark(dimension, laneContext, lanes);
-    marks.push(mark);
+    dimensionMarks.push(mark);
     lanes.push(mark.lane);
   }
-  for (const annotation of annotations) {
-    if (annotation.type === 'angle') marks.push(buildAngleMark(annotation, context));
-    if (annotation.type === 'callout') marks.push(buildCalloutMark(annotation, context));
-  }
-  return { marks: [...marks, ...textMarks], lanes, laneContext };
+  const angleMarks = annotations
+    .filter((annotation) => annotation.type === 'angle')
+    .map((angle) => buildAngleMark(angle, context));
+  const calloutMarks = annotations
+    .filter((annotation) => annotation.type === 'callout')
+    .map((callout) => buildCalloutMark(callout, context));
+  const lengthMarks = [...dimensionMarks, ...calloutMarks];
+  const shownCalloutMarks = calloutMarks.filter((mark) => !isSuperseded(mark, lengthMarks));
+  const marks = [...dimensionMarks, ...angleMarks, ...shownCalloutMarks, ...textMarks];
+  return { marks, lanes, laneContext };
 }

@@ -2,8 +2,9 @@ import type { Dimension } from '../../../models/Drawing';
 import type { Polyline } from '../../../models/FigureLayout';
 import type { Point } from '../../../models/Geometry';
 import { atan2Degrees } from '../../geometry';
+import { findFreeOffset, type Lane } from './lanes';
 import { createBox, measureLabel } from './marks';
-import type { LabelContent, LabelRequest, Mark, MarkContext } from './marks';
+import type { LabelContent, LabelPosition, LabelRequest, Mark, MarkContext } from './marks';
 import {
   getBoxRadius,
   getCenter,
@@ -25,14 +26,6 @@ const SIDE_NORMALS = {
   right: { x: 1, y: 0 },
 };
 
-/** The strip that a dimension line and its text occupy, measured along and across `normal`. */
-export interface Lane {
-  normal: Point;
-  offset: number;
-  start: number;
-  end: number;
-}
-
 /** Points away from what is measured. */
 function getNormal({ side }: Dimension, from: Point, to: Point): Point {
   if (side !== 'aligned') return SIDE_NORMALS[side];
@@ -44,18 +37,6 @@ function getNormal({ side }: Dimension, from: Point, to: Point): Point {
 function getReadingAxis(normal: Point): Point {
   const isReversed = Math.abs(normal.y) < 1e-6 ? normal.x > 0 : normal.y > 0;
   return isReversed ? { x: normal.y, y: -normal.x } : { x: -normal.y, y: normal.x };
-}
-
-function findFreeOffset(lane: Lane, occupiedLanes: Lane[], laneHeight: number): number {
-  const conflictingOffsets = occupiedLanes
-    .filter((other) => projectOnAxis(other.normal, lane.normal) > 0.999)
-    .filter((other) => other.start < lane.end - 1 && lane.start < other.end - 1)
-    .map(({ offset }) => offset)
-    .sort((first, second) => first - second);
-  return conflictingOffsets.reduce(
-    (offset, other) => (Math.abs(other - offset) < laneHeight - 1 ? other + laneHeight : offset),
-    lane.offset,
-  );
 }
 
 /** Text centers along the line: in its gap if that fits, else past either end, the inner first. */
@@ -73,12 +54,10 @@ function listTextStations(
   return middle > drawingMiddle + 1 ? [before, after] : [after, before];
 }
 
-function listPositionsBeside(content: LabelContent, middle: Point, normal: Point) {
-  const distance = getBoxRadius(createBox(content, middle), normal) + TICK_RADIUS + 1;
-  return [distance, -distance].map((signedDistance) => ({
-    center: offsetPoint(middle, normal, signedDistance),
-    rotation: 0,
-  }));
+/** Upright, beside the middle of the line, in `direction`. */
+function positionBeside(content: LabelContent, middle: Point, direction: Point): LabelPosition {
+  const distance = getBoxRadius(createBox(content, middle), direction) + TICK_RADIUS + 1;
+  return { center: offsetPoint(middle, direction, distance), rotation: 0 };
 }
 
 function buildTick(point: Point, axis: Point): Polyline {
@@ -124,14 +103,19 @@ export function buildDimensionMark(
   const ends = [getLinePoint(start), getLinePoint(end)];
   const middle = getLinePoint((start + end) / 2);
   const rotation = atan2Degrees(axis.y, axis.x);
+  const onLine = { center: getLinePoint(station), rotation };
+  const alongLine = otherStations.map((distance) => ({ center: getLinePoint(distance), rotation }));
+  const outside = positionBeside(content, middle, normal);
+  const inside = positionBeside(content, middle, { x: -normal.x, y: -normal.y });
+  // Text that misses the gap of a vertical line reads better upright, if no lane is further out.
+  const prefersUpright =
+    normal.y === 0 && !dimension.isPermanent && (station < start || station > end);
   const label: LabelRequest = {
     content,
     anchor: middle,
-    positions: [
-      { center: getLinePoint(station), rotation },
-      ...otherStations.map((distance) => ({ center: getLinePoint(distance), rotation })),
-      ...listPositionsBeside(content, middle, normal),
-    ],
+    positions: prefersUpright
+      ? [outside, onLine, ...alongLine, inside]
+      : [onLine, ...alongLine, outside, inside],
   };
   const extensions = [from, to].map((point) => ({
     points: [

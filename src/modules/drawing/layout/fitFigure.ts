@@ -3,7 +3,7 @@ import type { Size } from '../../../models/FigureLayout';
 import { buildAngleMark } from './angleMarks';
 import { buildMarks } from './buildMarks';
 import { buildDimensionMark } from './dimensionMarks';
-import type { Lane } from './dimensionMarks';
+import type { Lane } from './lanes';
 import { getAnnotationText } from './marks';
 import type { Mark, MarkContext } from './marks';
 import type { Bounds } from './screenGeometry';

@@ -117,6 +117,19 @@ describe('selection', () => {
     expect(layoutPlan(annotations).labels.map(({ key }) => key)).toEqual(['length']);
   });
 
+  test('replaces a callout with the selected one on the same line', () => {
+    const points = [
+      { x: 0, y: 0 },
+      { x: 144, y: 144 },
+    ];
+    const callouts: Annotation[] = [
+      { type: 'callout', key: 'hipLength', text: `18' 0"`, points, isPermanent: true },
+      { type: 'callout', key: 'hipCutLength', text: `17' 10-7/8"`, points },
+    ];
+    const { labels } = layoutPlan(callouts, 'hipCutLength');
+    expect(labels.map(({ key }) => key)).toEqual(['hipCutLength']);
+  });
+
   test('keeps the drawing still when a hidden dimension is selected', () => {
     expect(getPolylines(layoutPlan(annotations, 'run'), 'wall')).toEqual(
       getPolylines(layoutPlan(annotations), 'wall'),

@@ -85,3 +85,7 @@ export function measureLabel(annotation: Annotation, context: MarkContext): Labe
 export function createBox(size: Size, center: Point, rotation = 0): LabelBox {
   return { width: size.width, height: size.height, center, rotation };
 }
+
+export function getPreferredBox({ content, positions: [first] }: LabelRequest): LabelBox {
+  return createBox(content, first.center, first.rotation);
+}

@@ -1,5 +1,5 @@
 import type { LabelBox, LayoutLabel, Polyline, Size } from '../../../models/FigureLayout';
-import { LABEL_EDGE_GAP, createBox } from './marks';
+import { LABEL_EDGE_GAP, createBox, getPreferredBox } from './marks';
 import type { LabelRequest } from './marks';
 import { doBoxesOverlap, doesSegmentCrossBox, getBoxExtent, getDistance } from './screenGeometry';
 
@@ -92,9 +92,7 @@ export function placeLabels(requests: LabelRequest[], lines: Polyline[], viewpor
     ...requests.filter(({ content }) => content.role === 'selected'),
     ...requests.filter(({ content }) => content.role !== 'selected'),
   ];
-  const pending = ordered
-    .filter(({ anchor }) => anchor)
-    .map(({ content, positions: [first] }) => createBox(content, first.center, first.rotation));
+  const pending = ordered.filter(({ anchor }) => anchor).map(getPreferredBox);
   const labels: LayoutLabel[] = [];
   const leaders: Polyline[] = [];
   const surroundings = { viewport, lines, placed: labels, pending };

@@ -1,7 +1,7 @@
 import type { Station } from '../../../models/Drawing';
 import type { Polyline } from '../../../models/FigureLayout';
 import type { Point } from '../../../models/Geometry';
-import { createBox, measureLabel } from './marks';
+import { createBox, getPreferredBox, measureLabel } from './marks';
 import type { LabelRequest, Mark, MarkContext } from './marks';
 import {
   doBoxesOverlap,
@@ -65,12 +65,11 @@ export function buildStationMarks(stations: Station[], context: MarkContext): Ma
       anchor: content.role === 'selected' ? point : undefined,
     };
   };
-  const getBox = ({ content, positions }: LabelRequest) => createBox(content, positions[0].center);
 
   const labelStride = findStride(stations.length, (firstIndex, secondIndex) => {
     const first = requestLabel(firstIndex);
     const second = requestLabel(secondIndex);
-    return !!first && !!second && doBoxesOverlap(getBox(first), getBox(second));
+    return !!first && !!second && doBoxesOverlap(getPreferredBox(first), getPreferredBox(second));
   });
   const dotStride = findStride(
     stations.length,
@@ -89,7 +88,7 @@ export function buildStationMarks(stations: Station[], context: MarkContext): Ma
       {
         paths: [{ role: isSelected ? 'selectedDot' : 'dot', polylines: [buildDot(point)] }],
         label,
-        extent: label && isNumbered ? getBoxExtent(getBox(label)) : [],
+        extent: label && isNumbered ? getBoxExtent(getPreferredBox(label)) : [],
       },
     ];
   });

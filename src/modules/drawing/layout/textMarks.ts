@@ -75,6 +75,11 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
   const offCenter = [0.35, 0.65].map((fraction) =>
     positionUpright(interpolatePolyline(points, length * fraction).point),
   );
+  const endDistance =
+    length / 2 + getBoxRadius(createBox(content, middle), direction) + CALLOUT_GAP;
+  const pastEnds = [endDistance, -endDistance].map((distance) =>
+    positionUpright(offsetPoint(middle, direction, distance)),
+  );
   const fitsOnLine = length >= hiddenLength + 2 * MINIMUM_STUB_LENGTH;
   return {
     paths: [
@@ -83,9 +88,10 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
     label: {
       content,
       anchor: middle,
+      avoidsLines: !fitsOnLine,
       positions: fitsOnLine
         ? [positionUpright(middle), ...offCenter, onLeft, onRight]
-        : [onLeft, onRight],
+        : [onLeft, onRight, ...pastEnds],
     },
     extent: [],
   };

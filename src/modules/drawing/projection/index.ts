@@ -6,3 +6,4 @@ export { projectCenterLines, projectFaces } from './projectFrame';
 export { DEFAULT_CAMERA, NO_MAGNIFICATION, createProjector } from './projector';
 export { createShadeColors, getMemberTone, SEAM_WIDTH } from './shading';
 export type { MemberTone } from './shading';
+export type { Projector } from './projector';

@@ -1,9 +1,9 @@
 import type { DrawingPalette } from '../../../models/FigureLayout';
 
-export const SHADE_COUNT = 12;
+export const SHADE_COUNT = 24;
 
 /** Each face is outlined this wide in its own color, or antialiasing would show the seams. */
-export const SEAM_WIDTH = 0.4;
+export const SEAM_WIDTH = 0.3;
 
 export type MemberTone = 'timber' | 'selected' | 'context';
 
@@ -34,7 +34,7 @@ export function createShadeColors(
   const context = mixColors(palette.canvas, palette.textMuted, 0.45);
   return {
     timber: createRamp(mixColors(timber, SHADOW_COLOR, 0.7), timber).map((color) =>
-      mixColors(color, palette.canvas, hasSelection ? 0.3 : 0),
+      mixColors(color, palette.canvas, hasSelection ? 0.22 : 0),
     ),
     selected: createRamp(mixColors(palette.accent, SHADOW_COLOR, 0.3), palette.accent),
     context: createRamp(mixColors(context, '#000000', 0.4), context),
