@@ -94,7 +94,9 @@ export function fitFigure(
 
   const optional = annotations.filter((annotation) => !isPermanent(annotation));
   const visible = annotations.filter((item) => isPermanent(item) || isSelected(item));
-  const fit = fitAnnotations(problem, visible, reserveMargins(problem, permanentFit, optional));
+  const margins = reserveMargins(problem, permanentFit, optional);
+  const isUnchanged = margins === permanentFit.margins && visible.length === permanent.length;
+  const fit = isUnchanged ? permanentFit : fitAnnotations(problem, visible, margins);
   if (fit.transform.scale >= bareScale * MINIMUM_SCALE_RATIO) return fit;
   problem.fontSize = Math.min(problem.fontSize, FONT_SIZE);
   return fitAnnotations(problem, annotations.filter(isSelected), MINIMUM_MARGINS);

@@ -1,3 +1,5 @@
+import { encode } from 'html-entities';
+
 import type {
   DrawingPalette,
   FigureLayout,
@@ -17,14 +19,10 @@ const FONT_FAMILY = "'Barlow Semi Condensed', 'Roboto Condensed', 'Arial Narrow'
 
 type Attributes = Record<string, string | number | undefined>;
 
-function escapeXml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
 function renderElement(name: string, attributes: Attributes, content = ''): string {
   const pairs = Object.entries(attributes).map(([key, value]) => {
     if (value === undefined) return '';
-    return ` ${key}="${typeof value === 'number' ? roundCoordinate(value) : escapeXml(value)}"`;
+    return ` ${key}="${typeof value === 'number' ? roundCoordinate(value) : encode(value)}"`;
   });
   return `<${name}${pairs.join('')}>${content}</${name}>`;
 }
@@ -66,7 +64,7 @@ function renderLabel(label: LayoutLabel, palette: DrawingPalette): string {
       'stroke-width': HALO_WIDTH,
       'paint-order': 'stroke',
     },
-    escapeXml(label.text),
+    encode(label.text),
   );
   const translation = `${roundCoordinate(center.x)} ${roundCoordinate(center.y)}`;
   const transform = `translate(${translation}) rotate(${roundCoordinate(rotation)})`;

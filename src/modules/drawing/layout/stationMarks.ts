@@ -16,6 +16,7 @@ import {
 
 const STRIDES = [1, 2, 5, 10, 20, 50];
 const MAXIMUM_STRIDE = 100;
+const MAXIMUM_SAMPLE_COUNT = 12;
 const MINIMUM_DOT_SPACING = 7;
 const LABEL_GAP = 4;
 /** A crowded end of a curve loses a few numbers rather than thinning the whole curve. */
@@ -38,10 +39,13 @@ function getOutwardNormal(points: Point[], index: number, point: Point, center: 
 /** The smallest stride at which few neighbors collide. */
 function findStride(count: number, doCollide: (first: number, second: number) => boolean): number {
   const isSparse = (stride: number) => {
-    const toleratedCount = (TOLERATED_COLLISION_RATIO * count) / stride;
+    const pairCount = Math.floor((count - 1) / stride);
+    const sampleCount = Math.min(pairCount, MAXIMUM_SAMPLE_COUNT);
+    const toleratedCount = TOLERATED_COLLISION_RATIO * sampleCount;
     let collisionCount = 0;
-    for (let index = stride; index < count && collisionCount <= toleratedCount; index += stride) {
-      if (doCollide(index - stride, index)) collisionCount += 1;
+    for (let sample = 0; sample < sampleCount && collisionCount <= toleratedCount; sample += 1) {
+      const index = Math.floor((sample * pairCount) / sampleCount) * stride;
+      if (doCollide(index, index + stride)) collisionCount += 1;
     }
     return collisionCount <= toleratedCount;
   };
@@ -79,17 +83,17 @@ export function buildStationMarks(stations: Station[], context: MarkContext): Ma
   // Every number needs its dot, and dots must stay evenly spaced.
   const alignedDotStride = labelStride % dotStride === 0 ? dotStride : labelStride;
 
-  return points.flatMap((point, index): Mark[] => {
+  const marks: Mark[] = [];
+  points.forEach((point, index) => {
     const isSelected = stations[index]?.key === context.selectedKey;
-    if (!isSelected && index % alignedDotStride !== 0) return [];
+    if (!isSelected && index % alignedDotStride !== 0) return;
     const isNumbered = index % labelStride === 0;
     const label = isNumbered || isSelected ? requestLabel(index) : undefined;
-    return [
-      {
-        paths: [{ role: isSelected ? 'selectedDot' : 'dot', polylines: [buildDot(point)] }],
-        label,
-        extent: label && isNumbered ? getBoxExtent(getPreferredBox(label)) : [],
-      },
-    ];
+    marks.push({
+      paths: [{ role: isSelected ? 'selectedDot' : 'dot', polylines: [buildDot(point)] }],
+      label,
+      extent: label && isNumbered ? getBoxExtent(getPreferredBox(label)) : [],
+    });
   });
+  return marks;
 }
