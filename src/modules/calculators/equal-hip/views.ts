@@ -23,7 +23,12 @@ export const views: DrawingView<EqualHipInputs, EqualHipSolution>[] = [
     label: 'Plan',
     description: 'The hip roof from above, with a run of {run} and hips {hipLength} long.',
     draw: (inputs, solution, selectedKey) =>
-      drawHipRoofPlan(toHipRoofDesign(inputs), solution, { ...PLAN_KEYS, isHipLabeled: selectedKey === undefined }, selectedKey),
+      drawHipRoofPlan(
+        toHipRoofDesign(inputs),
+        solution,
+        { ...PLAN_KEYS, isHipLabeled: selectedKey === undefined },
+        selectedKey,
+      ),
   },
   {
     id: 'elevation',

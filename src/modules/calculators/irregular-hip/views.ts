@@ -19,7 +19,12 @@ import type { IrregularHipSolution } from './solver';
 
 type View = DrawingView<IrregularHipInputs, IrregularHipSolution>;
 
-const PLAN_OPTIONS = { runKey: 'mainRun', planAngleKey: 'mainPlanAngle', jackDifferenceKey: 'mainJackDifference', isHipLabeled: false };
+const PLAN_OPTIONS = {
+  runKey: 'mainRun',
+  planAngleKey: 'mainPlanAngle',
+  jackDifferenceKey: 'mainJackDifference',
+  isHipLabeled: false,
+};
 
 const drawPlan: View['draw'] = (inputs, roof, selectedKey) => {
   const { mainRun, adjacentRun, span, rafterSpacing } = inputs;
@@ -31,7 +36,7 @@ const drawPlan: View['draw'] = (inputs, roof, selectedKey) => {
   const jackStep = rafterSpacing * tanDegrees(roof.values.adjacentPlanAngle);
   const kingExcess = [peak, { x: Math.max(0, peak.x - jackStep), y: peak.y }];
   const annotations: Annotation[] = [
-{ type: 'callout', key: 'adjacentJackDifference', points: kingExcess },
+    { type: 'callout', key: 'adjacentJackDifference', points: kingExcess },
     {
       type: 'callout',
       key: 'mainPitch',

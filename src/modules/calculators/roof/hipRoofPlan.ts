@@ -20,7 +20,11 @@ export function locateHipHeel({ planes: { front, left } }: HipRoof): Point {
   return { x, y };
 }
 
-function annotateHip(design: HipRoofDesign, roof: HipRoof, options: HipRoofPlanOptions): Annotation[] {
+function annotateHip(
+  design: HipRoofDesign,
+  roof: HipRoof,
+  options: HipRoofPlanOptions,
+): Annotation[] {
   const { overhang, adjacentRun, mainRun, rafterSpacing } = design;
   const heel = locateHipHeel(roof);
   const peak = { x: adjacentRun, y: mainRun };

@@ -12,7 +12,10 @@ import type { UnitSystem } from '../../../models/Settings';
 import { atan2Degrees } from '../../geometry';
 import { type Facet, findLongPoint, listFacets, measureCheek } from './measureEnd';
 import { buildOutlines } from './outlines';
-import { type End, findHand, getEndStation } from './stock';
+import { type End, findHand, getEndStations } from './stock';
+
+/** The members of one mark. */
+type Pieces = [Member, ...Member[]];
 
 /** The shortest length sold that holds `length`. */
 export function selectStockLength(length: number, unitSystem: UnitSystem): number {
@@ -27,14 +30,14 @@ export function measureCutLength(member: Member): number {
 }
 
 function measureEndCut(member: Member, end: End, facets: Facet[], headStation: number): EndCut {
-  const halfThickness = member.thickness / 2;
+  const { left, right } = getEndStations(member, end);
   const longPoint = findLongPoint(facets, end);
   return {
     cheeks: facets.map((facet) => measureCheek(member, facet)),
     longPointMark: headStation - longPoint.station,
-    longPointOffset: halfThickness - longPoint.sideOffset,
-    leftMark: headStation - getEndStation(member, end, halfThickness),
-    rightMark: headStation - getEndStation(member, end, -halfThickness),
+    longPointOffset: member.thickness / 2 - longPoint.sideOffset,
+    leftMark: headStation - left,
+    rightMark: headStation - right,
   };
 }
 
@@ -62,7 +65,8 @@ export function outlineMember(member: Member): PieceOutlines {
   return buildOutlines(member, [...listFacets(member, 'head'), ...listFacets(member, 'foot')], 0);
 }
 
-function measurePieces(pieces: [Member, ...Member[]], unitSystem: UnitSystem): CutListEntry {
+/** Measures one piece for all, and counts the hands. */
+export function measurePieces(pieces: Pieces, unitSystem: UnitSystem): CutListEntry {
   const hands = pieces.map(findHand);
   const member = pieces[hands.indexOf('right')] ?? pieces[0];
   const headFacets = listFacets(member, 'head');
@@ -103,13 +107,13 @@ function measurePieces(pieces: [Member, ...Member[]], unitSystem: UnitSystem): C
   };
 }
 
-/** One entry for each mark, in the order that the marks first appear. */
-export function buildCutList(members: Member[], unitSystem: UnitSystem): CutListEntry[] {
-  const piecesByMark = new Map<string, [Member, ...Member[]]>();
+/** In the order that the marks first appear. */
+export function groupByMark(members: Member[]): Pieces[] {
+  const piecesByMark = new Map<string, Pieces>();
   for (const member of members) {
     const pieces = piecesByMark.get(member.mark);
     if (pieces) pieces.push(member);
     else piecesByMark.set(member.mark, [member]);
   }
-  return Array.from(piecesByMark.values(), (pieces) => measurePieces(pieces, unitSystem));
+  return [...piecesByMark.values()];
 }

@@ -4,7 +4,7 @@ import type { Notice } from '../../../models/Calculation';
 import type { Frame, RafterLumber, RoofPlane } from '../../../models/Frame';
 import type { Member, Stock } from '../../../models/Member';
 import type { UnitSystem } from '../../../models/Settings';
-import { buildCutList, measureCutLength } from './cutList';
+import { groupByMark, measureCutLength, measurePieces } from './cutList';
 import { listSeatNotices } from './seat';
 import { getShortPointStation, hasLength } from './stock';
 
@@ -58,14 +58,15 @@ export function buildFrame(plan: FramePlan): Frame {
   }
   const fitsSpacing = lumber.rafterThickness <= (lumber.rafterSpacing ?? Infinity);
   const members = hasRoomForStock && fitsSpacing ? plan.placeMembers() : [];
-  if (members.length === 0 || !members.every(canBeCut)) {
+  const pieceGroups = groupByMark(members);
+  if (members.length === 0 || !pieceGroups.every(([piece]) => canBeCut(piece))) {
     return createEmptyFrame('stockTooLarge', {});
   }
   return {
     roofPlanes,
     members,
     context,
-    cutList: buildCutList(members, plan.unitSystem),
+    cutList: pieceGroups.map((pieces) => measurePieces(pieces, plan.unitSystem)),
     notices: [...seatNotices, ...cutListNotices],
   };
 }

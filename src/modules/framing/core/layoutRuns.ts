@@ -1,12 +1,16 @@
 import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { RoofPlane } from '../../../models/Frame';
-import type { Face, LayoutRun, Member } from '../../../models/Member';
+import type { Vector3 } from '../../../models/Geometry';
+import type { Face, LayoutRun, Member, MemberKind } from '../../../models/Member';
 import { dotProduct, getSignedDistance, movePoint, subtractVectors } from '../../geometry';
 import { findLongPoint, listFacets } from './measureEnd';
 import { getWallPosition } from './roofPlane';
-import { type End, getBearingPlane, getEndStation } from './stock';
+import { type End, getBearingPlane, getEndStations } from './stock';
 
 type LayoutMarks = LayoutRun['marks'];
+
+const SQUARE_RAFTER_KINDS: MemberKind[] = ['common', 'jack', 'tailJack'];
+const ENDS: End[] = ['foot', 'head'];
 
 function sortMarks(marks: LayoutMarks): LayoutMarks {
   return marks.sort((first, second) => first.distance - second.distance);
@@ -36,6 +40,15 @@ export function listPlateMarks(roofPlane: RoofPlane, members: Member[]): LayoutM
   return sortMarks(marks);
 }
 
+function listTopCorners(member: Member, end: End): Vector3[] {
+  const { origin, axis, across, thickness } = member;
+  const { left, right } = getEndStations(member, end);
+  return [
+    movePoint(movePoint(origin, across, thickness / 2), axis, left),
+    movePoint(movePoint(origin, across, -thickness / 2), axis, right),
+  ];
+}
+
 /**
  * Along the top of one face of a ridge, ledger, hip or valley: from the long point of `hookEnd` to
  * the near edge of each rafter that bears on that face.
@@ -47,32 +60,29 @@ export function listSupportMarks(
   members: Member[],
 ): LayoutMarks {
   const bearingPlane = getBearingPlane(support, face);
-  const hook = findLongPoint(listFacets(support, hookEnd), hookEnd).station;
-  const sideOffset = (face === 'left' ? 1 : -1) * (support.thickness / 2);
-  const start = getEndStation(support, 'foot', sideOffset) - LENGTH_TOLERANCE;
-  const end = getEndStation(support, 'head', sideOffset) + LENGTH_TOLERANCE;
+  const hookStation = findLongPoint(listFacets(support, hookEnd), hookEnd).station;
+  const start = getEndStations(support, 'foot')[face] - LENGTH_TOLERANCE;
+  const end = getEndStations(support, 'head')[face] + LENGTH_TOLERANCE;
   // Stations are taken in plan, because a rafter's top may stand above a valley's.
   const planAxis = { ...support.axis, z: 0 };
-  const planScale = dotProduct(planAxis, planAxis);
+  const getStation = (point: Vector3) =>
+    dotProduct(subtractVectors(point, support.origin), planAxis) / dotProduct(planAxis, planAxis);
+  const isOnFace = (point: Vector3) =>
+    Math.abs(getSignedDistance(bearingPlane, point)) <= LENGTH_TOLERANCE &&
+    getStation(point) >= start &&
+    getStation(point) <= end;
 
-  const marks = members.flatMap((member) => {
-    if (member.kind !== 'common' && member.kind !== 'jack' && member.kind !== 'tailJack') return [];
-    return (['foot', 'head'] as const).flatMap((memberEnd) => {
-      const { mark, origin, axis, across, thickness } = member;
-      const corners = [thickness / 2, -thickness / 2].map((offset) =>
-        movePoint(
-          movePoint(origin, across, offset),
-          axis,
-          getEndStation(member, memberEnd, offset),
-        ),
-      );
-      const stations = corners
-        .filter((corner) => Math.abs(getSignedDistance(bearingPlane, corner)) <= LENGTH_TOLERANCE)
-        .map((corner) => dotProduct(subtractVectors(corner, support.origin), planAxis) / planScale)
-        .filter((station) => station >= start && station <= end);
-      if (stations.length < corners.length) return [];
-      return [{ mark, distance: Math.min(...stations.map((station) => Math.abs(station - hook))) }];
-    });
-  });
+  const marks = members
+    .filter(({ kind }) => SQUARE_RAFTER_KINDS.includes(kind))
+    .flatMap((member) =>
+      ENDS.map((memberEnd) => listTopCorners(member, memberEnd))
+        .filter((corners) => corners.every(isOnFace))
+        .map((corners) => ({
+          mark: member.mark,
+          distance: Math.min(
+            ...corners.map((corner) => Math.abs(getStation(corner) - hookStation)),
+          ),
+        })),
+    );
   return sortMarks(marks);
 }

@@ -74,7 +74,7 @@ function getRemainingDepth({ birdsmouth, depth, origin, axis, up }: Member, stat
 }
 
 function listShortPointLines(member: Member, facets: Facet[]): Line[] {
-  return facets.flatMap(({ plane, region }): Line[] => {
+  const lines = facets.flatMap(({ plane, region }): Line[] => {
     const sideOffset = (Math.sign(plane.normal.y) * member.thickness) / 2;
     const heights = region
       .filter(({ x }) => Math.abs(x - sideOffset) <= LENGTH_TOLERANCE)
@@ -84,6 +84,9 @@ function listShortPointLines(member: Member, facets: Facet[]): Line[] {
     const top = getPoint(Math.max(...heights));
     return [[top, getPoint(Math.max(Math.min(...heights), -getRemainingDepth(member, top.x)))]];
   });
+  // The two cheeks of a symmetric end leave their lines directly behind one another.
+  const findFirstAt = (x: number) => lines.find(([top]) => Math.abs(top.x - x) <= LENGTH_TOLERANCE);
+  return lines.filter((line) => findFirstAt(line[0].x) === line);
 }
 
 /** Draws `member` from the `facets` of both ends, with x measured from `headStation`. */

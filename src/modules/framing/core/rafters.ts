@@ -4,7 +4,7 @@ import type { Plane } from '../../../models/Geometry';
 import type { LumberSize, Member, Stock } from '../../../models/Member';
 import { cosDegrees, dotProduct, intersectPlanes, scaleVector, sinDegrees } from '../../geometry';
 import { getRoofPoint, getWallPosition } from './roofPlane';
-import { getBearingPlane, getEndStation, getShortPointStation } from './stock';
+import { getBearingPlane, getEndStations, getShortPointStation } from './stock';
 
 export type MemberIdentity = Pick<Member, 'mark' | 'kind' | 'label' | 'lineLength'>;
 
@@ -68,11 +68,17 @@ export function countSteps(distance: number, spacing: number): number {
   return Math.max(0, Math.ceil((distance - LENGTH_TOLERANCE) / spacing) - 1);
 }
 
-/** Counts the jacks whose short point is inside the eave, without placing them. */
+/**
+ * Counts the jacks without placing them. The last has its short point at least one thickness inside
+ * the eave, because a shorter scrap cannot be nailed.
+ */
 export function countJacks(series: JackSeries): number {
   const { roofPlane, startPosition, spacing, thickness } = series;
-  const eaveCorner = intersectPlanes(roofPlane.surface, roofPlane.eave, getHipFace(series));
-  const distance = (getWallPosition(roofPlane, eaveCorner) - startPosition) * getStepSign(series);
+  const { normal, offset } = roofPlane.eave;
+  const shortPointLimit = { normal, offset: offset - thickness };
+  const lastShortPoint = intersectPlanes(roofPlane.surface, shortPointLimit, getHipFace(series));
+  const distance =
+    (getWallPosition(roofPlane, lastShortPoint) - startPosition) * getStepSign(series);
   return countSteps(distance - thickness / 2, spacing);
 }
 
@@ -86,9 +92,10 @@ function convertToTailJack(jack: Member, series: JackSeries, position: number): 
     label: sideLabel ? `${sideLabel} tail jack` : 'Tail jack',
     lineLength: jack.lineLength + overhang / cosDegrees(pitch),
   };
-  const longPoint = getEndStation(jack, 'head', (getStepSign(series) * thickness) / 2);
+  const { left, right } = getEndStations(jack, 'head');
   const isBesideWall = position > -thickness / 2 && position < wallLength + thickness / 2;
-  if (isBesideWall && longPoint > LENGTH_TOLERANCE) tailJack.relief = { plateHeight, wall };
+  if (isBesideWall && Math.max(left, right) > LENGTH_TOLERANCE)
+    tailJack.relief = { plateHeight, wall };
   return tailJack;
 }
 

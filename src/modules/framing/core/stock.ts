@@ -47,54 +47,56 @@ export function getBearingPlane(support: Stock, face: Face): Plane {
   return { normal, offset: dotProduct(normal, support.origin) - support.thickness / 2 };
 }
 
-/**
- * The distance along the axis from `origin` to one end of the top edge, `sideOffset` to the left of
- * the center line.
- */
-export function getEndStation(stock: Stock, end: End, sideOffset: number): number {
-  const { origin, axis, across } = stock;
-  const sign = end === 'head' ? 1 : -1;
-  let reach = Infinity;
-  for (const { normal, offset } of stock[end]) {
-    const clearance = offset - dotProduct(normal, origin) - sideOffset * dotProduct(normal, across);
-    reach = Math.min(reach, clearance / Math.abs(dotProduct(normal, axis)));
+/** Distances along the axis from `origin` to one end of the top edge: at each face, and between them. */
+export function getEndStations(stock: Stock, end: End): Record<Face | 'center', number> {
+  const { origin, axis, across, thickness } = stock;
+  let left = Infinity;
+  let center = Infinity;
+  let right = Infinity;
+  // This runs for every member of every frame, so its dot products are written out.
+  for (const {
+    normal: { x, y, z },
+    offset,
+  } of stock[end]) {
+    const closingRate = Math.abs(x * axis.x + y * axis.y + z * axis.z);
+    const reach = (offset - x * origin.x - y * origin.y - z * origin.z) / closingRate;
+    const skew = ((x * across.x + y * across.y + z * across.z) * thickness) / 2 / closingRate;
+    left = Math.min(left, reach - skew);
+    center = Math.min(center, reach);
+    right = Math.min(right, reach + skew);
   }
-  return sign * reach;
+  return end === 'head' ? { left, center, right } : { left: -left, center: -center, right: -right };
 }
 
 /** The ends of the center line of the top edge: foot, then head. */
 export function getCenterLine(stock: Stock): [Vector3, Vector3] {
   return [
-    movePoint(stock.origin, stock.axis, getEndStation(stock, 'foot', 0)),
-    movePoint(stock.origin, stock.axis, getEndStation(stock, 'head', 0)),
+    movePoint(stock.origin, stock.axis, getEndStations(stock, 'foot').center),
+    movePoint(stock.origin, stock.axis, getEndStations(stock, 'head').center),
   ];
 }
 
 /** The station of the short point of the head. */
 export function getShortPointStation(stock: Stock): number {
-  const halfThickness = stock.thickness / 2;
-  return Math.min(
-    getEndStation(stock, 'head', halfThickness),
-    getEndStation(stock, 'head', -halfThickness),
-  );
+  const { left, right } = getEndStations(stock, 'head');
+  return Math.min(left, right);
 }
 
 /** Whether the cuts leave some length on the top of both faces. */
 export function hasLength(stock: Stock): boolean {
-  return [stock.thickness / 2, -stock.thickness / 2].every(
-    (sideOffset) =>
-      getEndStation(stock, 'head', sideOffset) - getEndStation(stock, 'foot', sideOffset) >
-      LENGTH_TOLERANCE,
-  );
+  const head = getEndStations(stock, 'head');
+  const foot = getEndStations(stock, 'foot');
+  return Math.min(head.left - foot.left, head.right - foot.right) > LENGTH_TOLERANCE;
+}
+
+function findLongerFace(stock: Stock, end: End): Face | undefined {
+  const { left, right } = getEndStations(stock, end);
+  if (Math.abs(left - right) <= LENGTH_TOLERANCE) return undefined;
+  const leftExcess = end === 'head' ? left - right : right - left;
+  return leftExcess > 0 ? 'left' : 'right';
 }
 
 /** The face that is longer at the head, or else at the foot. A symmetric piece has no hand. */
 export function findHand(stock: Stock): Face | undefined {
-  const halfThickness = stock.thickness / 2;
-  const getLeftExcess = (end: End) =>
-    getEndStation(stock, end, halfThickness) - getEndStation(stock, end, -halfThickness);
-  const headExcess = getLeftExcess('head');
-  const excess = Math.abs(headExcess) > LENGTH_TOLERANCE ? headExcess : -getLeftExcess('foot');
-  if (Math.abs(excess) <= LENGTH_TOLERANCE) return undefined;
-  return excess > 0 ? 'left' : 'right';
+  return findLongerFace(stock, 'head') ?? findLongerFace(stock, 'foot');
 }
