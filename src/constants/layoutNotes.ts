@@ -6,5 +6,7 @@ export const LAYOUT_NOTES = {
     'Hook the tape on the corner at the left end of the plan, for both walls, so that the rafters line up in pairs. Each goes on the far side of its mark.',
   ridge:
     'Hook the tape on the end at the left of the plan, and square each mark across. The rafters go on the far side of it.',
+  roundPlate:
+    'Tack the tape at the center of any one rafter and wrap it around the outside of the plate. Each mark is a rafter’s center.',
   hip: 'Hook the tape on the long point of the top cut and pull down the top edge. Each mark is a jack’s long point, and the jack goes below it.',
 } as const;

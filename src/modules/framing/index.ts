@@ -1,3 +1,4 @@
 export * from './core';
 export * from './hipRoof';
 export * from './lumber';
+export * from './radialRoof';

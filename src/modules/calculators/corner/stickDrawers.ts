@@ -91,7 +91,7 @@ export const drawSheathingCut: StickDrawer = ({ key, value }) =>
   });
 
 /** By output key, without a side's prefix. */
-export const CORNER_DRAWERS: Record<string, StickDrawer> = {
+export const CORNER_DRAWERS = {
   hipPlumbAngle: createPlumbCutDrawer('hip'),
   hipLevelAngle: createLevelCutDrawer('hip'),
   hipSideCutAngle: createSideCutDrawer('hip'),
@@ -102,4 +102,4 @@ export const CORNER_DRAWERS: Record<string, StickDrawer> = {
   jackSideCutAngle: drawJackSideCut,
   jackSawBevelAngle: createSawBevelDrawer(FACE_CAPTIONS.sawOnSide('jack')),
   sheathingAngle: drawSheathingCut,
-};
+} satisfies Record<string, StickDrawer>;

@@ -1,3 +1,4 @@
+export { drawApexPlan } from './apexPlan';
 export { drawFrameElevation } from './frameElevation';
 export { drawFramePlan } from './framePlan';
 export { drawRafterDetail, type RafterDetail } from './rafterDetail';

@@ -1,0 +1,16 @@
+import { LAYOUT_NOTES } from '../../../constants/layoutNotes';
+import type { LayoutRun } from '../../../models/Member';
+import { listPlateMarks, listSupportMarks } from '../../framing';
+import type { PolygonSolution } from './solver';
+
+export function listPolygonLayoutRuns({ front, members }: PolygonSolution): LayoutRun[] {
+  const hip = members.find(({ kind }) => kind === 'hip');
+  return [
+    { title: 'Each plate', note: LAYOUT_NOTES.plate, marks: listPlateMarks(front, members) },
+    {
+      title: 'Hips, both faces',
+      note: LAYOUT_NOTES.hip,
+      marks: hip ? listSupportMarks(hip, 'left', 'head', members) : [],
+    },
+  ].filter(({ marks }) => marks.length > 0);
+}

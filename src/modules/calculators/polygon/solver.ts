@@ -1,0 +1,97 @@
+import type { InputError } from '../../../models/Calculation';
+import type { GivenRafterLumber } from '../../../models/Frame';
+import type { UnitSystem } from '../../../models/Settings';
+import {
+  calculateFullPostWidth,
+  calculatePolygonHipDepth,
+  framePolygonRoof,
+  isMitered,
+  resolveSeat,
+  selectStockDepth,
+  validateSeat,
+} from '../../framing';
+import {
+  calculateJackDifference,
+  cosDegrees,
+  placeHipStock,
+  solveHipCorner,
+  tanDegrees,
+} from '../../geometry';
+import { getSideAngles } from '../corner/cornerValues';
+import { getCommonRafterValues, resolveRun } from '../roof/commonRafterValues';
+
+export interface PolygonGiven extends GivenRafterLumber {
+  sideCount: number;
+  pitch: number;
+  run?: number;
+  span?: number;
+  sideLength?: number;
+  cornerRadius?: number;
+  overhang: number;
+  kingPostWidth?: number;
+  rafterSpacing: number;
+  hipThickness: number;
+  hipDepth?: number;
+}
+
+export type PolygonInputs = ReturnType<typeof resolveInputs>;
+export type PolygonSolution = ReturnType<typeof solve>;
+
+function findRun(given: PolygonGiven, halfAngle: number): number {
+  if (given.sideLength !== undefined) return given.sideLength / 2 / tanDegrees(halfAngle);
+  if (given.cornerRadius !== undefined) return given.cornerRadius * cosDegrees(halfAngle);
+  return resolveRun(given).run;
+}
+
+export function resolveInputs(given: PolygonGiven, unitSystem: UnitSystem) {
+  const { sideCount, hipThickness } = given;
+  const halfAngle = 180 / sideCount;
+  const run = findRun(given, halfAngle);
+  return {
+    ...given,
+    ...resolveRun({ run }),
+    ...resolveSeat(given, given.pitch),
+    sideLength: 2 * run * tanDegrees(halfAngle),
+    cornerRadius: run / cosDegrees(halfAngle),
+    kingPostWidth: given.kingPostWidth ?? calculateFullPostWidth(sideCount, hipThickness),
+    hipDepth: given.hipDepth ?? selectStockDepth(calculatePolygonHipDepth(given), unitSystem),
+  };
+}
+
+export function validate(inputs: PolygonInputs): InputError[] {
+  return validateSeat(inputs, [inputs.pitch]);
+}
+
+export function solve(inputs: PolygonInputs, unitSystem: UnitSystem) {
+  const { sideCount, pitch, run, sideLength, cornerRadius, overhang, heightAbovePlate } = inputs;
+  const topMiterAngle = 180 / sideCount;
+  const cornerAngle = 180 - 2 * topMiterAngle;
+  const corner = solveHipCorner(pitch, pitch, cornerAngle);
+  const { hipPlumbAngle, hipLevelAngle, main: side } = corner;
+  const { hipDrop } = placeHipStock(corner, inputs.hipThickness);
+  const hipLength = cornerRadius / cosDegrees(hipPlumbAngle);
+  const roof = framePolygonRoof(inputs, hipLength, unitSystem);
+  return {
+    ...roof,
+    values: {
+      ...getSideAngles(side),
+      ...getCommonRafterValues(inputs, roof.cutLengths.common),
+      hipSawBevelAngle: isMitered(roof.apex) ? side.planAngle : undefined,
+      run,
+      sideLength,
+      cornerAngle,
+      topMiterAngle,
+      hipPlumbAngle,
+      hipLevelAngle,
+      hipPlanLength: cornerRadius,
+      hipLength,
+      hipCutLength: roof.cutLengths.hip,
+      hipTailLength: (hipLength * overhang) / run,
+      hipDrop,
+      hipHeightAbovePlate: heightAbovePlate > hipDrop ? heightAbovePlate - hipDrop : undefined,
+      kingPostWidth: inputs.kingPostWidth,
+      jackDifference: calculateJackDifference(side, inputs.rafterSpacing),
+      roofArea: (sideCount * (run + overhang) ** 2 * tanDegrees(topMiterAngle)) / cosDegrees(pitch),
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import type { Annotation, Drawing } from '../../../models/Drawing';
+import type { DrawingView } from '../../../models/Solver';
+import { createDimension, drawFramePlan, mergeDrawings } from '../../drawing';
+import { getPolarPoint, listPolygonCorners } from '../../geometry';
+import { addApexDetail } from '../roof/apexDetailView';
+import { drawCommonRafterElevation } from '../roof/commonRafterElevation';
+import { createDetailView, getHipSection } from '../roof/detailView';
+import type { PolygonInputs, PolygonSolution } from './solver';
+
+const CENTER = { x: 0, y: 0 };
+
+function annotateHip({ overhang, run }: PolygonInputs, { front }: PolygonSolution): Annotation[] {
+  const heel = front.from;
+  const eaveScale = (run + overhang) / run;
+  const eaveCorner = { x: heel.x * eaveScale, y: heel.y * eaveScale };
+  return [
+    { type: 'callout', key: 'hipLength', points: [heel, CENTER], isPermanent: true },
+    { type: 'callout', key: 'hipCutLength', points: [heel, CENTER] },
+    { type: 'callout', key: 'hipTailLength', points: [eaveCorner, heel] },
+    { type: 'callout', key: 'cornerRadius', points: [front.to, CENTER] },
+    { type: 'callout', key: 'hipPlanLength', points: [front.to, CENTER] },
+    { type: 'angle', key: 'planAngle', vertex: heel, from: front.to, to: CENTER },
+  ];
+}
+
+function drawPolygonPlan(
+  inputs: PolygonInputs,
+  solution: PolygonSolution,
+  selectedKey: string | undefined,
+): Drawing {
+  const { sideCount, run, overhang, rafterSpacing } = inputs;
+  const { from, to } = solution.front;
+  const eaveCorners = listPolygonCorners(sideCount, run + overhang);
+  const plan = drawFramePlan(solution, {
+    outline: eaveCorners,
+    roofLines: eaveCorners.map((corner) => [corner, CENTER]),
+    keysByMark: { J1: ['jackDifference'], J2: ['jackDifference'] },
+    selectedKey,
+  });
+  const wallMiddle = { x: 0, y: -run };
+  const nextWallMiddle = getPolarPoint(run, 360 / sideCount - 90);
+  const walls = listPolygonCorners(sideCount, run);
+  return mergeDrawings(plan, {
+    shapes:
+      selectedKey === 'sideCount'
+        ? [{ role: 'beam', points: [...walls, from], keys: ['sideCount'] }]
+        : [],
+    annotations: [
+      ...createDimension('run', [wallMiddle, CENTER], 'right', true),
+      ...createDimension('span', [wallMiddle, { x: 0, y: run }], 'right'),
+      ...createDimension('sideLength', [from, to], 'bottom', true),
+      ...createDimension('overhang', [{ x: to.x, y: -run - overhang }, to], 'right'),
+      ...createDimension('rafterSpacing', [wallMiddle, { x: rafterSpacing, y: -run }], 'bottom'),
+      { type: 'angle', key: 'cornerAngle', vertex: to, from, to: nextWallMiddle },
+      { type: 'caption', key: 'sideCount', point: CENTER },
+      ...annotateHip(inputs, solution),
+    ],
+  });
+}
+
+type PolygonView = DrawingView<PolygonInputs, PolygonSolution>;
+
+export const planView: PolygonView = {
+  id: 'plan',
+  label: 'Plan',
+  description: 'The roof from above, with sides {sideLength} long and hips {hipLength} long.',
+  draw: drawPolygonPlan,
+};
+
+export const sectionViews: PolygonView[] = [
+  {
+    id: 'elevation',
+    label: 'Elevation',
+    description: 'The roof from the side. It rises {rise} over a run of {run}.',
+    draw: ({ run }, solution, selectedKey) =>
+      drawCommonRafterElevation(solution, solution.front, run, selectedKey),
+  },
+  addApexDetail(
+    createDetailView((inputs: PolygonInputs) => ({
+      hip: getHipSection(inputs),
+      pitch: inputs.pitch,
+      overhang: inputs.overhang,
+      lumber: inputs,
+      tailKey: 'tailLength',
+    })),
+  ),
+];

@@ -1,0 +1,3 @@
+export { frameConeRoof } from './frameConeRoof';
+export { calculatePolygonHipDepth, framePolygonRoof } from './framePolygonRoof';
+export { type Apex, calculateFullPostWidth, isMitered } from './kingPost';
