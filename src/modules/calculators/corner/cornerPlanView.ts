@@ -13,7 +13,7 @@ export const cornerPlanView: DrawingView<object, CornerSolution> = {
   label: 'Plan',
   description:
     'The corner from above. The hip runs {mainPlanAngle} from the main wall and {adjacentPlanAngle} from the adjacent wall.',
-  draw: (_inputs, { corner }) =>
+  draw: (_inputs, { corner }, selectedKey) =>
     drawCornerPlan({
       first: {
         wallName: STICK_CAPTIONS.mainWall,
@@ -28,5 +28,6 @@ export const cornerPlanView: DrawingView<object, CornerSolution> = {
         planAngle: corner.adjacent.planAngle,
       },
       cornerAngleKey: 'cornerAngle',
+      selectedKey,
     }),
 };

@@ -16,6 +16,7 @@ interface CornerPlan {
   first: PlanSide;
   second: PlanSide;
   cornerAngleKey: string;
+  selectedKey: string | undefined;
 }
 
 const PLAN_HIP_LENGTH = 48;
@@ -72,7 +73,12 @@ function drawSide(side: PlanSide, wallDirection: number, turn: 1 | -1): Drawing 
 }
 
 /** One corner from above: two walls, the hip at its true plan angle, and each side's rafters. */
-export function drawCornerPlan({ first, second, cornerAngleKey }: CornerPlan): Drawing {
+export function drawCornerPlan({
+  first,
+  second,
+  cornerAngleKey,
+  selectedKey,
+}: CornerPlan): Drawing {
   const cornerAngle = first.planAngle + second.planAngle;
   const firstWall = 90 - cornerAngle / 2;
   const secondWall = 90 + cornerAngle / 2;
@@ -86,7 +92,8 @@ export function drawCornerPlan({ first, second, cornerAngleKey }: CornerPlan): D
         vertex: ORIGIN,
         from: offsetPoint(ORIGIN, firstWall, PLAN_HIP_LENGTH),
         to: offsetPoint(ORIGIN, secondWall, PLAN_HIP_LENGTH),
-        isPermanent: true,
+        // A plan angle shares its vertex, and two arcs there would be mistaken for each other.
+        isPermanent: selectedKey !== first.planAngleKey && selectedKey !== second.planAngleKey,
       },
     ],
   };
