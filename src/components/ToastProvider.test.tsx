@@ -4,9 +4,14 @@ import { press, renderApp } from '../../dev/testing/renderApp';
 import { type ToastOptions, useToast } from '../hooks/useToast';
 import { Button } from './Button';
 
+/** Outlasts any test, however slow the machine. */
+const LONG_DURATION_MS = 600_000;
+
 function ToastButton(options: ToastOptions) {
   const { showToast } = useToast();
-  return <Button label="Show" onPress={() => showToast(options)} />;
+  return (
+    <Button label="Show" onPress={() => showToast({ durationMs: LONG_DURATION_MS, ...options })} />
+  );
 }
 
 afterEach(() => jest.useRealTimers());
