@@ -8,5 +8,9 @@ export const LAYOUT_NOTES = {
     'Hook the tape on the end at the left of the plan, and square each mark across. The rafters go on the far side of it.',
   roundPlate:
     'Tack the tape at the center of any one rafter and wrap it around the outside of the plate. Each mark is a rafter’s center.',
+  baySide:
+    'Hook the tape on the front corner and pull toward the house. Each rafter goes on the far side of its mark.',
+  ledger:
+    'Facing the house, hook the tape on the ledger’s left long point. Each rafter goes on the far side of its mark.',
   hip: 'Hook the tape on the long point of the top cut and pull down the top edge. Each mark is a jack’s long point, and the jack goes below it.',
 } as const;

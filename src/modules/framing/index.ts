@@ -1,3 +1,4 @@
+export * from './bayRoof';
 export * from './core';
 export * from './hipRoof';
 export * from './lumber';

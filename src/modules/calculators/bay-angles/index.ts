@@ -1,5 +1,6 @@
 import corner from '../catalogs/corner.json';
 import angleCalculators from '../catalogs/angleCalculators.json';
+import bay from '../catalogs/bay.json';
 import rafter from '../catalogs/rafter.json';
 import twoPitchCorner from '../catalogs/twoPitchCorner.json';
 import { defineCalculator } from '../engine/defineCalculator';
@@ -8,6 +9,6 @@ import { solver } from './solver';
 
 export const bayAngles = defineCalculator({
   definition,
-  catalogs: [rafter, corner, twoPitchCorner, angleCalculators],
+  catalogs: [rafter, corner, twoPitchCorner, angleCalculators, bay],
   solvers: { default: solver },
 });

@@ -1,15 +1,7 @@
-import { FACE_CAPTIONS, STICK_CAPTIONS } from '../../../constants/stickCaptions';
+import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
 import type { DrawingView } from '../../../models/Solver';
-import { drawBacking } from '../../drawing';
+import { HOUSE_WALL_DRAWERS } from '../bay/houseWallDrawers';
 import type { CornerSolution } from '../corner/cornerPlanView';
-import {
-  createLevelCutDrawer,
-  createPlumbCutDrawer,
-  createSawBevelDrawer,
-  createSideCutDrawer,
-  drawJackSideCut,
-  drawSheathingCut,
-} from '../corner/stickDrawers';
 import { createStickView } from '../corner/stickView';
 import { drawBayPlan } from './bayPlan';
 
@@ -18,10 +10,6 @@ export interface BayAnglesInputs {
   sidePitch: number;
   wallAngle: number;
 }
-
-const WALL_RAFTER = 'wall rafter';
-const drawWallRafterSideCut = createSideCutDrawer(WALL_RAFTER, STICK_CAPTIONS.awayFromHouse);
-const drawWallRafterBevel = createSawBevelDrawer(FACE_CAPTIONS.sawOnSide('rafter'));
 
 export const planView: DrawingView<BayAnglesInputs, CornerSolution> = {
   id: 'plan',
@@ -36,25 +24,5 @@ export const stickView = createStickView({
     { prefix: 'front', name: STICK_CAPTIONS.frontSide },
     { prefix: 'side', name: STICK_CAPTIONS.baySide },
   ],
-  drawers: {
-    hipHouseCutAngle: createSideCutDrawer('hip', STICK_CAPTIONS.baySide),
-    hipHouseBevelAngle: createSawBevelDrawer(FACE_CAPTIONS.sawOnSide('hip')),
-    wallRafterPlumbAngle: createPlumbCutDrawer(WALL_RAFTER),
-    wallRafterLevelAngle: createLevelCutDrawer(WALL_RAFTER),
-    wallRafterBackingAngle: ({ key, value }) =>
-      drawBacking({
-        key,
-        angle: value,
-        faceName: FACE_CAPTIONS.squareEnd(WALL_RAFTER),
-        referenceName: STICK_CAPTIONS.square,
-        sideName: STICK_CAPTIONS.awayFromHouse,
-      }),
-    wallRafterHipCutAngle: drawWallRafterSideCut,
-    wallRafterHipBevelAngle: drawWallRafterBevel,
-    wallRafterSideCutAngle: drawWallRafterSideCut,
-    wallRafterSawBevelAngle: drawWallRafterBevel,
-    wallJackSideCutAngle: drawJackSideCut,
-    wallJackSawBevelAngle: createSawBevelDrawer(FACE_CAPTIONS.sawOnSide('jack')),
-    wallSheathingAngle: drawSheathingCut,
-  },
+  drawers: HOUSE_WALL_DRAWERS,
 });

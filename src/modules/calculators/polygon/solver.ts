@@ -10,15 +10,9 @@ import {
   selectStockDepth,
   validateSeat,
 } from '../../framing';
-import {
-  calculateJackDifference,
-  cosDegrees,
-  placeHipStock,
-  solveHipCorner,
-  tanDegrees,
-} from '../../geometry';
-import { getSideAngles } from '../corner/cornerValues';
+import { cosDegrees, solveHipCorner, tanDegrees } from '../../geometry';
 import { getCommonRafterValues, resolveRun } from '../roof/commonRafterValues';
+import { getEqualHipValues } from '../roof/equalHipValues';
 
 export interface PolygonGiven extends GivenRafterLumber {
   sideCount: number;
@@ -63,34 +57,23 @@ export function validate(inputs: PolygonInputs): InputError[] {
 }
 
 export function solve(inputs: PolygonInputs, unitSystem: UnitSystem) {
-  const { sideCount, pitch, run, sideLength, cornerRadius, overhang, heightAbovePlate } = inputs;
+  const { sideCount, pitch, run, sideLength, overhang, kingPostWidth } = inputs;
   const topMiterAngle = 180 / sideCount;
   const cornerAngle = 180 - 2 * topMiterAngle;
-  const corner = solveHipCorner(pitch, pitch, cornerAngle);
-  const { hipPlumbAngle, hipLevelAngle, main: side } = corner;
-  const { hipDrop } = placeHipStock(corner, inputs.hipThickness);
-  const hipLength = cornerRadius / cosDegrees(hipPlumbAngle);
-  const roof = framePolygonRoof(inputs, hipLength, unitSystem);
+  const hipValues = getEqualHipValues(inputs, solveHipCorner(pitch, pitch, cornerAngle));
+  const roof = framePolygonRoof(inputs, hipValues.hipLength, unitSystem);
   return {
     ...roof,
     values: {
-      ...getSideAngles(side),
+      ...hipValues,
       ...getCommonRafterValues(inputs, roof.cutLengths.common),
-      hipSawBevelAngle: isMitered(roof.apex) ? side.planAngle : undefined,
+      hipSawBevelAngle: isMitered(roof.apex) ? hipValues.hipSawBevelAngle : undefined,
+      hipCutLength: roof.cutLengths.hip,
       run,
       sideLength,
       cornerAngle,
       topMiterAngle,
-      hipPlumbAngle,
-      hipLevelAngle,
-      hipPlanLength: cornerRadius,
-      hipLength,
-      hipCutLength: roof.cutLengths.hip,
-      hipTailLength: (hipLength * overhang) / run,
-      hipDrop,
-      hipHeightAbovePlate: heightAbovePlate > hipDrop ? heightAbovePlate - hipDrop : undefined,
-      kingPostWidth: inputs.kingPostWidth,
-      jackDifference: calculateJackDifference(side, inputs.rafterSpacing),
+      kingPostWidth,
       roofArea: (sideCount * (run + overhang) ** 2 * tanDegrees(topMiterAngle)) / cosDegrees(pitch),
     },
   };

@@ -11,6 +11,7 @@ export function drawCommonRafterElevation(
   roofPlane: RoofPlane,
   run: number,
   selectedKey: string | undefined,
+  runKey = 'run',
 ): Drawing {
   const { commonCutLength, ridgeHeight } = solution.values;
   return mergeDrawings(
@@ -19,7 +20,7 @@ export function drawCommonRafterElevation(
       run,
       keys: {
         pitch: 'pitch',
-        run: 'run',
+        run: runKey,
         rise: 'rise',
         lineLength: 'commonLength',
         overhang: 'overhang',

@@ -1,0 +1,2 @@
+export { calculateHipSetback } from './bayPlanes';
+export { calculateBayDepths, frameBayRoof, listBayLayoutRuns } from './frameBayRoof';
