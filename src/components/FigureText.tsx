@@ -13,9 +13,9 @@ const EXTRA_SPACE_EMS = 0.1;
 /** Upper bounds of Barlow Semi Condensed's advance widths, in ems. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
   [/ /, 0.21 + EXTRA_SPACE_EMS],
-  [/['.,:il]/, 0.27],
-  [/["°/\-ft]/, 0.43],
-  [/[\da-hj-ln-vx-z×]/, 0.54],
+  [/['.,ijl]/, 0.27],
+  [/["°:\-²³()frt]/, 0.39],
+  [/[\d/×÷+−=a-ln-vx-z]/, 0.54],
 ];
 const WIDEST_CHARACTER_EMS = 0.82;
 
@@ -61,8 +61,6 @@ export function FigureText({ children, variant = 'figure', color, align, style }
         color={color}
         align={align}
         aria-label={toSpokenText(children)}
-        numberOfLines={1}
-        adjustsFontSizeToFit
         style={{ fontSize }}
       >
         {children.split(' ').map((word, index) => (

@@ -16,6 +16,7 @@ import { useHardwareBack } from '../hooks/useHardwareBack';
 import { AppText } from './AppText';
 import { ConfirmPrompt } from './ConfirmPrompt';
 import { IconButton } from './IconButton';
+import { SheetContainer } from './SheetContainer';
 
 interface SheetProps {
   isOpen: boolean;
@@ -77,6 +78,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      containerComponent={SheetContainer}
       stackBehavior="push"
       topInset={insets.top + SPACING.sm}
       enablePanDownToClose={!hasUnsavedText}
