@@ -15,6 +15,7 @@ type ActiveToast = ToastOptions & { id: number };
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   const [toasts, setToasts] = useState<ActiveToast[]>([]);
+  const [panelHeight, setToastOffset] = useState(0);
   const nextIdRef = useRef(0);
 
   const dismissToast = useCallback((id: number) => {
@@ -30,15 +31,17 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         setToasts((current) => [...current.filter(isKept), { ...options, id }]);
         return () => dismissToast(id);
       },
+      setToastOffset,
     }),
     [dismissToast],
   );
 
+  const marginBottom = Math.max(bottom + BOTTOM_OFFSET, panelHeight + SPACING.sm);
   return (
     <ToastContext value={contextValue}>
       {children}
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        <View style={[styles.stack, { marginBottom: bottom + BOTTOM_OFFSET }]}>
+        <View style={[styles.stack, { marginBottom }]}>
           {toasts.map((toast) => (
             <Toast key={toast.id} {...toast} onDismiss={dismissToast} />
           ))}

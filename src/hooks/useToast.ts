@@ -12,6 +12,8 @@ export interface ToastOptions {
 interface ToastContextValue {
   /** Returns the function that dismisses the toast early. */
   showToast: (options: ToastOptions) => () => void;
+  /** Lifts toasts above a panel of this height at the bottom of the screen. 0 lowers them again. */
+  setToastOffset: (panelHeight: number) => void;
 }
 
 export const ToastContext = createContext<ToastContextValue | undefined>(undefined);

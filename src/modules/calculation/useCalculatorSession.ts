@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { FORM_MESSAGES } from '../../constants/formMessages';
 import { useBladeDuration } from '../../hooks/useBladeDuration';
@@ -41,6 +41,9 @@ export function useCalculatorSession(options: SessionOptions) {
   const [resetCount, setResetCount] = useState(0);
 
   useEffect(() => store.dispatch({ type: 'changeSettings', settings }), [store, settings]);
+  // Undo has no form to restore once the screen has closed.
+  const dismissUndoRef = useRef<() => void>(undefined);
+  useEffect(() => () => dismissUndoRef.current?.(), []);
 
   const { unitSystem } = settings;
   const result = useMemo(
@@ -51,6 +54,7 @@ export function useCalculatorSession(options: SessionOptions) {
   function submitForm() {
     store.dispatch({ type: 'commit' });
     haptics.playTap();
+    dismissUndoRef.current?.();
     rememberInputs(mergeEditedInputs(rememberedInputs, store.getState()));
     setRequest(buildRequest(store.getState()));
     setIsBladeSpinning(bladeDurationMs > 0);
@@ -80,7 +84,11 @@ export function useCalculatorSession(options: SessionOptions) {
       rememberInputs(rememberedInputs);
       showForm();
     }
-    showToast({ message: FORM_MESSAGES.reset, action: { label: 'Undo', onPress: undoReset } });
+    dismissUndoRef.current?.();
+    dismissUndoRef.current = showToast({
+      message: FORM_MESSAGES.reset,
+      action: { label: 'Undo', onPress: undoReset },
+    });
   }
 
   return {

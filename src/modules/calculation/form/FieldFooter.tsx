@@ -10,8 +10,9 @@ import type { FormStore } from './formStore';
 import type { FieldView } from './formView';
 import { useFormView } from './useFormView';
 
-function describeCompactField({ isFocused, echo, hint }: FieldView): string {
-  return isFocused ? [echo && `= ${echo}`, hint].filter(Boolean).join(' · ') : '';
+function describeCompactField({ isFocused, label, echo, hint }: FieldView): string {
+  if (!isFocused || (echo === undefined && hint === undefined)) return '';
+  return [echo === undefined ? label : `${label} = ${echo}`, hint].filter(Boolean).join(' · ');
 }
 
 interface FieldFooterProps {

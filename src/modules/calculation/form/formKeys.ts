@@ -28,9 +28,9 @@ export interface FormKeys {
 }
 
 const COMMON_PITCHES: Record<PitchUnit, string[]> = {
-  risePer12: ['3/12', '4/12', '5/12', '6/12', '8/12', '10/12', '12/12'],
+  risePer12: ['4/12', '5/12', '6/12', '8/12', '10/12', '12/12'],
   risePer1000: ['250', '300', '400', '500', '600', '750', '1000'],
-  degrees: ['15°', '22.5°', '25°', '30°', '35°', '40°', '45°'],
+  degrees: ['22.5°', '25°', '30°', '35°', '40°', '45°'],
 };
 
 const NEXT_KEY: FormKey = { label: 'Next', tone: 'command', command: { type: 'next' } };

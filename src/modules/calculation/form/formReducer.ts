@@ -2,14 +2,15 @@ import { FORM_MESSAGES } from '../../../constants/formMessages';
 import type { PitchUnit } from '../../../models/Quantity';
 import type { DisplaySettings } from '../../../models/Settings';
 import { resolveCompleteInputs } from '../../calculators';
-import { commitDraft, editDraft, setDraftText } from './draft';
 import type { TextEdit } from '../keypad/editText';
+import { commitDraft, editDraft, setDraftText } from './draft';
 import {
   buildRequest,
   createFormState,
   findField,
   focusFirstField,
   listFields,
+  updateAllFields,
   updateField,
   type FormState,
 } from './formState';
@@ -97,11 +98,8 @@ function toggleLumber(state: FormState): FormState {
 /** Typed text is dropped for its value, because a bare number reads differently in other units. */
 function changeSettings(state: FormState, settings: DisplaySettings): FormState {
   if (settings.unitSystem === state.settings.unitSystem) return { ...state, settings };
-  const committed = commitDraft(state);
-  const fields = Object.entries(committed.fields).map(
-    ([key, field]) => [key, { ...field, typedText: undefined, pitchUnit: undefined }] as const,
-  );
-  return { ...committed, settings, fields: Object.fromEntries(fields) };
+  const changes = { typedText: undefined, pitchUnit: undefined };
+  return { ...updateAllFields(commitDraft(state), changes), settings };
 }
 
 export function reduceForm(state: FormState, action: FormAction): FormState {
@@ -127,7 +125,7 @@ export function reduceForm(state: FormState, action: FormAction): FormState {
     case 'closeKeypad':
       return { ...commitDraft(state), focusedKey: undefined };
     case 'reopen':
-      return focusFirstField(state);
+      return focusFirstField(updateAllFields(state, { refusal: undefined }));
     case 'selectPitchUnit':
       return selectPitchUnit(state, action.fieldKey, action.pitchUnit);
     case 'selectAlternative':

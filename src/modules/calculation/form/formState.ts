@@ -86,6 +86,13 @@ export function updateField(
   return { ...state, fields: { ...state.fields, [field.key]: { ...current, ...changes } } };
 }
 
+export function updateAllFields(state: FormState, changes: Partial<FieldState>): FormState {
+  const fields = Object.entries(state.fields).map(
+    ([key, field]) => [key, { ...field, ...changes }] as const,
+  );
+  return { ...state, fields: Object.fromEntries(fields) };
+}
+
 /** The committed values, without the draft. */
 export function buildRequest(state: FormState): CalculationRequest {
   const inputs: Quantities = {};

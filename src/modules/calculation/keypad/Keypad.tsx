@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
+import { useToast } from '../../../hooks/useToast';
 import { Key } from './Key';
 import type { KeyDef } from './keyDefs';
 
@@ -28,8 +29,15 @@ export function Keypad<Command>({ shortcuts, rows, onCommand, primaryKey }: Keyp
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const columnWidth = 100 / Math.max(...rows.map(countColumns));
+  const { setToastOffset } = useToast();
+  useEffect(() => () => setToastOffset(0), [setToastOffset]);
+
   return (
-    <View testID="keypad" style={[styles.panel, { paddingBottom: Math.max(bottom, SPACING.xs) }]}>
+    <View
+      testID="keypad"
+      onLayout={({ nativeEvent }) => setToastOffset(nativeEvent.layout.height)}
+      style={[styles.panel, { paddingBottom: Math.max(bottom, SPACING.xs) }]}
+    >
       <View style={styles.keys}>
         <View style={[styles.row, styles.shortcuts]}>
           {shortcuts.map((keyDef) => (

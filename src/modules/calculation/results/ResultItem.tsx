@@ -11,6 +11,9 @@ import { CardRow, ROW_PADDING } from './CardRow';
 import type { CardPosition } from './listItem';
 import { useCopyValue } from './useCopyValue';
 
+/** A longer formula runs under the value too, instead of wrapping beside it. */
+const MAX_SHORT_FORMULA_LENGTH = 32;
+
 interface ResultItemProps {
   result: ResultRow;
   position: CardPosition;
@@ -24,6 +27,12 @@ export function ResultItem({ result, position, isSelected, onPress }: ResultItem
   const { label, text, hint, formulaNote, hawkindaleCode, squarePair, bevelNote } = result;
   const squareText = squarePair && `${squarePair} on the square`;
   const spokenParts = [label, toSpokenText(text), squareText, hint, bevelNote];
+  const isFormulaShort = formulaNote.length <= MAX_SHORT_FORMULA_LENGTH;
+  const formula = (
+    <AppText variant="caption" color="textMuted">
+      {formulaNote}
+    </AppText>
+  );
 
   return (
     <CardRow position={position} isSelected={isSelected}>
@@ -44,9 +53,7 @@ export function ResultItem({ result, position, isSelected, onPress }: ResultItem
               )}
             </AppText>
             {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
-            <AppText variant="caption" color="textMuted">
-              {formulaNote}
-            </AppText>
+            {isFormulaShort && formula}
           </View>
           <View style={!isStacked && styles.value}>
             <FigureText
@@ -62,6 +69,7 @@ export function ResultItem({ result, position, isSelected, onPress }: ResultItem
             )}
           </View>
         </View>
+        {!isFormulaShort && formula}
         {bevelNote !== undefined && (
           <AppText variant="caption" color="accentText">
             {bevelNote}
@@ -73,7 +81,7 @@ export function ResultItem({ result, position, isSelected, onPress }: ResultItem
 }
 
 const styles = StyleSheet.create({
-  body: { gap: SPACING.xs, paddingHorizontal: ROW_PADDING, paddingVertical: 10 },
+  body: { gap: 2, paddingHorizontal: ROW_PADDING, paddingVertical: 10 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   description: { flex: 1, gap: 1 },
   value: { maxWidth: '55%', alignItems: 'flex-end' },

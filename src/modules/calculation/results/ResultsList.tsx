@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useSettings } from '../../../hooks/useSettings';
 import type { Calculation } from '../../../models/Calculation';
 import type { ResultsItem } from './listItem';
 import { listItems, type ResultsTab } from './resultsItems';
 import { ResultsListItem } from './ResultsListItem';
+import { TABLE_MARGIN_WIDTH } from './TableItems';
 import type { DrawingSelection } from './useDrawingSelection';
 
 interface ResultsListProps extends Pick<FlashListProps<ResultsItem>, 'onScroll'> {
@@ -26,7 +28,12 @@ export function ResultsList(props: ResultsListProps) {
   const navigation = useAppNavigation();
   const { settings } = useSettings();
   const listRef = useRef<FlashListRef<ResultsItem>>(null);
-  const items = useMemo(() => listItems(calculation, tab, settings), [calculation, tab, settings]);
+  const cardWidth = width - 2 * SPACING.lg;
+  const cellsWidth = (cardWidth - TABLE_MARGIN_WIDTH) / useFontScale();
+  const items = useMemo(
+    () => listItems(calculation, tab, settings, cellsWidth),
+    [calculation, tab, settings, cellsWidth],
+  );
 
   function selectItem(key: string, index: number) {
     selection.toggleSelection(key);
@@ -49,7 +56,7 @@ export function ResultsList(props: ResultsListProps) {
       renderItem={({ item, index }) => (
         <ResultsListItem
           item={item}
-          cardWidth={width - 2 * SPACING.lg}
+          cardWidth={cardWidth}
           isSelected={item.key === selection.selectedKey}
           onPress={() => selectItem(item.key, index)}
           onOpenCutCard={() =>

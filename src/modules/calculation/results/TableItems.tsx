@@ -4,49 +4,34 @@ import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
-import { useFontScale } from '../../../hooks/useFontScale';
 import { toSpokenText } from '../../units';
 import { CardRow, ROW_PADDING } from './CardRow';
 import type { CardPosition, TableCell } from './listItem';
 
-/** Holds `11' 11-15/16"` with only slight shrinking. */
-const MIN_CELL_WIDTH = 76;
 const NUMBER_WIDTH = 28;
 const MAX_NUMBER_SCALE = 1.2;
 
-/** Columns that do not fit the card's width continue on another line, split evenly. */
-function useCellsPerLine(columnCount: number, cardWidth: number): number {
-  const cellsWidth = cardWidth - 2 * ROW_PADDING - NUMBER_WIDTH;
-  const fittingCount = Math.max(1, Math.floor(cellsWidth / (MIN_CELL_WIDTH * useFontScale())));
-  return Math.ceil(columnCount / Math.ceil(columnCount / fittingCount));
-}
+/** What a row's padding and station number take from the card's width. */
+export const TABLE_MARGIN_WIDTH = 2 * ROW_PADDING + NUMBER_WIDTH;
 
-interface TableHeaderProps {
-  labels: string[];
-  cardWidth: number;
-}
-
-/** Cells that wrap carry their own labels, so the header then names only the station. */
-export function TableHeader({ labels, cardWidth }: TableHeaderProps) {
-  const isWrapped = useCellsPerLine(labels.length, cardWidth) < labels.length;
+export function TableHeader({ labels, isFirst }: { labels: string[]; isFirst: boolean }) {
   return (
-    <CardRow position={{ isFirst: true, isLast: false }}>
+    <CardRow position={{ isFirst, isLast: false }}>
       <View aria-hidden style={[styles.row, styles.header]}>
-        <AppText variant="captionStrong" color="textMuted" style={!isWrapped && styles.number}>
-          {isWrapped ? 'Station' : '#'}
+        <AppText variant="captionStrong" color="textMuted" style={styles.number}>
+          #
         </AppText>
-        {!isWrapped &&
-          labels.map((label) => (
-            <AppText
-              key={label}
-              variant="captionStrong"
-              color="textMuted"
-              align="right"
-              style={styles.headerCell}
-            >
-              {label}
-            </AppText>
-          ))}
+        {labels.map((label) => (
+          <AppText
+            key={label}
+            variant="captionStrong"
+            color="textMuted"
+            align="right"
+            style={styles.headerCell}
+          >
+            {label}
+          </AppText>
+        ))}
       </View>
     </CardRow>
   );
@@ -56,14 +41,13 @@ interface StationItemProps {
   number: number;
   cells: TableCell[];
   position: CardPosition;
-  cardWidth: number;
+  cellsPerLine: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
 export function StationItem(props: StationItemProps) {
-  const { number, cells, position, cardWidth, isSelected, onPress } = props;
-  const cellsPerLine = useCellsPerLine(cells.length, cardWidth);
+  const { number, cells, position, cellsPerLine, isSelected, onPress } = props;
   const spokenCells = cells.map(({ label, text }) => `${label} ${toSpokenText(text)}`);
   return (
     <CardRow position={position} isSelected={isSelected}>

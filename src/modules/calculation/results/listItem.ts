@@ -21,8 +21,14 @@ export type ResultsItem = { key: string } & (
   | { type: 'order'; order: OrderRow; position: CardPosition }
   | { type: 'layoutTitle'; title: string; note: string }
   | { type: 'layoutMarks'; marks: TableCell[]; position: CardPosition }
-  | { type: 'tableHeader'; labels: string[] }
-  | { type: 'station'; number: number; cells: TableCell[]; position: CardPosition }
+  | { type: 'tableHeader'; labels: string[]; isFirst: boolean }
+  | {
+      type: 'station';
+      number: number;
+      cells: TableCell[];
+      cellsPerLine: number;
+      position: CardPosition;
+    }
   | { type: 'step'; number: number; step: Step }
   | { type: 'relatedEntries'; calculatorId: string }
 );

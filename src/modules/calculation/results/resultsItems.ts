@@ -1,11 +1,9 @@
 import type { Calculation, Notice } from '../../../models/Calculation';
-import type { TableDef } from '../../../models/CalculatorDef';
 import type { DisplaySettings } from '../../../models/Settings';
 import { describeMessage, describeResults, describeSteps, getVariant } from '../../calculators';
-import { getStationKey } from '../../drawing';
-import { formatQuantity } from '../../units';
 import { listCutListItems } from './cutListItems';
 import { createHeading, getPosition, type ResultsItem } from './listItem';
+import { listFilledTables, listTableItems } from './tableRows';
 
 export type ResultsTab = 'results' | 'cutList' | 'tables' | 'steps';
 
@@ -37,27 +35,6 @@ function listResultItems(calculation: Calculation, settings: DisplaySettings): R
   ]);
 }
 
-function listFilledTables({ request, tables }: Calculation): TableDef[] {
-  return getVariant(request).definition.tables.filter(({ key }) => tables[key]?.length);
-}
-
-function listTableItems(calculation: Calculation, settings: DisplaySettings): ResultsItem[] {
-  return listFilledTables(calculation).flatMap(({ key, title, note, columns }): ResultsItem[] => [
-    createHeading(title, note),
-    { type: 'tableHeader', key: `header.${key}`, labels: columns.map(({ label }) => label) },
-    ...(calculation.tables[key] ?? []).map((row, index, rows): ResultsItem => ({
-      type: 'station',
-      key: getStationKey(key, index),
-      number: index + 1,
-      cells: columns.map((column) => ({
-        label: column.label,
-        text: formatQuantity(column.kind, row[column.key] ?? NaN, settings),
-      })),
-      position: { isFirst: false, isLast: index === rows.length - 1 },
-    })),
-  ]);
-}
-
 function listStepItems(calculation: Calculation, settings: DisplaySettings): ResultsItem[] {
   return describeSteps(calculation, settings).map((step, index) => ({
     type: 'step',
@@ -81,10 +58,12 @@ export function listTabs(calculation: Calculation): { value: ResultsTab; label: 
   return tabs.filter(({ isShown }) => isShown);
 }
 
+/** `cellsWidth` is the room for a table's cells, in points at the default text size. */
 export function listItems(
   calculation: Calculation,
   tab: ResultsTab,
   settings: DisplaySettings,
+  cellsWidth: number,
 ): ResultsItem[] {
   const { calculatorId } = calculation.request;
   switch (tab) {
@@ -99,7 +78,7 @@ export function listItems(
         ...listCutListItems(calculation, settings),
       ];
     case 'tables':
-      return listTableItems(calculation, settings);
+      return listTableItems(calculation, settings, cellsWidth);
     case 'steps':
       return [
         ...listStepItems(calculation, settings),

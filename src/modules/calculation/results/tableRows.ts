@@ -1,0 +1,73 @@
+import type { Calculation, TableRow } from '../../../models/Calculation';
+import type { TableDef } from '../../../models/CalculatorDef';
+import type { DisplaySettings } from '../../../models/Settings';
+import { getVariant } from '../../calculators';
+import { getStationKey } from '../../drawing';
+import { formatQuantity } from '../../units';
+import { createHeading, type ResultsItem, type TableCell } from './listItem';
+
+/** At this width for each character, a figure shrinks only slightly. */
+const CHARACTER_WIDTH = 6.4;
+const MIN_CELL_WIDTH = 64;
+
+/** A long table repeats its header, as a printed one does, so that one is always near. */
+const ROWS_PER_HEADER = 10;
+const MIN_ROWS_UNDER_HEADER = 4;
+
+export function listFilledTables({ request, tables }: Calculation): TableDef[] {
+  return getVariant(request).definition.tables.filter(({ key }) => tables[key]?.length);
+}
+
+function formatRow({ columns }: TableDef, row: TableRow, settings: DisplaySettings): TableCell[] {
+  return columns.map(({ key, label, kind }) => ({
+    label,
+    text: formatQuantity(kind, row[key] ?? NaN, settings),
+  }));
+}
+
+/** Columns that do not fit continue on another line, split evenly. */
+function countCellsPerLine(rows: TableCell[][], columnCount: number, cellsWidth: number): number {
+  const maxTextLength = Math.max(...rows.flat().map(({ text }) => text.length));
+  const cellWidth = Math.max(MIN_CELL_WIDTH, maxTextLength * CHARACTER_WIDTH);
+  const fittingCount = Math.max(1, Math.floor(cellsWidth / cellWidth));
+  return Math.ceil(columnCount / Math.ceil(columnCount / fittingCount));
+}
+
+function listRowItems(table: TableDef, rows: TableCell[][], cellsWidth: number): ResultsItem[] {
+  const labels = table.columns.map(({ label }) => label);
+  const cellsPerLine = countCellsPerLine(rows, labels.length, cellsWidth);
+  // Cells that wrap carry their own labels.
+  const hasHeaders = cellsPerLine === labels.length;
+
+  return rows.flatMap((cells, index): ResultsItem[] => {
+    const key = getStationKey(table.key, index);
+    const position = { isFirst: index === 0 && !hasHeaders, isLast: index === rows.length - 1 };
+    const station = {
+      type: 'station',
+      key,
+      number: index + 1,
+      cells,
+      cellsPerLine,
+      position,
+    } as const;
+    const isHeaderDue =
+      index === 0 ||
+      (index % ROWS_PER_HEADER === 0 && rows.length - index >= MIN_ROWS_UNDER_HEADER);
+    return hasHeaders && isHeaderDue
+      ? [{ type: 'tableHeader', key: `header.${key}`, labels, isFirst: index === 0 }, station]
+      : [station];
+  });
+}
+
+export function listTableItems(
+  calculation: Calculation,
+  settings: DisplaySettings,
+  cellsWidth: number,
+): ResultsItem[] {
+  return listFilledTables(calculation).flatMap((table) => {
+    const rows = (calculation.tables[table.key] ?? []).map((row) =>
+      formatRow(table, row, settings),
+    );
+    return [createHeading(table.title, table.note), ...listRowItems(table, rows, cellsWidth)];
+  });
+}
