@@ -8,10 +8,13 @@ import { openTab, press } from '../support/test';
 
 const SAMPLE = { data: 'sample', bladeSpeed: 0 } as const;
 
-const openProjects = (page: Page) => openTab(page, 'Projects');
+async function openProjects(page: Page): Promise<void> {
+  await openTab(page, 'Projects');
+  await page.getByText('Opening your projects').waitFor({ state: 'hidden' });
+}
 
 defineScene('projects-empty', {}, openProjects);
-defineScene('projects-loading', { storage: 'pending' }, openProjects);
+defineScene('projects-loading', { storage: 'pending' }, (page) => openTab(page, 'Projects'));
 defineScene('projects-error', { storage: 'all' }, openProjects);
 defineScene('projects-list', SAMPLE, openProjects);
 

@@ -23,7 +23,7 @@ test('a record shows its calculator, date, main inputs and headline', async () =
   const { mainRoof } = await openGarage();
   const card = screen.getByRole('button', { name: /^Main roof,/ });
   expect(card).toHaveTextContent(
-    `Main roofEqual-pitch hip roof · ${formatDate(mainRoof.updatedAt)}6/12 · 12' 0" run13' 5"common`,
+    `Main roofEqual-pitch hip roof · ${formatDate(mainRoof.updatedAt)}Pitch6/12Run12' 0"13' 5"common`,
   );
 });
 

@@ -14,6 +14,7 @@ import { useProject } from '../data/queries';
 import { useSheetSelection } from '../forms/useSheetSelection';
 import { type ProjectSheetName, ProjectSheets } from '../ProjectSheets';
 import { QueryStatus } from '../QueryStatus';
+import { CutSheetButton } from './CutSheetButton';
 import { RecordList } from './RecordList';
 import { type RecordSheetName, RecordSheets } from './RecordSheets';
 
@@ -23,7 +24,7 @@ export function ProjectDetailScreen({ route, navigation }: ProjectDetailScreenPr
   const query = useProject(route.params.projectId);
   const projectSelection = useSheetSelection<ProjectSummary, ProjectSheetName>();
   const recordSelection = useSheetSelection<CalcRecord, RecordSheetName>();
-  const project = query.data?.project;
+  const { project, records } = query.data ?? {};
   const showProjectList = () => navigation.popTo('ProjectList');
 
   function renderBody() {
@@ -46,11 +47,16 @@ export function ProjectDetailScreen({ route, navigation }: ProjectDetailScreenPr
         title={project?.name ?? 'Project'}
         actions={
           project && (
-            <IconButton
-              icon={Ellipsis}
-              label="Project options"
-              onPress={() => projectSelection.openSheet('menu', project)}
-            />
+            <>
+              {records && records.length > 0 && (
+                <CutSheetButton title={project.name} records={records} />
+              )}
+              <IconButton
+                icon={Ellipsis}
+                label="Project options"
+                onPress={() => projectSelection.openSheet('menu', project)}
+              />
+            </>
           )
         }
       />

@@ -31,8 +31,8 @@ interface RecordCardProps {
 function speakSummary(description: RecordDescription): string {
   if (description.status !== 'ok') return toSpokenText(description.problem);
   const { inputs, headline } = description;
-  const results = headline ? [`${headline.label} ${headline.text}`] : [];
-  return [...inputs, ...results].map(toSpokenText).join(', ');
+  const quantities = headline ? [...inputs, headline] : inputs;
+  return quantities.map(({ label, text }) => `${label} ${toSpokenText(text)}`).join(', ');
 }
 
 export function RecordCard({ record, onOpen, onOpenMenu, onOpenNote }: RecordCardProps) {

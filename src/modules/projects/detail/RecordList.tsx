@@ -64,5 +64,5 @@ export function RecordList({ project, records, onOpenSheet }: RecordListProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingBottom: SPACING.md },
+  summary: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });

@@ -1,19 +1,22 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
+import { useMemo } from 'react';
 
 import { ActionSheet } from '../../../components/ActionSheet';
 import { SAVE_FAILED_MESSAGE } from '../../../constants/storageMessages';
 import { useToast } from '../../../hooks/useToast';
 import type { CalcRecord } from '../../../models/CalcRecord';
+import { DocumentSheet } from '../../documents';
 import { useProjectWriter } from '../data/queries';
 import { useUndoableDeletion } from '../data/useUndoableDeletion';
 import { TextEntrySheet } from '../forms/TextEntrySheet';
 import { NAME_RULE, NOTE_RULE } from '../forms/textRules';
 import type { SheetSelection } from '../forms/useSheetSelection';
 
-export type RecordSheetName = 'menu' | 'rename' | 'note';
+export type RecordSheetName = 'menu' | 'rename' | 'note' | 'cutSheet';
 
 interface RecordSheetsProps {
   selection: SheetSelection<CalcRecord, RecordSheetName>;
@@ -25,7 +28,8 @@ export function RecordSheets({ selection }: RecordSheetsProps) {
   const { showToast } = useToast();
   const runWrite = useProjectWriter();
   const deleteWithUndo = useUndoableDeletion();
-  if (!record) return null;
+  const source = useMemo(() => record && { title: record.name, records: [record] }, [record]);
+  if (!record || !source) return null;
 
   const duplicateRecord = () => {
     runWrite((repo) => repo.duplicateRecord(record.id)).then(
@@ -41,6 +45,7 @@ export function RecordSheets({ selection }: RecordSheetsProps) {
         onClose={closeSheet}
         title={record.name}
         actions={[
+          { label: 'Cut sheet', icon: Share, onPress: () => openSheet('cutSheet', record) },
           { label: 'Rename', icon: Pencil, onPress: () => openSheet('rename', record) },
           {
             label: record.note === '' ? 'Add a note' : 'Edit note',
@@ -76,6 +81,7 @@ export function RecordSheets({ selection }: RecordSheetsProps) {
         initialText={record.note}
         onSave={(note) => runWrite((repo) => repo.updateRecord(record.id, { note }))}
       />
+      <DocumentSheet isOpen={sheetName === 'cutSheet'} onClose={closeSheet} source={source} />
     </>
   );
 }

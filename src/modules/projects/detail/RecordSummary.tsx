@@ -10,11 +10,6 @@ import type { RecordDescription } from './describeRecord';
 
 const PROBLEM_TITLES = { invalid: 'Check the inputs', unsupported: "Can't be opened" };
 
-/** Keeps a length such as `12' 0"` on one line. */
-function bindMeasurements(text: string): string {
-  return text.replace(/' (?=\d)|(?<=\d) (?=mm)/g, (match) => match.replace(' ', '\u00A0'));
-}
-
 /** A record's main inputs and headline result, or the reason that it has no result. */
 export function RecordSummary({ description }: { description: RecordDescription }) {
   const { colors } = useTheme();
@@ -24,7 +19,7 @@ export function RecordSummary({ description }: { description: RecordDescription 
     return (
       <View style={[styles.summary, styles.problem]}>
         <TriangleAlert size={20} color={colors.error} />
-        <View style={styles.problemText}>
+        <View style={styles.fill}>
           <AppText variant="secondaryStrong" color="error">
             {PROBLEM_TITLES[description.status]}
           </AppText>
@@ -39,9 +34,16 @@ export function RecordSummary({ description }: { description: RecordDescription 
   const { inputs, headline } = description;
   return (
     <View style={[styles.summary, !isLargeText && styles.row]}>
-      <AppText variant="secondary" color="textMuted" style={!isLargeText && styles.inputs}>
-        {bindMeasurements(inputs.join(' · '))}
-      </AppText>
+      <View style={[styles.inputs, !isLargeText && styles.fill]}>
+        {inputs.map(({ key, label, text }) => (
+          <View key={key} style={styles.input}>
+            <AppText variant="secondary" color="textMuted">
+              {label}
+            </AppText>
+            <FigureText variant="figureSmall">{text}</FigureText>
+          </View>
+        ))}
+      </View>
       {headline && (
         <View style={!isLargeText && styles.headline}>
           <FigureText align={isLargeText ? 'left' : 'right'}>{headline.text}</FigureText>
@@ -57,8 +59,15 @@ export function RecordSummary({ description }: { description: RecordDescription 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: 10 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  inputs: { flex: 1 },
+  fill: { flex: 1 },
+  inputs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  input: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 5,
+  },
   headline: { maxWidth: '55%', alignItems: 'flex-end' },
   problem: { flexDirection: 'row', gap: SPACING.md },
-  problemText: { flex: 1 },
 });

@@ -15,7 +15,10 @@ const RECORD: CalcRecord = {
 test('gives the main inputs and the recomputed headline', () => {
   expect(describeRecord(RECORD, DEFAULT_SETTINGS)).toMatchObject({
     status: 'ok',
-    inputs: ['6/12', `12' 0" run`],
+    inputs: [
+      { label: 'Pitch', text: '6/12' },
+      { label: 'Run', text: `12' 0"` },
+    ],
     headline: { text: `13' 5"`, label: 'common' },
   });
 });
