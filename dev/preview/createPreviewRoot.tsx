@@ -14,6 +14,12 @@ const SAFE_AREA_INSETS = {
 export async function createPreviewRoot(): Promise<ComponentType> {
   // BottomSheetTextInput calls this on blur, and react-native-web lacks it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // It also asks its input for a node handle by this method, and warns when there is none.
+  Object.assign(HTMLElement.prototype, {
+    getNativeScrollRef(this: HTMLElement) {
+      return this;
+    },
+  });
 
   const query = Object.fromEntries(new URLSearchParams(window.location.search));
   const options = previewOptionsSchema.parse(query);

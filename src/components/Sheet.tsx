@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../constants/theme';
 import { createStylesHook } from '../hooks/createStylesHook';
+import { IsSheetOpeningContext } from '../hooks/useAutoFocus';
 import { SheetContext } from '../hooks/useDiscardGuard';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { AppText } from './AppText';
@@ -33,6 +34,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const [isOpening, setIsOpening] = useState(true);
   const [hasUnsavedText, setHasUnsavedText] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -87,6 +89,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      onChange={(index) => setIsOpening(index < 0)}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -117,7 +120,9 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
             />
           )}
           <View style={isConfirmingDiscard ? styles.hidden : styles.body}>
-            <SheetContext value={setHasUnsavedText}>{children}</SheetContext>
+            <SheetContext value={setHasUnsavedText}>
+              <IsSheetOpeningContext value={isOpening}>{children}</IsSheetOpeningContext>
+            </SheetContext>
           </View>
         </View>
       </BottomSheetScrollView>

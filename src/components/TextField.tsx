@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../constants/theme';
 import { createStylesHook } from '../hooks/createStylesHook';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAutoFocus } from '../hooks/useAutoFocus';
 import { SheetContext } from '../hooks/useDiscardGuard';
 import { useTextInputProps } from '../hooks/useTextInputProps';
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ export function TextField({
   error,
   characterLimit,
   characterCount = [...value].length,
+  autoFocus = false,
   onBlur,
   ...textInputProps
 }: TextFieldProps) {
@@ -32,6 +34,7 @@ export function TextField({
   const inputProps = useTextInputProps('body');
   const [isFocused, setIsFocused] = useState(false);
   const Input = useContext(SheetContext) ? BottomSheetTextInput : TextInput;
+  const setInputRef = useAutoFocus(autoFocus);
   useAnnouncement(error);
 
   return (
@@ -53,6 +56,7 @@ export function TextField({
       <Input
         {...inputProps}
         {...textInputProps}
+        ref={setInputRef}
         aria-label={label}
         value={value}
         onFocus={() => setIsFocused(true)}
@@ -83,8 +87,7 @@ const useStyles = createStylesHook((colors) => ({
   label: { flex: 1 },
   input: {
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: 14,
-    paddingVertical: SPACING.md,
+    padding: SPACING.md,
     borderWidth: 1.5,
     borderColor: colors.border,
     borderRadius: RADIUS.control,
