@@ -61,9 +61,9 @@ defineScene('projects-save-first', { bladeSpeed: 0 }, openSaveSheet);
 defineScene('projects-save', SAMPLE, openSaveSheet);
 
 defineScene('projects-save-search', SAMPLE, async (page) => {
-  await page.evaluate(() => window.kingpost.repo.createProject('Cabin'));
   await openSaveSheet(page);
-  await fillFields(page, { Project: 'barn' });
+  await press(page, 'Another project');
+  await fillFields(page, { 'Find a project': 'ga' });
 });
 
 defineScene('projects-save-failed', { storage: 'all', bladeSpeed: 0 }, async (page) => {

@@ -26,8 +26,8 @@ test.each([
 
 test.each([
   ['yesterday', new Date(2027, 5, 14, 23)],
-  ['Jan 8', new Date(2027, 0, 8)],
-  ['Dec 31, 2026', new Date(2026, 11, 31)],
+  ['Jan\u00A08', new Date(2027, 0, 8)],
+  ['Dec\u00A031, 2026', new Date(2026, 11, 31)],
 ])('words an earlier date as "%s"', (expected, updatedAt) => {
   expect(describeAt(updatedAt, 2)).toBe(`2 calculations · updated ${expected}`);
 });

@@ -12,19 +12,23 @@ export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** The month and day are joined by a no-break space. */
 export function formatDate(timestamp: string): string {
-  return format(timestamp, isThisYear(timestamp) ? 'MMM d' : 'MMM d, yyyy');
+  return format(timestamp, isThisYear(timestamp) ? 'MMM\u00A0d' : 'MMM\u00A0d, yyyy');
 }
 
-function formatRelativeDate(timestamp: string): string {
+export function formatRelativeDate(timestamp: string): string {
   if (isToday(timestamp)) return 'today';
   return isYesterday(timestamp) ? 'yesterday' : formatDate(timestamp);
 }
 
+export function formatRecordCount(recordCount: number): string {
+  return recordCount === 0 ? 'No calculations' : formatCount(recordCount, 'calculation');
+}
+
 /** "2 calculations · updated today". */
 export function describeProject({ recordCount, updatedAt }: ProjectSummary): string {
-  const count = recordCount === 0 ? 'No calculations' : formatCount(recordCount, 'calculation');
-  return `${count} · updated ${formatRelativeDate(updatedAt)}`;
+  return `${formatRecordCount(recordCount)} · updated ${formatRelativeDate(updatedAt)}`;
 }
 
 export function describeStorageError(error: unknown): string {

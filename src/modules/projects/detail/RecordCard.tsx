@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   note: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,

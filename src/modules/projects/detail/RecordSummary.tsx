@@ -1,32 +1,22 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
 import { SPACING } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useFontScale';
-import { useTheme } from '../../../hooks/useTheme';
+import { ProblemText } from '../ProblemText';
 import type { RecordDescription } from './describeRecord';
 
 const PROBLEM_TITLES = { invalid: 'Check the inputs', unsupported: "Can't be opened" };
 
 /** A record's main inputs and headline result, or the reason that it has no result. */
 export function RecordSummary({ description }: { description: RecordDescription }) {
-  const { colors } = useTheme();
   const isLargeText = useIsLargeText();
 
   if (description.status !== 'ok') {
     return (
-      <View style={[styles.summary, styles.problem]}>
-        <TriangleAlert size={20} color={colors.error} />
-        <View style={styles.fill}>
-          <AppText variant="secondaryStrong" color="error">
-            {PROBLEM_TITLES[description.status]}
-          </AppText>
-          <AppText variant="secondary" color="textMuted">
-            {description.problem}
-          </AppText>
-        </View>
+      <View style={styles.summary}>
+        <ProblemText title={PROBLEM_TITLES[description.status]} message={description.problem} />
       </View>
     );
   }
@@ -69,5 +59,4 @@ const styles = StyleSheet.create({
     columnGap: 5,
   },
   headline: { maxWidth: '55%', alignItems: 'flex-end' },
-  problem: { flexDirection: 'row', gap: SPACING.md },
 });

@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useIsLargeText } from '../../../hooks/useFontScale';
 import type { ProjectSummary } from '../../../models/Project';
 import { IconTile } from '../IconTile';
-import { describeProject } from '../wording';
+import { describeProject, formatRecordCount, formatRelativeDate } from '../wording';
 
 interface ProjectCardProps {
   project: ProjectSummary;
@@ -17,13 +17,12 @@ interface ProjectCardProps {
 
 export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps) {
   const isLargeText = useIsLargeText();
-  const description = describeProject(project);
   return (
     <Card>
       <ListRow
         title={project.name}
-        subtitle={description}
-        accessibilityLabel={`${project.name}, ${description}`}
+        subtitle={`${formatRecordCount(project.recordCount)} · ${formatRelativeDate(project.updatedAt)}`}
+        accessibilityLabel={`${project.name}, ${describeProject(project)}`}
         leading={!isLargeText && <IconTile icon={Folder} />}
         onPress={onOpen}
         onLongPress={onOpenMenu}

@@ -1,19 +1,21 @@
-import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Folders from 'lucide-react-native/icons/folders';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { TextField } from '../../../components/TextField';
 import { useTheme } from '../../../hooks/useTheme';
-import type { Icon } from '../../../models/Icon';
 import type { ProjectSummary } from '../../../models/Project';
+import { ProjectOption } from './ProjectOption';
 
-/** Any further project is reached by searching, so the sheet stays short with hundreds of them. */
-const MAX_ROW_COUNT = 4;
+/** With more projects the picker starts collapsed, so that Save shows on a small phone. */
+const MAX_COLLAPSED_COUNT = 2;
+const MAX_MATCH_COUNT = 8;
 
 interface ProjectPickerProps {
   projects: ProjectSummary[];
@@ -22,65 +24,85 @@ interface ProjectPickerProps {
   onSelect: (project: ProjectSummary | undefined) => void;
 }
 
-/** The selected project is always listed, so that the save's destination stays visible. */
-function listVisibleProjects({ projects, selected }: ProjectPickerProps, searchText: string) {
+function searchProjects(projects: ProjectSummary[], searchText: string): ProjectSummary[] {
   const query = searchText.trim().toLowerCase();
-  const matches = projects
-    .filter(({ name }) => name.toLowerCase().includes(query))
-    .slice(0, MAX_ROW_COUNT);
-  const rows = selected && !matches.includes(selected) ? [...matches, selected] : matches;
-  return { rows, hasMatch: matches.length > 0 };
+  return projects.filter(({ name }) => name.toLowerCase().includes(query));
 }
 
-export function ProjectPicker(props: ProjectPickerProps) {
-  const { projects, selected, onSelect } = props;
-  const { colors } = useTheme();
-  const [searchText, setSearchText] = useState('');
-  const { rows, hasMatch } = listVisibleProjects(props, searchText);
+function describeMatches(matchCount: number): string | undefined {
+  if (matchCount === 0) return 'No project has that name.';
+  if (matchCount <= MAX_MATCH_COUNT) return undefined;
+  return `Showing the latest ${MAX_MATCH_COUNT} of ${matchCount}. Type to find the others.`;
+}
 
-  function renderOption(project: ProjectSummary | undefined, OptionIcon: Icon) {
-    const isSelected = project === selected;
-    return (
-      <ListRow
-        key={project?.id ?? 'new'}
-        title={project?.name ?? 'New project'}
-        role="radio"
-        aria-checked={isSelected}
-        isSelected={isSelected}
-        leading={<OptionIcon size={22} color={isSelected ? colors.accentText : colors.textMuted} />}
-        trailing={isSelected && <Check size={22} color={colors.accentText} />}
-        onPress={() => onSelect(project)}
-      />
-    );
+export function ProjectPicker({ projects, selected, onSelect }: ProjectPickerProps) {
+  const { colors } = useTheme();
+  /** Undefined while the picker is collapsed. */
+  const [searchText, setSearchText] = useState<string>();
+  const matches = searchText === undefined ? undefined : searchProjects(projects, searchText);
+  const hint = matches && describeMatches(matches.length);
+  const isCollapsible = projects.length > MAX_COLLAPSED_COUNT;
+
+  function listRows(): ProjectSummary[] {
+    if (!isCollapsible) return projects;
+    if (!matches) return selected ? [selected] : projects.slice(0, 1);
+    const rows = matches.slice(0, MAX_MATCH_COUNT);
+    // The selected project stays listed, because Save would go to it.
+    return selected && !rows.includes(selected) ? [...rows, selected] : rows;
+  }
+
+  function selectProject(project: ProjectSummary | undefined) {
+    Keyboard.dismiss();
+    setSearchText(undefined);
+    onSelect(project);
   }
 
   return (
     <View style={styles.picker}>
-      {projects.length > MAX_ROW_COUNT ? (
+      {searchText === undefined ? (
+        <AppText variant="secondaryStrong" color="textMuted">
+          Project
+        </AppText>
+      ) : (
         <TextField
-          label="Project"
-          placeholder={`Search ${projects.length} projects`}
+          label="Find a project"
+          placeholder="Name"
           returnKeyType="search"
           autoCorrect={false}
           value={searchText}
           onChangeText={setSearchText}
         />
-      ) : (
-        <AppText variant="secondaryStrong" color="textMuted">
-          Project
-        </AppText>
       )}
-      {!hasMatch && (
+      {hint !== undefined && (
         <AppText variant="secondary" color="textMuted">
-          No project has that name.
+          {hint}
         </AppText>
       )}
-      <View role="radiogroup" aria-label="Save to">
-        <Card>
-          {rows.map((project) => renderOption(project, Folder))}
-          {renderOption(undefined, FolderPlus)}
-        </Card>
-      </View>
+      <Card>
+        {listRows().map((project) => (
+          <ProjectOption
+            key={project.id}
+            name={project.name}
+            icon={Folder}
+            isSelected={project === selected}
+            onPress={() => selectProject(project)}
+          />
+        ))}
+        {isCollapsible && !matches && (
+          <ListRow
+            title="Another project"
+            leading={<Folders size={22} color={colors.textMuted} />}
+            trailing={<ChevronDown size={22} color={colors.textMuted} />}
+            onPress={() => setSearchText('')}
+          />
+        )}
+        <ProjectOption
+          name="New project"
+          icon={FolderPlus}
+          isSelected={!selected}
+          onPress={() => selectProject(undefined)}
+        />
+      </Card>
     </View>
   );
 }

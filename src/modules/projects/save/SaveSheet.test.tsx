@@ -42,7 +42,8 @@ test('saves to a project found by searching', async () => {
   const garage = await createGarageRepo();
   for (const name of ['A', 'B', 'C', 'D']) await garage.repo.createProject(name);
   await openSaveSheet(garage);
-  await typeText('Project', 'gar');
+  await press('Another project');
+  await typeText('Find a project', 'gar');
   await press('Garage', 'radio');
   await press('Save calculation');
   await screen.findByText('Saved to “Garage”');

@@ -28,7 +28,7 @@ export function UpdateChoice({ recordName, onUpdate, onSaveAsNew }: UpdateChoice
         />
         <ListRow
           title="Save as new"
-          subtitle="Keeps the saved one as it is"
+          subtitle="Leaves the saved one unchanged"
           leading={<CopyPlus size={22} color={colors.accentText} />}
           onPress={onSaveAsNew}
         />
