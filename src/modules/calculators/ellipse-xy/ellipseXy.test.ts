@@ -58,5 +58,5 @@ test('takes 12 steps by default', () => {
 
 test.each([0, 1, 201])('refuses %d steps with the limits', (stepCount) => {
   const request = createRequest('ellipse-xy', { semiAxisA: 60, semiAxisB: 36, stepCount });
-  expect(describeRefusals(request)).toEqual({ stepCount: 'Steps must be 2–200.' });
+  expect(describeRefusals(request)).toEqual({ stepCount: 'Step count must be 2–200.' });
 });
