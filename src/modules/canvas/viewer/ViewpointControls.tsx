@@ -8,7 +8,6 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
-import { RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import type { Size } from '../../../models/FigureLayout';
 import {
@@ -24,7 +23,7 @@ import {
 
 const ZOOM_STEP = 1.6;
 const AZIMUTH_STEP = 30;
-const ELEVATION_STEP = 17;
+const ELEVATION_STEP = 20;
 
 interface ViewpointControlsProps {
   viewpoint: Viewpoint;
@@ -46,14 +45,14 @@ export function ViewpointControls({
   const rotateControls = [
     {
       label: 'Rotate left',
-      icon: RotateCw,
-      result: rotateViewpoint(viewpoint, { azimuth: AZIMUTH_STEP }),
+      icon: RotateCcw,
+      result: rotateViewpoint(viewpoint, { azimuth: -AZIMUTH_STEP }),
       isDisabled: false,
     },
     {
       label: 'Rotate right',
-      icon: RotateCcw,
-      result: rotateViewpoint(viewpoint, { azimuth: -AZIMUTH_STEP }),
+      icon: RotateCw,
+      result: rotateViewpoint(viewpoint, { azimuth: AZIMUTH_STEP }),
       isDisabled: false,
     },
     {
@@ -103,10 +102,9 @@ export function ViewpointControls({
 const useStyles = createStylesHook((colors) => ({
   bar: {
     flexDirection: 'row',
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.xs,
-    marginBottom: SPACING.md,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.surfaceRaised,
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
   },
 }));
