@@ -44,13 +44,12 @@ export function buildAngleMark(angle: AngleMark, context: MarkContext): Mark {
   const anchor = offsetPoint(vertex, getRay(0.5), radius);
   const quarterTurn = (Math.sign(sweep) * Math.PI) / 2;
   const onBisector = positionPast(anchor, getRay(0.5));
-  const besideRays = [
-    positionPast(offsetPoint(vertex, getRay(0), radius), getUnitVector(startRadians - quarterTurn)),
-    positionPast(
-      offsetPoint(vertex, getRay(1), radius),
-      getUnitVector(startRadians + sweep + quarterTurn),
+  const rayNormals = [startRadians - quarterTurn, startRadians + sweep + quarterTurn];
+  const besideRays = [0, content.height / 2].flatMap((gap) =>
+    rayNormals.map((radians, end) =>
+      positionPast(offsetPoint(vertex, getRay(end), radius), getUnitVector(radians), gap),
     ),
-  ];
+  );
   return {
     paths: [
       { role: 'extension', polylines: rayEnds.map((end) => ({ points: [vertex, end] })) },

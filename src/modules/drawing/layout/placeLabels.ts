@@ -48,13 +48,15 @@ function findFreeBox(box: LabelBox, { viewport, placed }: Surroundings): LabelBo
 }
 
 function choosePosition(request: LabelRequest, surroundings: Surroundings): LabelBox | undefined {
+  // The selected label chooses first, but avoids moving the labels that were already showing.
+  const neighbors = request.content.role === 'selected' ? surroundings.pending : [];
   let best: LabelBox | undefined;
   let lowestCost = Infinity;
   for (const [rank, { center, rotation }] of request.positions.entries()) {
     if (rank * COST_PER_RANK >= lowestCost) break;
     const box = findFreeBox(createBox(request.content, center, rotation), surroundings);
     if (!box) continue;
-    const displaced = surroundings.pending.filter((other) => doBoxesOverlap(box, other));
+    const displaced = neighbors.filter((other) => doBoxesOverlap(box, other));
     const hiddenLineCount = request.avoidsLines ? countHiddenLines(box, surroundings.lines) : 0;
     const cost =
       rank * COST_PER_RANK +

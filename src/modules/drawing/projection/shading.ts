@@ -34,9 +34,9 @@ export function createShadeColors(
   const context = mixColors(palette.canvas, palette.textMuted, 0.45);
   return {
     timber: createRamp(mixColors(timber, SHADOW_COLOR, 0.7), timber).map((color) =>
-      mixColors(color, palette.canvas, hasSelection ? 0.22 : 0),
+      mixColors(color, palette.canvas, hasSelection ? 0.32 : 0),
     ),
-    selected: createRamp(mixColors(palette.accent, SHADOW_COLOR, 0.3), palette.accent),
+    selected: createRamp(mixColors(palette.accent, SHADOW_COLOR, 0.22), palette.accent),
     context: createRamp(mixColors(context, '#000000', 0.4), context),
   };
 }
