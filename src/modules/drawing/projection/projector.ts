@@ -3,7 +3,7 @@ import type { Camera, Magnification } from '../../../models/FrameView';
 import type { Point, Vector3 } from '../../../models/Geometry';
 import { cosDegrees, dotProduct, scaleVector, sinDegrees } from '../../geometry';
 
-export const DEFAULT_CAMERA: Camera = { azimuth: 30, elevation: 40 };
+export const DEFAULT_CAMERA: Camera = { azimuth: 27, elevation: 40 };
 export const NO_MAGNIFICATION: Magnification = { zoom: 1, pan: { x: 0, y: 0 } };
 
 const EDGE_PADDING = 14;
