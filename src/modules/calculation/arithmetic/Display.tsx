@@ -27,27 +27,28 @@ export function Display({ state, readout, onAction }: DisplayProps) {
   const { settings } = useSettings();
   const inputProps = useTextInputProps('figure', MAX_TEXT_SCALE);
   const { unitSystem } = settings;
-  const expression = formatTokens(state.tokens, settings);
+  const tokenTexts = formatTokens(state.tokens, settings);
   const example = unitSystem === 'metric' ? '2.4 m + 450' : `12' 6-3/8" + 44`;
   return (
     <View style={[styles.display, readout.status === 'error' && styles.refused]}>
       <View style={styles.expression}>
-        {expression !== '' && (
+        {/* One element for each token, so that a line never breaks inside a length. */}
+        {tokenTexts.map((text, index) => (
           <AppText
+            key={index}
             variant="figure"
-            color="textMuted"
             maxScale={MAX_TEXT_SCALE}
-            aria-label={speakExpression(expression)}
-            style={styles.tokens}
+            aria-label={speakExpression(text)}
+            style={styles.token}
           >
-            {expression}
+            {text}
           </AppText>
-        )}
+        ))}
         <TextInput
           {...inputProps}
           aria-label="Number or sum"
           value={state.entry}
-          placeholder={expression === '' ? `Such as ${example}` : undefined}
+          placeholder={tokenTexts.length === 0 ? `Such as ${example}` : undefined}
           onChangeText={(text) => onAction({ type: 'setEntry', text })}
           onKeyPress={({ nativeEvent: { key } }) => {
             // An empty field reports no text change, but the sum before it can still be shortened.
@@ -111,7 +112,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  tokens: { flexShrink: 1, paddingVertical: SPACING.xs },
+  token: { flexShrink: 1, paddingVertical: SPACING.xs },
   entry: { flexGrow: 1, flexBasis: 132, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
   readout: { minHeight: 60, justifyContent: 'center' },
   result: { alignSelf: 'flex-end' },

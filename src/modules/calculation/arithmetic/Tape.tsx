@@ -35,23 +35,23 @@ export const Tape = memo(function Tape({ lines, onAction }: TapeProps) {
   return (
     <Card>
       {lines.map(({ id, tokens, result }) => {
-        const expression = formatTokens(tokens, settings);
+        const tokenTexts = formatTokens(tokens, settings);
         const resultText = formatOperand(result, settings);
         return (
           <Touchable
             key={id}
-            aria-label={`${speakExpression(expression)} equals ${speakExpression(resultText)}`}
+            aria-label={`${speakExpression(tokenTexts.join(' '))} equals ${speakExpression(resultText)}`}
             accessibilityHint="Uses this answer in the current sum"
             onPress={() => onAction({ type: 'reuse', operand: result })}
             style={[styles.line, isLargeText && styles.stackedLine]}
           >
-            <AppText
-              variant="secondary"
-              color="textMuted"
-              style={!isLargeText && styles.expression}
-            >
-              {expression}
-            </AppText>
+            <View style={[styles.expression, !isLargeText && styles.inlineExpression]}>
+              {tokenTexts.map((text, index) => (
+                <AppText key={index} variant="secondary" color="textMuted">
+                  {text}
+                </AppText>
+              ))}
+            </View>
             <FigureText align="right" style={isLargeText ? styles.stackedResult : styles.result}>
               {resultText}
             </FigureText>
@@ -73,7 +73,8 @@ const useStyles = createStylesHook(() => ({
     paddingVertical: SPACING.sm,
   },
   stackedLine: { flexDirection: 'column', alignItems: 'stretch' },
-  expression: { flex: 1 },
+  expression: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  inlineExpression: { flex: 1 },
   result: { maxWidth: '60%' },
   stackedResult: { alignSelf: 'flex-end' },
 }));

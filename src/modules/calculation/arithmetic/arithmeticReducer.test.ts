@@ -23,7 +23,7 @@ function reuseLine(state, index) {
 }
 
 function getExpression(state) {
-  return formatTokens(listTokens(state), DEFAULT_SETTINGS);
+  return formatTokens(listTokens(state), DEFAULT_SETTINGS).join(' ');
 }
 
 function getReadout(state) {

@@ -59,13 +59,11 @@ export function describeOtherForms(operand: Operand, settings: DisplaySettings):
   return [...forms].join(' · ');
 }
 
-export function formatTokens(tokens: Token[], settings: DisplaySettings): string {
-  return tokens
-    .map((token) => {
-      if (token.type === 'operator') return token.operator;
-      return token.type === 'text' ? token.text : formatOperand(token.operand, settings);
-    })
-    .join(' ');
+export function formatTokens(tokens: Token[], settings: DisplaySettings): string[] {
+  return tokens.map((token) => {
+    if (token.type === 'operator') return token.operator;
+    return token.type === 'text' ? token.text : formatOperand(token.operand, settings);
+  });
 }
 
 export function describeFailure({ reason }: Extract<Evaluation, { ok: false }>): string {
