@@ -17,7 +17,7 @@ function getReadout() {
 
 test('explains the empty tape', async () => {
   await renderPanel();
-  expect(screen.getByText(/Each answer stays on the tape/)).toBeOnTheScreen();
+  expect(screen.getByText(/Answers stay here/)).toBeOnTheScreen();
 });
 
 test('shows the running result before equals is pressed', async () => {

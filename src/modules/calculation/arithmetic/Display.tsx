@@ -15,6 +15,9 @@ import { speakExpression } from './speakExpression';
 /** The keypad leaves little height, and these figures start large. */
 const MAX_TEXT_SCALE = 1.25;
 
+/** The width of a digit in the figures' font. */
+const CHARACTER_WIDTH_EMS = 0.54;
+
 interface DisplayProps {
   state: ArithmeticState;
   readout: Readout;
@@ -28,6 +31,8 @@ export function Display({ state, readout, onAction }: DisplayProps) {
   const inputProps = useTextInputProps('figure', MAX_TEXT_SCALE);
   const { unitSystem } = settings;
   const tokenTexts = formatTokens(state.tokens, settings);
+  // The field moves to a line of its own only once its text needs the room.
+  const entryWidth = (state.entry.length + 2) * CHARACTER_WIDTH_EMS * inputProps.style.fontSize;
   const example = unitSystem === 'metric' ? '2.4 m + 450' : `12' 6-3/8" + 44`;
   return (
     <View style={[styles.display, readout.status === 'error' && styles.refused]}>
@@ -61,7 +66,7 @@ export function Display({ state, readout, onAction }: DisplayProps) {
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus
-          style={[inputProps.style, styles.entry]}
+          style={[inputProps.style, styles.entry, { flexBasis: entryWidth }]}
         />
       </View>
       <View testID="readout" style={styles.readout}>
@@ -113,7 +118,7 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: SPACING.sm,
   },
   token: { flexShrink: 1, paddingVertical: SPACING.xs },
-  entry: { flexGrow: 1, flexBasis: 132, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
+  entry: { flexGrow: 1, minWidth: 0, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
   readout: { minHeight: 60, justifyContent: 'center' },
   result: { alignSelf: 'flex-end' },
 }));

@@ -27,7 +27,7 @@ export const Tape = memo(function Tape({ lines, onAction }: TapeProps) {
     return (
       <View style={styles.empty}>
         <AppText variant="secondary" color="textMuted" align="center" maxScale={1.4}>
-          Each answer stays on the tape here. Tap one to use it again, with nothing rounded off.
+          Answers stay here. Tap one to reuse it.
         </AppText>
       </View>
     );
@@ -63,7 +63,7 @@ export const Tape = memo(function Tape({ lines, onAction }: TapeProps) {
 });
 
 const useStyles = createStylesHook(() => ({
-  empty: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  empty: { flexGrow: 1, justifyContent: 'center' },
   line: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
