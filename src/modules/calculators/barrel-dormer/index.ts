@@ -8,10 +8,7 @@ const solver = createDormerSolver({
   createArch: createSegmentalArch,
   calculateFaceValues: ({ faceHeight }) => ({ faceHeight }),
   annotateFace: ({ arch, wallHeight, faceHeight }) => [
-    {
-      ...createHeightDimension('wallHeight', [0, wallHeight], { x: -arch.halfWidth }),
-      isPermanent: wallHeight > 0,
-    },
+    createHeightDimension('wallHeight', [0, wallHeight], { x: -arch.halfWidth }),
     createHeightDimension('faceHeight', [0, faceHeight]),
   ],
   locateArcEnds: ({ arch, wallHeight }) => [
