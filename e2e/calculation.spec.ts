@@ -137,7 +137,7 @@ test('a piece opens its cut card', async ({ page, openApp }) => {
 
 test('a table of 201 rows mounts only those near the screen', async ({ page, openApp }) => {
   await openApp({ bladeSpeed: 0 });
-  const ellipse = { 'Semi-axis a': `5'`, 'Semi-axis b': `3'`, Steps: '200' };
+  const ellipse = { 'Semi-axis a': `5'`, 'Semi-axis b': `3'`, 'Step count': '200' };
   await calculate(page, 'Elliptical X-Y coordinates', ellipse);
   await press(page, 'Table', 'tab');
   await scrollToRow(page, /^Station 40,/);

@@ -27,7 +27,7 @@ function createOperatorKey(operator: Operator): KeyDef<Command> {
   return {
     label: operator,
     spokenLabel: OPERATOR_NAMES[operator],
-    tone: 'digit',
+    tone: 'operator',
     command: { type: 'operator', operator },
   };
 }

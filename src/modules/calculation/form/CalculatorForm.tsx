@@ -18,7 +18,7 @@ const MIN_GUIDE_HEIGHT = 112;
 const MAX_GUIDE_HEIGHT = 220;
 
 /** Below this, a guide that stayed in view would leave no room for a field and its message. */
-const MIN_HEIGHT_FOR_FIXED_GUIDE = { normalText: 640, largeText: 740 };
+const MIN_HEIGHT_FOR_FIXED_GUIDE = { normalText: 640, largeText: 840 };
 
 interface CalculatorFormProps {
   store: FormStore;

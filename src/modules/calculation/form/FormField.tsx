@@ -13,6 +13,7 @@ import { useFormView } from './useFormView';
 
 /** The longest length still fits a field beside its chip. */
 const MAX_VALUE_SCALE = 1.3;
+const MAX_ECHO_SCALE = 1.2;
 
 interface FormFieldProps {
   store: FormStore;
@@ -76,7 +77,7 @@ export function FormField({ store, fieldKey, isCompact }: FormFieldProps) {
             ]}
           />
           {echo !== undefined && !isCompact && (
-            <AppText variant="secondary" color="textMuted" maxScale={1}>
+            <AppText variant="secondary" color="textMuted" maxScale={MAX_ECHO_SCALE}>
               = {echo}
             </AppText>
           )}

@@ -9,7 +9,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import type { KeyDef } from './keyDefs';
 
 /** Keys keep their size, so their labels grow only a little with the system's text size. */
-export const MAX_KEY_LABEL_SCALE = 1.15;
+const MAX_KEY_LABEL_SCALE = 1.15;
 
 interface KeyLook {
   background: ColorName;
@@ -19,6 +19,7 @@ interface KeyLook {
 
 const KEY_LOOKS: Record<KeyDef<unknown>['tone'], KeyLook> = {
   digit: { background: 'surfaceRaised', content: 'text', variant: 'figure' },
+  operator: { background: 'surfaceRaised', content: 'dimension', variant: 'figureLarge' },
   unit: { background: 'selection', content: 'accentText', variant: 'title' },
   command: { background: 'background', content: 'text', variant: 'secondaryStrong' },
   shortcut: { background: 'surface', content: 'dimension', variant: 'figureSmall' },
@@ -63,5 +64,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
-  shortcut: { flex: 1, height: MIN_TOUCH_SIZE },
+  shortcut: { flexGrow: 1, height: MIN_TOUCH_SIZE },
 });

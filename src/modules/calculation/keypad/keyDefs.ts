@@ -7,7 +7,7 @@ export interface KeyDef<Command> {
   spokenLabel?: string;
   /** Drawn instead of the label. */
   icon?: 'backspace';
-  tone: 'digit' | 'unit' | 'command' | 'shortcut';
+  tone: 'digit' | 'operator' | 'unit' | 'command' | 'shortcut';
   columnSpan?: number;
   command: Command;
 }

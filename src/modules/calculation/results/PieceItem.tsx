@@ -26,13 +26,12 @@ export function PieceItem({ piece, position, isSelected, onPress, onOpenCutCard 
   const { colors } = useTheme();
   const copyValue = useCopyValue();
   const isStacked = useIsLargeText();
-  const { mark, name, lengthText, tapeText } = piece;
-  const detail = `${piece.quantity} · ${piece.size}`;
+  const { mark, name, quantity, size, lengthText, tapeText } = piece;
 
   return (
     <CardRow position={position} isSelected={isSelected}>
       <Touchable
-        aria-label={`${name} ${mark}, ${toSpokenText(`${lengthText}, ${detail}`)}`}
+        aria-label={`${name} ${mark}, ${toSpokenText(`${lengthText}, ${quantity}, ${size}`)}`}
         aria-selected={isSelected}
         accessibilityHint="Marks it in the drawing. Hold to copy."
         onPress={onPress}
@@ -43,9 +42,14 @@ export function PieceItem({ piece, position, isSelected, onPress, onOpenCutCard 
           <MarkBadge mark={mark} />
           <View style={styles.grown}>
             <AppText variant="label">{name}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {detail}
-            </AppText>
+            <View style={styles.details}>
+              <AppText variant="caption" color="textMuted">
+                {quantity}
+              </AppText>
+              <AppText variant="captionStrong" color="textMuted">
+                {size}
+              </AppText>
+            </View>
           </View>
         </View>
         <View style={!isStacked && styles.value}>
@@ -81,6 +85,7 @@ export function PieceItem({ piece, position, isSelected, onPress, onOpenCutCard 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.sm },
   columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   grown: { flex: 1 },
   value: { maxWidth: '48%', alignItems: 'flex-end' },
   cutCardLink: {

@@ -14,7 +14,7 @@ import type { DrawingSelection } from './useDrawingSelection';
 /** Shares of the screen's height. */
 const CARD_HEIGHT_RATIO = 0.34;
 const PINNED_HEIGHT_RATIO = 0.24;
-const MIN_CARD_HEIGHT = 230;
+const MIN_CARD_HEIGHT = 210;
 
 interface ResultsLayoutProps {
   calculation: Calculation;

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useSettings } from '../../../hooks/useSettings';
@@ -35,15 +35,22 @@ export function ResultsList(props: ResultsListProps) {
     [calculation, tab, settings, cellsWidth],
   );
 
-  function selectItem(key: string, index: number) {
-    selection.toggleSelection(key);
+  /** Clears the drawing above the row, and leaves room below for a piece's cut card link. */
+  function scrollIntoView(index: number) {
     const list = listRef.current;
     const layout = list?.getLayout(index);
-    if (!list || !layout || key === selection.selectedKey) return;
-    const maxOffset = list.getFirstItemOffset() + layout.y - coveredHeight;
-    if (list.getAbsoluteLastScrollOffset() > maxOffset) {
-      list.scrollToOffset({ offset: maxOffset, animated: true });
-    }
+    if (!list || !layout) return;
+    const top = list.getFirstItemOffset() + layout.y;
+    const linkHeight = items[index]?.type === 'piece' ? MIN_TOUCH_SIZE : 0;
+    const minOffset = top + layout.height + linkHeight - list.getWindowSize().height;
+    const currentOffset = list.getAbsoluteLastScrollOffset();
+    const offset = Math.min(top - coveredHeight, Math.max(currentOffset, minOffset));
+    if (offset !== currentOffset) list.scrollToOffset({ offset, animated: true });
+  }
+
+  function selectItem(key: string, index: number) {
+    if (key !== selection.selectedKey) scrollIntoView(index);
+    selection.toggleSelection(key);
   }
 
   return (

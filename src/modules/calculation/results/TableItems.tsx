@@ -48,6 +48,7 @@ interface StationItemProps {
 
 export function StationItem(props: StationItemProps) {
   const { number, cells, position, cellsPerLine, isSelected, onPress } = props;
+  const isCellWide = cellsPerLine === 1 && cells.length > 1;
   const spokenCells = cells.map(({ label, text }) => `${label} ${toSpokenText(text)}`);
   return (
     <CardRow position={position} isSelected={isSelected}>
@@ -67,7 +68,14 @@ export function StationItem(props: StationItemProps) {
         </AppText>
         <View style={styles.cells}>
           {cells.map(({ label, text }) => (
-            <View key={label} style={[styles.cell, { width: `${100 / cellsPerLine}%` }]}>
+            <View
+              key={label}
+              style={[
+                styles.cell,
+                isCellWide && styles.wideCell,
+                { width: `${100 / cellsPerLine}%` },
+              ]}
+            >
               {cellsPerLine < cells.length && (
                 <AppText variant="caption" color="textMuted" align="right">
                   {label}
@@ -96,4 +104,10 @@ const styles = StyleSheet.create({
   number: { minWidth: NUMBER_WIDTH },
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
   cell: { alignItems: 'flex-end', justifyContent: 'flex-end', paddingLeft: SPACING.xs },
+  wideCell: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });
