@@ -50,9 +50,9 @@ export async function renderApp(options: RenderAppOptions = {}) {
       )}
     </SafeAreaProvider>,
   );
+  await flushPromises();
   // The theme is applied once the settings have loaded, which is when the content mounts.
   await waitFor(() => expect(standIns.systemUi.themeName).toBeDefined());
-  await flushPromises();
 
   return { ...standIns, ...testRepo, settingsStore };
 }

@@ -10,6 +10,12 @@ jest.mock(
 
 setUpTests();
 
+const FRAME_INTERVAL_MS = 50;
+
+// Reanimated's own mock has no delay, so a running animation keeps `act` from ever resolving.
+globalThis.requestAnimationFrame = (callback) =>
+  Number(setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS));
+
 // The default of one second is too short on a busy CI machine.
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -4,21 +4,16 @@ import { press, renderApp } from '../../dev/testing/renderApp';
 import { type ToastOptions, useToast } from '../hooks/useToast';
 import { Button } from './Button';
 
-/** Outlasts any test, however slow the machine. */
-const LONG_DURATION_MS = 600_000;
-
 function ToastButton(options: ToastOptions) {
   const { showToast } = useToast();
-  return (
-    <Button label="Show" onPress={() => showToast({ durationMs: LONG_DURATION_MS, ...options })} />
-  );
+  return <Button label="Show" onPress={() => showToast(options)} />;
 }
 
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] }));
 afterEach(() => jest.useRealTimers());
 
 test('shows a toast for its duration', async () => {
   await renderApp({ children: <ToastButton message="Copied" durationMs={5000} /> });
-  jest.useFakeTimers();
   fireEvent.press(screen.getByText('Show'));
 
   act(() => jest.advanceTimersByTime(4999));
