@@ -10,6 +10,7 @@ export interface QueryClause {
 }
 
 // These limits bound the search time for pasted text.
+const MAX_QUERY_LENGTH = 140;
 const MAX_TOKEN_COUNT = 6;
 const MAX_TOKEN_LENGTH = 24;
 
@@ -26,7 +27,7 @@ const SYNONYM_CLAUSES: QueryClause[] = SYNONYM_GROUPS.flatMap((group) => {
 /** Returns no clauses for a query with nothing to search for, such as punctuation or one letter. */
 export function parseQuery(query: string): QueryClause[] {
   // A single letter is the start of a word, and a prefix of most of the index.
-  const tokens = [...new Set(tokenizeText(query))]
+  const tokens = [...new Set(tokenizeText(query.slice(0, MAX_QUERY_LENGTH)))]
     .filter((token) => !SINGLE_LETTER_PATTERN.test(token))
     .slice(0, MAX_TOKEN_COUNT)
     .map((token) => token.slice(0, MAX_TOKEN_LENGTH));

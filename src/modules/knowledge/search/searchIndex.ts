@@ -16,6 +16,8 @@ export interface SearchIndex<Item> {
   engine: MiniSearch<SearchDocument & { id: number }>;
   items: readonly Item[];
   vocabulary: string[];
+  /** How many times each token occurs. */
+  tokenCounts: Map<string, number>;
 }
 
 export interface SearchMatch<Item> {
@@ -39,13 +41,13 @@ export async function buildSearchIndex<Item>(
 ): Promise<SearchIndex<Item>> {
   const documents = items.map((item, id) => ({ ...toDocument(item), id }));
   const boosts = documents.map(({ boost }) => boost);
-  const vocabulary = new Set<string>();
+  const tokenCounts = new Map<string, number>();
   const engine: SearchIndex<Item>['engine'] = new MiniSearch({
     fields: Object.keys(FIELD_BOOSTS),
     tokenize: splitWords,
     processTerm: (word) => {
       const token = toToken(word);
-      if (token !== null) vocabulary.add(token);
+      if (token !== null) tokenCounts.set(token, (tokenCounts.get(token) ?? 0) + 1);
       return token;
     },
     searchOptions: {
@@ -57,7 +59,7 @@ export async function buildSearchIndex<Item>(
     },
   });
   await engine.addAllAsync(documents, { chunkSize: CHUNK_SIZE });
-  return { engine, items, vocabulary: [...vocabulary] };
+  return { engine, items, vocabulary: [...tokenCounts.keys()], tokenCounts };
 }
 
 /** Best first, with every match in a title ahead of those only in keywords or a summary. */
@@ -85,6 +87,18 @@ export function queryIndex<Item>(
     (isInTitle ? titleMatches : otherMatches).push({ item, tokens: terms });
   }
   return [...titleMatches, ...otherMatches];
+}
+
+/** Rarest first. A clause with no indexed token is last, since it may match nothing. */
+export function sortByRarity(
+  { tokenCounts }: SearchIndex<unknown>,
+  clauses: QueryClause[],
+): QueryClause[] {
+  const countOccurrences = ({ phrase, synonyms }: QueryClause) =>
+    Math.min(
+      ...[phrase, ...synonyms].flat().map((token) => tokenCounts.get(token) ?? Number.MAX_VALUE),
+    );
+  return [...clauses].sort((first, second) => countOccurrences(first) - countOccurrences(second));
 }
 
 function buildClauseQuery({ phrase, synonyms }: QueryClause, typedOptions: SearchOptions): Query {

@@ -67,6 +67,11 @@ test('falls back to partial matches when no entry has every word', () => {
   expect(entries.map(({ item }) => item.title)).toEqual(searchTitles('gazebo'));
 });
 
+test('draws partial matches from the rarest words of a long query', () => {
+  const titles = searchTitles('roof rafter hip gazebo eyebrow hawkindale');
+  expect(titles.sort()).toEqual(['gazebo', 'eyebrow', 'hawkindale'].flatMap(searchTitles).sort());
+});
+
 test.each([
   ['backing', 'Backing'],
   ['creeper', 'Jack rafter'],

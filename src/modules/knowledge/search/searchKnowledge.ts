@@ -4,7 +4,13 @@ import { ENTRIES } from '../entries/catalog';
 import { getSearchBoost } from '../entries/ranking';
 import { GLOSSARY_TERMS } from '../glossary/terms';
 import { parseQuery } from './parseQuery';
-import { buildSearchIndex, queryIndex, type SearchIndex, type SearchMatch } from './searchIndex';
+import {
+  buildSearchIndex,
+  queryIndex,
+  sortByRarity,
+  type SearchIndex,
+  type SearchMatch,
+} from './searchIndex';
 
 export interface KnowledgeIndex {
   entries: SearchIndex<KnowledgeEntry>;
@@ -17,6 +23,9 @@ export interface KnowledgeMatches {
   /** No entry has every word of the query, so `entries` holds those that have some. */
   isPartial: boolean;
 }
+
+/** Partial matches use only the rarest words, because "roof" alone matches a third of the index. */
+const PARTIAL_CLAUSE_COUNT = 3;
 
 export async function buildKnowledgeIndex(entries = ENTRIES): Promise<KnowledgeIndex> {
   return {
@@ -40,5 +49,7 @@ export function searchKnowledge(index: KnowledgeIndex, query: string): Knowledge
   const entries = queryIndex(index.entries, clauses, 'AND');
   const terms = queryIndex(index.terms, clauses, 'AND');
   if (entries.length > 0 || clauses.length < 2) return { entries, terms, isPartial: false };
-  return { entries: queryIndex(index.entries, clauses, 'OR'), terms, isPartial: true };
+
+  const rarestClauses = sortByRarity(index.entries, clauses).slice(0, PARTIAL_CLAUSE_COUNT);
+  return { entries: queryIndex(index.entries, rarestClauses, 'OR'), terms, isPartial: true };
 }

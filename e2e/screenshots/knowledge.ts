@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+
+import { defineScene } from '../support/defineScene';
+import { getEntry, openEntryMenu, searchKnowledge } from '../support/knowledge';
+import { openTab, press } from '../support/test';
+
+const FIRST_TITLE = 'Your first common rafter, from pitch and run';
+
+async function openFilter(page: Page, name: string): Promise<void> {
+  await openTab(page, 'Knowledge');
+  await press(page, name);
+}
+
+async function openFirstEntry(page: Page): Promise<void> {
+  await openTab(page, 'Knowledge');
+  await getEntry(page, FIRST_TITLE).click();
+}
+
+defineScene('knowledge-browse', {}, (page) => openTab(page, 'Knowledge'));
+
+defineScene('knowledge-search', {}, async (page) => {
+  await searchKnowledge(page, 'backing');
+  await press(page, 'Save Backing or dropping an octagon hip');
+});
+
+defineScene('knowledge-partial-match', {}, async (page) => {
+  await searchKnowledge(page, 'hawkindale pergola');
+  await page.getByRole('heading', { name: /partial matches/ }).waitFor();
+});
+
+defineScene('knowledge-no-match', {}, async (page) => {
+  await searchKnowledge(page, 'linoleum');
+  await page.getByRole('button', { name: 'Browse entries' }).waitFor();
+});
+
+defineScene('knowledge-no-match-filtered', {}, async (page) => {
+  await searchKnowledge(page, 'eyebrow');
+  await press(page, 'Trigonometry');
+  await page.getByRole('button', { name: 'Clear filters' }).waitFor();
+});
+
+defineScene('knowledge-calculator-menu', {}, (page) =>
+  openFilter(page, 'Calculator: Any calculator'),
+);
+
+defineScene('knowledge-filtered', {}, async (page) => {
+  await openFilter(page, 'Calculator: Any calculator');
+  await press(page, 'Octagon roof', 'radio');
+  await press(page, 'Kind: Techniques and drawings');
+  await press(page, 'Drawings', 'radio');
+});
+
+defineScene('knowledge-saved', {}, async (page) => {
+  await openFilter(page, `Save ${FIRST_TITLE}`);
+  await press(page, 'Saved');
+});
+
+defineScene('knowledge-saved-empty', {}, async (page) => {
+  await openFilter(page, 'Saved');
+  await page.getByRole('heading', { name: 'Nothing saved yet' }).waitFor();
+});
+
+defineScene('knowledge-saved-loading', { storage: 'pending' }, (page) => openFilter(page, 'Saved'));
+
+defineScene('knowledge-saved-error', { storage: 'all' }, (page) => openFilter(page, 'Saved'));
+
+defineScene('knowledge-glossary', {}, (page) => openFilter(page, 'Glossary'));
+
+defineScene('knowledge-term', {}, async (page) => {
+  await searchKnowledge(page, 'cheek cut');
+  await press(page, 'Side cut, glossary term');
+});
+
+defineScene('knowledge-entry-menu', {}, async (page) => {
+  await openTab(page, 'Knowledge');
+  await openEntryMenu(page, FIRST_TITLE);
+});
+
+defineScene('knowledge-offline', { links: 'offline' }, openFirstEntry);
+
+defineScene('knowledge-link-refused', { links: 'refuse' }, openFirstEntry);

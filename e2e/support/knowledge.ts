@@ -1,0 +1,18 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { openTab } from './test';
+
+const LONG_PRESS_MS = 700;
+
+export async function searchKnowledge(page: Page, query: string): Promise<void> {
+  await openTab(page, 'Knowledge');
+  await page.getByRole('searchbox', { name: 'Search techniques and terms' }).fill(query);
+}
+
+export function getEntry(page: Page, title: string): Locator {
+  return page.getByRole('link', { name: title });
+}
+
+export function openEntryMenu(page: Page, title: string): Promise<void> {
+  return getEntry(page, title).click({ delay: LONG_PRESS_MS });
+}
