@@ -1,4 +1,5 @@
-import { getEntry, openEntryMenu, searchKnowledge } from './support/knowledge';
+import { scrollToRow } from './support/calculator';
+import { getEntry, openEntryMenu, openHipSteps, searchKnowledge } from './support/knowledge';
 import { expect, openTab, press, test } from './support/test';
 
 const BACKING_TITLE = 'Backing or dropping an octagon hip';
@@ -55,4 +56,27 @@ test('a long press opens the archived copy and not the link', async ({ page, ope
   await expect
     .poll(() => page.evaluate(() => window.kingpost.linkOpener.openedUrls))
     .toEqual([expect.stringMatching(/^https:\/\/web\.archive\.org\/web\/2\/http/)]);
+});
+
+test('a term in Steps opens its definition', async ({ page, openApp }) => {
+  await openApp({ bladeSpeed: 0 });
+  await openHipSteps(page);
+
+  await page.getByRole('link', { name: 'run', exact: true }).first().click();
+
+  await expect(page.getByRole('dialog', { name: 'Run' })).toContainText('center of the ridge');
+});
+
+test('Steps lead to Knowledge for that calculator, and Back keeps the results', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ bladeSpeed: 0 });
+  await openHipSteps(page);
+
+  await (await scrollToRow(page, /^See all/)).click();
+  await expect(page.getByRole('heading', { name: '208 entries' })).toBeVisible();
+
+  await press(page, 'Back');
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeVisible();
 });

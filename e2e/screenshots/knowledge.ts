@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { scrollToRow } from '../support/calculator';
 import { defineScene } from '../support/defineScene';
-import { getEntry, openEntryMenu, searchKnowledge } from '../support/knowledge';
+import { getEntry, openEntryMenu, openHipSteps, searchKnowledge } from '../support/knowledge';
 import { openTab, press } from '../support/test';
 
 const FIRST_TITLE = 'Your first common rafter, from pitch and run';
@@ -79,3 +80,13 @@ defineScene('knowledge-entry-menu', {}, async (page) => {
 defineScene('knowledge-offline', { links: 'offline' }, openFirstEntry);
 
 defineScene('knowledge-link-refused', { links: 'refuse' }, openFirstEntry);
+
+defineScene('knowledge-related-entries', { bladeSpeed: 0 }, async (page) => {
+  await openHipSteps(page);
+  await scrollToRow(page, /^See all/);
+});
+
+defineScene('knowledge-over-calculator', { bladeSpeed: 0 }, async (page) => {
+  await openHipSteps(page);
+  await (await scrollToRow(page, /^See all/)).click();
+});

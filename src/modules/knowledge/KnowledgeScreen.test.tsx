@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import MiniSearch from 'minisearch';
 
 import { createTestRepo } from '../../../dev/storage/createTestRepo';
 import { openTab, press, renderApp } from '../../../dev/testing/renderApp';
@@ -15,7 +16,7 @@ async function openKnowledge(options?: Parameters<typeof renderApp>[0]) {
 }
 
 function search(query: string): void {
-  fireEvent.changeText(screen.getByLabelText('Search techniques and terms'), query);
+  fireEvent.changeText(screen.getByLabelText('Search knowledge'), query);
 }
 
 async function openFirstEntryMenu(): Promise<void> {
@@ -24,6 +25,7 @@ async function openFirstEntryMenu(): Promise<void> {
 
 afterEach(() => {
   jest.useRealTimers();
+  jest.restoreAllMocks();
 });
 
 test('acceptance check 8: a search filters the list, and a starred result is under Saved', async () => {
@@ -44,6 +46,16 @@ test('opens on the basics of the common rafter', async () => {
   await openKnowledge();
 
   expect(await screen.findByText(FIRST_TITLE)).toBeOnTheScreen();
+});
+
+test('the app builds the search index only once Knowledge opens', async () => {
+  const addDocuments = jest.spyOn(MiniSearch.prototype, 'addAllAsync');
+  await renderApp();
+  expect(addDocuments).not.toHaveBeenCalled();
+
+  await openTab('Knowledge');
+
+  expect(addDocuments).toHaveBeenCalled();
 });
 
 test('answers a query that is typed before the index is ready', async () => {

@@ -56,7 +56,7 @@ export function KnowledgeBrowser({ initialCalculatorId, bottomInset }: Knowledge
   return (
     <>
       <SearchField
-        placeholder="Search techniques and terms"
+        placeholder="Search knowledge"
         value={query}
         onChangeText={setQuery}
         style={styles.searchField}

@@ -50,7 +50,8 @@ export const CUT_TERMS: GlossaryTerm[] = [
     aliases: ['blade tilt', 'blade bevel'],
     inflections: ['saw bevels', 'bevel'],
     drawing: {
-      solids: 'M6 50H70L54 70H6M26 46H104V50H26ZM90 22L80 34.5L58 17L68 4.5Z',
+      solids: 'M6 50H70L54 70H6M26 46H104V50H26ZM91.8 22.8L80.6 36.8L58 18.7L69.2 4.7Z',
+      lines: 'M36 46C36 30 44 20 58 18.7M44 46C44 35 51 27 65 24.3',
       guides: 'M70 50V88',
       markedSolids: traceSector([70, 50], 30, 231.3, 270),
       markedLines: 'M98 15L44 82.5',
