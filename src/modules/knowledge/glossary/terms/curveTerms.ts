@@ -89,7 +89,6 @@ export const CURVE_TERMS: GlossaryTerm[] = [
     name: 'Slant length',
     definition:
       'The distance up the surface of a cone, from the plate to the peak. It is the line length of every rafter on a round tower.',
-    inflections: ['slant'],
     drawing: {
       lines: 'M60 10L22 70A38 11 0 0 0 98 70Z',
       guides: 'M60 10V70H98',

@@ -33,7 +33,7 @@ export const CUT_TERMS: GlossaryTerm[] = [
     id: 'side-cut',
     name: 'Side cut',
     definition:
-      'The line across a rafter’s top edge where it meets a hip, valley or ridge at an angle, measured from the rafter’s length. It lies on the slope, so it is not the angle to set on the saw.',
+      'The line across a rafter’s top edge where it meets a hip, valley or ridge at an angle, measured from the rafter’s length. It lies on the slope, so it is not the angle to set on the saw. The sawn face is the cheek.',
     aliases: ['cheek cut'],
     inflections: ['side cuts', 'cheek cuts', 'cheek'],
     drawing: {
@@ -48,7 +48,7 @@ export const CUT_TERMS: GlossaryTerm[] = [
     definition:
       'How far the blade tilts from square as you cut along the plumb line. A jack on a square, equal-pitch hip takes 45° at any pitch, while its side cut changes with the pitch.',
     aliases: ['blade tilt', 'blade bevel'],
-    inflections: ['saw bevels', 'bevel'],
+    inflections: ['saw bevels'],
     drawing: {
       solids: 'M6 50H70L54 70H6M26 46H104V50H26ZM91.8 22.8L80.6 36.8L58 18.7L69.2 4.7Z',
       lines: 'M36 46C36 30 44 20 58 18.7M44 46C44 35 51 27 65 24.3',
