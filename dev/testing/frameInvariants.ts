@@ -88,7 +88,7 @@ export function findOverlaps(frame: Frame): string[] {
 }
 
 /**
- * Cheeks of rafters that bear on nothing. A tail is free. `supports` are surfaces that the frame
+ * Cheeks of rafters that bear on nothing. A tail cut is free. `supports` are surfaces that the frame
  * has no solid for, such as a house wall or the main roof.
  */
 export function findGaps(frame: Frame, supports: Plane[] = []): string[] {
@@ -98,17 +98,24 @@ export function findGaps(frame: Frame, supports: Plane[] = []): string[] {
     supports.some((support) => isInPlane(face.corners, support)) ||
     solids.some((solid) => isTouching(face, solid, TOLERANCE));
 
+  const isTailCut = (face: SolidFace) =>
+    frame.roofPlanes.some(({ eave }) => isInPlane(face.corners, eave));
+  const isEndClosed = (piece: Piece, planes: Plane[]) => {
+    const cheeks = planes
+      .map((plane) => listFacesIn(piece, plane))
+      .filter((faces) => faces.some(({ corners }) => getArea(corners) > MIN_BEARING_AREA));
+    const freeCheeks = cheeks.filter((faces) => !faces.some(isBearing));
+    return freeCheeks.length < cheeks.length && freeCheeks.flat().every(isTailCut);
+  };
+
   return pieces
     .filter(({ member }) => RAFTER_KINDS.includes(member.kind))
-    .flatMap((piece) => {
+    .filter((piece) => {
       const { head, foot, birdsmouth, kind } = piece.member;
       const hasTail = birdsmouth !== undefined || kind === 'tailJack';
-      const cheeks = [...head, ...(hasTail ? [] : foot)]
-        .map((plane) => listFacesIn(piece, plane))
-        .filter((faces) => faces.some(({ corners }) => getArea(corners) > MIN_BEARING_AREA));
-      const isClosed = cheeks.length > 0 && cheeks.every((faces) => faces.some(isBearing));
-      return isClosed ? [] : `${piece.name} has a cheek that bears on nothing`;
-    });
+      return !isEndClosed(piece, head) || !(hasTail || isEndClosed(piece, foot));
+    })
+    .map(({ name }) => `${name} has a cheek that bears on nothing`);
 }
 
 /**

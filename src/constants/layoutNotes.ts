@@ -13,4 +13,8 @@ export const LAYOUT_NOTES = {
   ledger:
     'Facing the house, hook the tape on the ledger’s left long point. Each rafter goes on the far side of its mark.',
   hip: 'Hook the tape on the long point of the top cut and pull down the top edge. Each mark is a jack’s long point, and the jack goes below it.',
+  dormerFace:
+    'Hook the tape on the end at the dormer’s face. Each rafter goes on the far side of its mark.',
+  valley:
+    'Hook the tape on the long point of the top cut and pull down the edge. Each mark is a jack’s short point, and the jack goes below it.',
 } as const;

@@ -1,8 +1,10 @@
 import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
 import { createDimension, drawFramePlan, mergeDrawings } from '../../drawing';
-import type { HipRoof, HipRoofDesign } from '../../framing';
+import { countSteps, type HipRoof, type HipRoofDesign } from '../../framing';
 import { createRectangle, intersectPlanes } from '../../geometry';
+
+const MAX_OPEN_END_COMMONS = 8;
 
 /** What differs between the hip roof calculators. */
 interface HipRoofPlanOptions {
@@ -42,6 +44,23 @@ function annotateHip(
   ];
 }
 
+/** The ridge and the next few commons of a roof whose length is not given. */
+function drawOpenEnd(design: HipRoofDesign, length: number): Shape[] {
+  const { mainRun, adjacentRun, overhang, rafterSpacing } = design;
+  const commonCount = Math.min(
+    MAX_OPEN_END_COMMONS,
+    countSteps(length - adjacentRun, rafterSpacing),
+  );
+  const commons = Array.from({ length: commonCount }, (_, index) =>
+    [-overhang, 2 * mainRun + overhang].map((y) => ({
+      x: adjacentRun + (index + 1) * rafterSpacing,
+      y,
+    })),
+  );
+  const ridge = [adjacentRun, length].map((x) => ({ x, y: mainRun }));
+  return [ridge, ...commons].map((points) => ({ role: 'guide', points }));
+}
+
 export function drawHipRoofPlan(
   design: HipRoofDesign,
   roof: HipRoof,
@@ -71,7 +90,6 @@ export function drawHipRoofPlan(
     selectedKey,
   });
 
-  const openRidge: Shape[] = right ? [] : [{ role: 'guide', points: [ridgeStart, ridgeEnd] }];
   const frontRight = front.to;
   const frontCommon = { x: adjacentRun, y: 0 };
   const firstJack = { x: adjacentRun - rafterSpacing, y: 0 };
@@ -80,7 +98,7 @@ export function drawHipRoofPlan(
   const halfRidge = (roof.cutLengths.ridge ?? 0) / 2;
   const getRidgePoint = (offset: number) => ({ x: length / 2 + offset, y: mainRun });
   return mergeDrawings(plan, {
-    shapes: openRidge,
+    shapes: right ? [] : drawOpenEnd(design, length),
     annotations: [
       ...createDimension(options.runKey, [frontRight, { x: length, y: mainRun }], 'right', true),
       ...createDimension('span', [frontRight, { x: length, y: span }], 'right'),

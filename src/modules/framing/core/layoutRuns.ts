@@ -50,7 +50,7 @@ function listTopCorners(member: Member, end: End): Vector3[] {
 }
 
 /**
- * Along the top of one face of a ridge, ledger, hip or valley: from the long point of `hookEnd` to
+ * Along the top of one face of a ridge, hip, valley or sleeper: from the long point of `hookEnd` to
  * the near edge of each rafter that bears on that face.
  */
 export function listSupportMarks(
@@ -61,16 +61,15 @@ export function listSupportMarks(
 ): LayoutMarks {
   const bearingPlane = getBearingPlane(support, face);
   const hookStation = findLongPoint(listFacets(support, hookEnd), hookEnd).station;
-  const start = getEndStations(support, 'foot')[face] - LENGTH_TOLERANCE;
-  const end = getEndStations(support, 'head')[face] + LENGTH_TOLERANCE;
-  // Stations are taken in plan, because a rafter's top may stand above a valley's.
-  const planAxis = { ...support.axis, z: 0 };
+  const endCuts = [...support.foot, ...support.head];
+  // On a plumb face, stations are taken in plan, because a rafter's top may stand above a valley's.
+  const isPlumb = Math.abs(support.across.z) <= LENGTH_TOLERANCE;
+  const tapeAxis = isPlumb ? { ...support.axis, z: 0 } : support.axis;
   const getStation = (point: Vector3) =>
-    dotProduct(subtractVectors(point, support.origin), planAxis) / dotProduct(planAxis, planAxis);
+    dotProduct(subtractVectors(point, support.origin), tapeAxis) / dotProduct(tapeAxis, tapeAxis);
   const isOnFace = (point: Vector3) =>
     Math.abs(getSignedDistance(bearingPlane, point)) <= LENGTH_TOLERANCE &&
-    getStation(point) >= start &&
-    getStation(point) <= end;
+    endCuts.every((cut) => getSignedDistance(cut, point) <= LENGTH_TOLERANCE);
 
   const marks = members
     .filter(({ kind }) => SQUARE_RAFTER_KINDS.includes(kind))

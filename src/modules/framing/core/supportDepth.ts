@@ -21,7 +21,7 @@ export function selectStockDepth(minimum: number, unitSystem: UnitSystem): numbe
 }
 
 export function listDepthNotices(
-  support: 'hip' | 'valley' | 'ridge' | 'ledger',
+  support: 'hip' | 'valley' | 'sleeper' | 'ridge' | 'ledger',
   depth: number,
   minimum: number,
 ): Notice[] {

@@ -1,0 +1,78 @@
+import { LAYOUT_NOTES } from '../../../constants/layoutNotes';
+import type { LayoutRun } from '../../../models/Member';
+import type { UnitSystem } from '../../../models/Settings';
+import { listPlateMarks, listSupportMarks } from '../../framing';
+import { calculateJackDifference, cosDegrees, solveHipCorner } from '../../geometry';
+import { type DormerFrame, frameDormer } from './frameDormer';
+import {
+  calculateDihedralAngle,
+  calculateHeights,
+  type DormerInputs,
+  type JackSupport,
+} from './inputs';
+import { measureValleyLine } from './supports';
+
+export type DormerSolution = ReturnType<typeof solve>;
+
+export function solve(support: JackSupport, inputs: DormerInputs, unitSystem: UnitSystem) {
+  const { mainPitch, dormerPitch, dormerWidth, seatLength, heightAbovePlate } = inputs;
+  const { hipPlumbAngle, main, adjacent: dormer } = solveHipCorner(mainPitch, dormerPitch, 90);
+  const frame = frameDormer(support, inputs, unitSystem);
+  const { peak, right } = frame.site;
+  const valleyCuts = {
+    jackSideCutAngle: dormer.jackSideCutAngle,
+    jackSawBevelAngle: dormer.jackSawBevelAngle,
+  };
+  const sleeperCuts = { jackSawBevelAngle: mainPitch };
+  return {
+    ...frame,
+    values: {
+      ...calculateHeights(inputs),
+      ...(support === 'valley' ? valleyCuts : sleeperCuts),
+      dormerCommonLength: dormerWidth / 2 / cosDegrees(dormerPitch),
+      commonCutLength: frame.commonCutLength,
+      tailLength: inputs.overhang / cosDegrees(dormerPitch),
+      dormerRidgeLength: peak.y,
+      valleyPlanLength: Math.hypot(dormerWidth / 2, peak.y - right.valleyFoot.y),
+      valleyLength: measureValleyLine(frame.site),
+      valleyFootDistance: right.valleyFoot.y / cosDegrees(mainPitch),
+      valleyPeakDistance: peak.y / cosDegrees(mainPitch),
+      faceDistance: inputs.setback / cosDegrees(mainPitch),
+      jackDifference: calculateJackDifference(dormer, inputs.rafterSpacing),
+      commonPlumbAngle: dormerPitch,
+      commonLevelAngle: 90 - dormerPitch,
+      planAngle: dormer.planAngle,
+      valleyPlumbAngle: hipPlumbAngle,
+      mainBackingAngle: main.backingAngle,
+      dormerBackingAngle: dormer.backingAngle,
+      sleeperBevelAngle: 90 - calculateDihedralAngle(inputs),
+      sheathingAngle: dormer.sheathingAngle,
+      seatLength,
+      heightAbovePlate,
+    },
+  };
+}
+
+/** The two sides are mirror images, so the right side's marks serve both. */
+export function listLayoutRuns({ site: { right }, members }: DormerFrame): LayoutRun[] {
+  const ridge = members.find(({ kind }) => kind === 'ridge');
+  const support = members.find(({ kind }) => kind === 'valley' || kind === 'sleeper');
+  const runs = [
+    {
+      title: 'Plates',
+      note: LAYOUT_NOTES.dormerFace,
+      marks: listPlateMarks(right.roofPlane, members),
+    },
+    {
+      title: 'Ridge',
+      note: LAYOUT_NOTES.dormerFace,
+      marks: ridge ? listSupportMarks(ridge, right.ridgeFace, 'foot', members) : [],
+    },
+    {
+      title: support?.kind === 'sleeper' ? 'Sleepers' : 'Valleys',
+      note: LAYOUT_NOTES.valley,
+      marks: support ? listSupportMarks(support, right.supportFace, 'head', members) : [],
+    },
+  ];
+  return runs.filter(({ marks }) => marks.length > 0);
+}
