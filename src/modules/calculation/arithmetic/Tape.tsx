@@ -45,7 +45,7 @@ export const Tape = memo(function Tape({ lines, onAction }: TapeProps) {
             onPress={() => onAction({ type: 'reuse', operand: result })}
             style={[styles.line, isLargeText && styles.stackedLine]}
           >
-            <View style={[styles.expression, !isLargeText && styles.inlineExpression]}>
+            <View aria-hidden style={[styles.expression, !isLargeText && styles.inlineExpression]}>
               {tokenTexts.map((text, index) => (
                 <AppText key={index} variant="secondary" color="textMuted">
                   {text}
