@@ -20,10 +20,13 @@ import {
 } from './inputs';
 import { drawPlan } from './plan';
 import { type DormerSolution, listLayoutRuns, solve } from './solver';
+import { drawValleySection } from './valleySection';
 
 const stickView = createStickView({
   drawers: {
     valleyPlumbAngle: createPlumbCutDrawer('valley'),
+    dormerBackingAngle: drawValleySection,
+    mainBackingAngle: drawValleySection,
     sleeperBevelAngle: createSawBevelDrawer(DORMER_CAPTIONS.sawOnSleeper),
   },
 });
