@@ -60,7 +60,7 @@ function listTopCorners(piece: Piece): Vector3[] {
   return listFacesIn(piece, top).flatMap(({ corners }) => corners);
 }
 
-export function findMalformedSolids(frame: Frame): string[] {
+function findMalformedSolids(frame: Frame): string[] {
   return listPieces(frame)
     .filter(
       ({ parts }) =>

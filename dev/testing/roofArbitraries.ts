@@ -21,7 +21,7 @@ export const pitchArbitrary = fc.integer({ min: 2, max: 96 }).map((halves) => to
 export const overhangArbitrary = fc.oneof(fc.constant(0), createLengths(0, 30));
 
 /** Each size is sometimes left to its default, which differs in metric. */
-export const lumberArbitrary = fc.record(
+const lumberArbitrary = fc.record(
   {
     rafterSpacing: fc.constantFrom(12, 16, 19.2, 24),
     rafterThickness: fc.constantFrom(1.5, 1.75, 3.5),

@@ -31,7 +31,7 @@ interface GableRoofDesign extends RafterLumber {
   ridgeDepth: number;
 }
 
-export interface GableRoof extends Frame {
+interface GableRoof extends Frame {
   front: RoofPlane;
   commonCutLength: number | undefined;
 }

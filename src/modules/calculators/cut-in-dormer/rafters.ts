@@ -37,7 +37,7 @@ function getPlacement(inputs: DormerInputs, { sign, roofPlane }: DormerSide, ind
   return { thickness, depth, position: sign > 0 ? center : roofPlane.wallLength - center };
 }
 
-export type TailCut = 'whole' | 'onRoof' | 'none';
+type TailCut = 'whole' | 'onRoof' | 'none';
 
 const COMMON_LABELS: Record<TailCut, string> = {
   whole: 'Common',

@@ -8,7 +8,7 @@ import { getBearingPlane, getEndStations, getShortPointStation } from './stock';
 
 export type MemberIdentity = Pick<Member, 'mark' | 'kind' | 'label' | 'lineLength'>;
 
-export interface RafterPlacement extends MemberIdentity, LumberSize {
+interface RafterPlacement extends MemberIdentity, LumberSize {
   /** Along the wall, from its left end to the center of the rafter. */
   position: number;
   head: Plane[];
