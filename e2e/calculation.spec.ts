@@ -25,6 +25,24 @@ test(`acceptance check 2: a 6/12 hip roof with a 12' run`, async ({ page, openAp
   await expect(await scrollToRow(page, /^Common plumb cut,/)).toContainText('26.57°');
 });
 
+test('acceptance check 3: a polygon of 17 sides', async ({ page, openApp }) => {
+  await openApp();
+  await press(page, 'Polygon roof');
+  await fillFields(page, SIX_BY_TWELVE_FEET);
+  await getField(page, 'Sides').click();
+  await pressKeys(page, '17');
+
+  await expect(page.getByText('Sides must be 3–16.')).toBeVisible();
+  await expect(getCalculateKey(page)).toBeDisabled();
+});
+
+test('acceptance check 4: the top miter of an octagon', async ({ page, openApp }) => {
+  await openApp();
+  await calculate(page, 'Octagon roof', SIX_BY_TWELVE_FEET);
+
+  await expect(await scrollToRow(page, /^Top miter,/)).toContainText('22.50°');
+});
+
 test('acceptance check 9: Help while offline', async ({ page, openApp }) => {
   await openApp({ links: 'offline' });
   await press(page, HIP_ROOF);
@@ -51,6 +69,21 @@ test('acceptance check 10: no blade at speed 0', async ({ page, openApp }) => {
 
   expect(rendered).toEqual({ hasBlade: false, hasResults: true });
   await expect(page.getByRole('button', { name: /^Common rafter,/ })).toContainText(`13' 5"`);
+});
+
+test('acceptance check 11: a dormer above the main ridge', async ({ page, openApp }) => {
+  await openApp();
+  await press(page, 'Cut-in dormer');
+  await fillFields(page, {
+    'Main pitch': '4',
+    'Dormer pitch': '12',
+    'Dormer width': `12'`,
+    'Main run': `10'`,
+  });
+
+  await expect(page.getByText('Dormer ridge exceeds main ridge.')).toBeInViewport();
+  await expect(getCalculateKey(page)).toBeDisabled();
+  await expect(page.getByRole('tab', { name: 'Results' })).toHaveCount(0);
 });
 
 test('acceptance check 12: a Gothic radius under half the span', async ({ page, openApp }) => {
@@ -105,6 +138,16 @@ test('the focused field stays in view on a small phone', async ({ page, openApp 
 
   await expect(getField(page, 'Plate width')).toBeFocused();
   await expect(getField(page, 'Plate width')).toBeInViewport({ ratio: 1 });
+});
+
+test('a tap on the disabled Calculate shows what is missing', async ({ page, openApp }) => {
+  await openApp();
+  await press(page, HIP_ROOF);
+  await pressKeys(page, '6');
+  await getCalculateKey(page).click({ force: true });
+
+  await expect(getField(page, 'Run')).toBeFocused();
+  await expect(page.getByText('Enter a value greater than 0')).toBeVisible();
 });
 
 test('a toast leaves the keys free', async ({ page, openApp }) => {

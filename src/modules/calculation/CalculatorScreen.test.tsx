@@ -11,6 +11,12 @@ import { findCalculator } from '../calculators';
 
 const HIP_ROOF = 'Equal-pitch hip roof';
 const SIX_BY_TWELVE_FEET = { Pitch: '6', Run: `12'` };
+const TALL_DORMER = {
+  'Main pitch': '4',
+  'Dormer pitch': '12',
+  'Dormer width': `12'`,
+  'Main run': `10'`,
+};
 
 function getCalculateKey() {
   return screen.getByRole('button', { name: 'Calculate' });
@@ -31,6 +37,19 @@ describe('acceptance checks', () => {
     expect(screen.getByRole('button', { name: /^Common plumb cut,/ })).toHaveTextContent(/26\.57°/);
   });
 
+  test('3: a polygon refuses 17 sides', async () => {
+    await openCalculator('Polygon roof');
+    fillFields({ ...SIX_BY_TWELVE_FEET, Sides: '17' });
+
+    expect(screen.getByText('Sides must be 3–16.')).toBeOnTheScreen();
+    expect(getCalculateKey()).toBeDisabled();
+  });
+
+  test('4: an octagon has a top miter of 22.5°', async () => {
+    await calculate('Octagon roof', SIX_BY_TWELVE_FEET);
+    expect(screen.getByRole('button', { name: /^Top miter,/ })).toHaveTextContent(/22\.50°/);
+  });
+
   test('9: Help while offline shows the no-connection toast', async () => {
     const { linkOpener } = await openCalculator(HIP_ROOF, { links: 'offline' });
     await press('Help');
@@ -44,6 +63,13 @@ describe('acceptance checks', () => {
 
     expect(screen.queryByRole('progressbar', { name: 'Calculating' })).toBeNull();
     expect(screen.getByText(`13' 5"`)).toBeOnTheScreen();
+  });
+
+  test('11: a dormer above the main ridge is refused, with no results', async () => {
+    await calculate('Cut-in dormer', TALL_DORMER);
+
+    expect(screen.getByText(/^Dormer ridge exceeds main ridge\./)).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Results' })).toBeNull();
   });
 
   test(`12: a Gothic vault with a 10' span asks for a radius of at least 5'`, async () => {

@@ -29,6 +29,12 @@ export function CalculatorSession(options: SessionOptions) {
   // Both outlive the results, so that Edit and Calculate come back to the same tab and record.
   const [tab, setTab] = useState<ResultsTab>('results');
   const [record, setRecord] = useState(options.record);
+  const [tapeKey, setTapeKey] = useState(0);
+
+  function resetPanel() {
+    if (definition.panel === 'arithmetic') setTapeKey(tapeKey + 1);
+    else session.resetForm();
+  }
 
   function renderBody() {
     if (session.isBladeSpinning) return <BladeTransition onFinish={session.stopBlade} />;
@@ -75,7 +81,7 @@ export function CalculatorSession(options: SessionOptions) {
               label="Help"
               onPress={() => openLink(calculator.helpUrl)}
             />
-            <IconButton icon={RotateCcw} label="Reset" onPress={session.resetForm} />
+            <IconButton icon={RotateCcw} label="Reset" onPress={resetPanel} />
           </>
         }
       />
@@ -83,7 +89,7 @@ export function CalculatorSession(options: SessionOptions) {
       {calculator.variants.some(({ panel }) => panel === 'arithmetic') && (
         // It stays mounted behind the other variants, so that its tape is kept.
         <View style={definition.panel === 'arithmetic' ? styles.shown : styles.hidden}>
-          <ArithmeticPanel key={session.resetCount} />
+          <ArithmeticPanel key={tapeKey} />
         </View>
       )}
     </Screen>

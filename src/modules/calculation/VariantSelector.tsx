@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SPACING } from '../../constants/theme';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import type { VariantDef } from '../../models/CalculatorDef';
 
 interface VariantSelectorProps {
@@ -13,16 +13,23 @@ interface VariantSelectorProps {
 export function VariantSelector({ variants, variantId, onChange }: VariantSelectorProps) {
   if (variants.length < 2) return null;
   return (
-    <SegmentedControl
-      label="Type"
-      options={variants.map(({ id, label = id }) => ({ value: id, label }))}
-      value={variantId}
-      onChange={onChange}
-      style={styles.selector}
-    />
+    <View style={styles.selector}>
+      <SegmentedControl
+        label="Type"
+        options={variants.map(({ id, label = id }) => ({ value: id, label }))}
+        value={variantId}
+        onChange={onChange}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  selector: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  selector: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
 });

@@ -38,7 +38,6 @@ export function useCalculatorSession(options: SessionOptions) {
     record && { calculatorId, variant: store.getState().variant, inputs: record.inputs },
   );
   const [isBladeSpinning, setIsBladeSpinning] = useState(false);
-  const [resetCount, setResetCount] = useState(0);
 
   useEffect(() => store.dispatch({ type: 'changeSettings', settings }), [store, settings]);
   // Undo has no form to restore once the screen has closed.
@@ -75,7 +74,6 @@ export function useCalculatorSession(options: SessionOptions) {
     const hadEntries = Object.values(store.getView().fields).some(({ text }) => text !== '');
     store.dispatch({ type: 'reset' });
     rememberInputs(omitFormInputs(rememberedInputs, previousState));
-    setResetCount(resetCount + 1);
     showForm();
     if (!hadEntries) return;
 
@@ -96,7 +94,6 @@ export function useCalculatorSession(options: SessionOptions) {
     calculation: result?.status === 'ok' ? result : undefined,
     isRecordInvalid: result?.status === 'invalid',
     isBladeSpinning,
-    resetCount,
     stopBlade: () => setIsBladeSpinning(false),
     submitForm,
     editInputs,

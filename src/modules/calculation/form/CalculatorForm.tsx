@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../../constants/theme';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useFontScale';
 import { NoticeBanner } from '../NoticeBanner';
 import { useIsWideLayout } from '../useIsWideLayout';
@@ -15,7 +15,8 @@ import { useDraftIdleTimer } from './useDraftIdleTimer';
 const RESERVED_HEIGHT = 598;
 const VARIANT_SELECTOR_HEIGHT = 58;
 const MIN_GUIDE_HEIGHT = 112;
-const MAX_GUIDE_HEIGHT = 220;
+/** A share of the screen's height. */
+const MAX_GUIDE_HEIGHT_RATIO = 0.36;
 
 /** Below this, a guide that stayed in view would leave no room for a field and its message. */
 const MIN_HEIGHT_FOR_FIXED_GUIDE = { normalText: 640, largeText: 840 };
@@ -37,7 +38,7 @@ export function CalculatorForm({ store, hasVariants, warning, onCalculate }: Cal
   const textSize = useIsLargeText() ? 'largeText' : 'normalText';
   const isGuideFixed = isWide || safeHeight >= MIN_HEIGHT_FOR_FIXED_GUIDE[textSize];
   const height = Math.min(
-    MAX_GUIDE_HEIGHT,
+    safeHeight * MAX_GUIDE_HEIGHT_RATIO,
     Math.max(MIN_GUIDE_HEIGHT, safeHeight - RESERVED_HEIGHT),
   );
 
@@ -49,7 +50,7 @@ export function CalculatorForm({ store, hasVariants, warning, onCalculate }: Cal
   );
   return (
     <>
-      <View style={[styles.body, isWide && styles.wideBody]}>
+      <View style={[styles.body, isWide ? styles.wideBody : styles.narrowBody]}>
         {isGuideFixed && (
           <GuideDrawing
             store={store}
@@ -67,6 +68,7 @@ export function CalculatorForm({ store, hasVariants, warning, onCalculate }: Cal
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  narrowBody: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   wideBody: { flexDirection: 'row' },
   topGuide: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
   sideGuide: { flex: 1, marginLeft: SPACING.lg, marginBottom: SPACING.lg },

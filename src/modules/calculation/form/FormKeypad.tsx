@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { BladeIcon } from '../../../components/BladeIcon';
@@ -21,22 +21,30 @@ function CalculateKey({ store, onCalculate }: FormKeypadProps) {
   const canCalculate = useFormView(store, (view) => view.canCalculate);
   const contentColor = canCalculate ? 'onAccent' : 'textMuted';
   return (
-    <Touchable
-      aria-label="Calculate"
-      disabled={!canCalculate}
-      onPress={onCalculate}
-      style={[
-        styles.calculateKey,
-        canCalculate
-          ? { backgroundColor: colors.accent, borderColor: colors.accent }
-          : { borderColor: colors.border },
-      ]}
+    // A tap on the disabled key falls through to this, which shows what is holding it up.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => store.dispatch({ type: 'focusError' })}
+      style={styles.keyArea}
     >
-      <BladeIcon size={22} color={colors[contentColor]} />
-      <AppText variant="heading" color={contentColor} maxScale={1}>
-        Calculate
-      </AppText>
-    </Touchable>
+      <Touchable
+        aria-label="Calculate"
+        disabled={!canCalculate}
+        onPress={onCalculate}
+        style={[
+          styles.calculateKey,
+          canCalculate
+            ? { backgroundColor: colors.accent, borderColor: colors.accent }
+            : [styles.disabled, { borderColor: colors.border }],
+        ]}
+      >
+        <BladeIcon size={22} color={colors[contentColor]} />
+        <AppText variant="heading" color={contentColor} maxScale={1}>
+          Calculate
+        </AppText>
+      </Touchable>
+    </Pressable>
   );
 }
 
@@ -51,8 +59,9 @@ export function FormKeypad({ store, onCalculate }: FormKeypadProps) {
 }
 
 const styles = StyleSheet.create({
+  keyArea: { flexGrow: 1 },
+  disabled: { pointerEvents: 'none' },
   calculateKey: {
-    flexGrow: 1,
     height: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

@@ -56,3 +56,8 @@ export function commitDraft(state: FormState): FormState {
         refusal: describeUnreadableText(text, PARSE_ERROR_MESSAGES[parsed.reason]),
       });
 }
+
+export function isDraftUnreadable(state: FormState): boolean {
+  if (state.draft === undefined) return false;
+  return findField(commitDraft(state), state.focusedKey)?.refusal !== undefined;
+}

@@ -41,6 +41,11 @@ describe('focus', () => {
     expect(applyActions(openForm(), { type: 'toggleLumber' }).focusedKey).toBe('rafterSpacing');
   });
 
+  test('goes to the field with the error on request', () => {
+    const state = openForm({ inputs: { ...STORED_INPUTS, buildingLength: 120 } });
+    expect(applyActions(state, { type: 'focusError' }).focusedKey).toBe('buildingLength');
+  });
+
   test('moves on after a common pitch is chosen', () => {
     const state = applyActions(openForm(), { type: 'choose', value: SIX_IN_TWELVE });
     expect(describeForm(state)).toMatchObject({

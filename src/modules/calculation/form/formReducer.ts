@@ -1,15 +1,16 @@
 import { FORM_MESSAGES } from '../../../constants/formMessages';
 import type { PitchUnit } from '../../../models/Quantity';
 import type { DisplaySettings } from '../../../models/Settings';
-import { resolveCompleteInputs } from '../../calculators';
+import { resolveCompleteInputs, validateRequest } from '../../calculators';
 import type { TextEdit } from '../keypad/editText';
-import { commitDraft, editDraft, setDraftText } from './draft';
+import { commitDraft, editDraft, isDraftUnreadable, setDraftText } from './draft';
 import {
   buildRequest,
   createFormState,
   findField,
   focusFirstField,
   listFields,
+  takesInput,
   updateAllFields,
   updateField,
   type FormState,
@@ -29,6 +30,7 @@ export type FormAction =
   | { type: 'commit' }
   | { type: 'closeKeypad' }
   | { type: 'reopen' }
+  | { type: 'focusError' }
   | { type: 'selectPitchUnit'; fieldKey: string; pitchUnit: PitchUnit }
   | { type: 'selectAlternative'; fieldKey: string; inputKey: string }
   | { type: 'selectVariant'; variant: string }
@@ -48,14 +50,23 @@ function moveFocus(state: FormState, fieldKey: string | undefined): FormState {
 /** Unreadable text keeps the focus, so that the user can type it again. */
 function focusNextField(state: FormState): FormState {
   const committed = commitDraft(state);
-  const isRefused = findField(committed, state.focusedKey)?.refusal !== undefined;
-  if (state.draft !== undefined && isRefused) return committed;
+  if (isDraftUnreadable(state)) return committed;
 
   const fields = listFields(state).filter(
     ({ definition }) => definition.section === 'main' || state.isLumberExpanded,
   );
   const index = fields.findIndex(({ key }) => key === state.focusedKey);
   return moveFocus(committed, fields[(index + 1) % fields.length]?.key);
+}
+
+/** Goes to the field that keeps Calculate disabled, which may be out of sight. */
+function focusError(state: FormState): FormState {
+  const committed = commitDraft(state);
+  if (isDraftUnreadable(state)) return committed;
+  const [error] = validateRequest(buildRequest(committed));
+  const field = listFields(committed).find((candidate) => takesInput(candidate, error?.inputKey));
+  if (!field) return committed;
+  return moveFocus(updateField(committed, field, { isVisited: true }), field.key);
 }
 
 function chooseValue(state: FormState, value: number): FormState {
@@ -122,6 +133,8 @@ export function reduceForm(state: FormState, action: FormAction): FormState {
       return chooseValue(state, action.value);
     case 'focus':
       return moveFocus(state, action.fieldKey);
+    case 'focusError':
+      return focusError(state);
     case 'closeKeypad':
       return { ...commitDraft(state), focusedKey: undefined };
     case 'reopen':

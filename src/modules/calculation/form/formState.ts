@@ -76,6 +76,10 @@ export function findField(state: FormState, fieldKey: string | undefined): Field
   return listFields(state).find(({ key }) => key === fieldKey);
 }
 
+export function takesInput({ alternatives }: Field, inputKey: string | undefined): boolean {
+  return alternatives.some(({ key }) => key === inputKey);
+}
+
 export function updateField(
   state: FormState,
   field: Field,

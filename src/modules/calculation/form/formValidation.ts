@@ -1,7 +1,7 @@
 import type { InputError } from '../../../models/Calculation';
 import { describeMessage, getVariant, validateRequest } from '../../calculators';
-import { commitDraft } from './draft';
-import { buildRequest, findField, listFields, type Field, type FormState } from './formState';
+import { commitDraft, isDraftUnreadable } from './draft';
+import { buildRequest, listFields, takesInput, type Field, type FormState } from './formState';
 
 export interface FieldMessage {
   text: string;
@@ -59,17 +59,13 @@ export function validateForm(state: FormState): FormValidation {
 
   function describeField(field: Field): FieldMessage | undefined {
     if (field.refusal !== undefined) return describeRefusal(state, field, field.refusal);
-    const error = lastingErrors.find(({ inputKey }) =>
-      field.alternatives.some(({ key }) => key === inputKey),
-    );
+    const error = lastingErrors.find(({ inputKey }) => takesInput(field, inputKey));
     const tone = error && getErrorTone(error, field, fields);
     return tone && { text: describeMessage(definition, error, state.settings), tone };
   }
 
-  const isDraftUnreadable =
-    state.draft !== undefined && findField(committed, state.focusedKey)?.refusal !== undefined;
   return {
-    canCalculate: errors.length === 0 && !isDraftUnreadable,
+    canCalculate: errors.length === 0 && !isDraftUnreadable(state),
     messages: Object.fromEntries(fields.map((field) => [field.key, describeField(field)])),
   };
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../../constants/theme';
@@ -32,10 +32,15 @@ export function Keypad<Command>({ shortcuts, rows, onCommand, primaryKey }: Keyp
   const { setToastOffset } = useToast();
   useEffect(() => () => setToastOffset(0), [setToastOffset]);
 
+  function liftToasts({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden keypad has no height, and another one may be showing instead.
+    if (layout.height > 0) setToastOffset(layout.height);
+  }
+
   return (
     <View
       testID="keypad"
-      onLayout={({ nativeEvent }) => setToastOffset(nativeEvent.layout.height)}
+      onLayout={liftToasts}
       style={[styles.panel, { paddingBottom: Math.max(bottom, SPACING.xs) }]}
     >
       <View style={styles.keys}>

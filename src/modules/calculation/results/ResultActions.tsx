@@ -43,12 +43,13 @@ export function ResultActions({ calculation, record, onSaved }: ResultActionsPro
           variant="secondary"
           icon={hasRoomForIcons ? Share : undefined}
           onPress={() => setOpenSheet('document')}
+          style={styles.cutSheetButton}
         />
         <Button
           label="Save"
           icon={hasRoomForIcons ? FolderPlus : undefined}
           onPress={() => setOpenSheet('save')}
-          style={styles.button}
+          style={styles.saveButton}
         />
       </BottomBar>
       <DocumentSheet source={source} isOpen={openSheet === 'document'} onClose={closeSheet} />
@@ -64,5 +65,6 @@ export function ResultActions({ calculation, record, onSaved }: ResultActionsPro
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  cutSheetButton: { flexGrow: 1 },
+  saveButton: { flexGrow: 5 },
 });

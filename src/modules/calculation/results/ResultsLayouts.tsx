@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../../constants/theme';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme';
 import type { Calculation } from '../../../models/Calculation';
 import { DrawingCard } from './DrawingCard';
 import { PinnedDrawing } from './PinnedDrawing';
@@ -24,7 +24,7 @@ interface ResultsLayoutProps {
   tabBar: ReactElement;
 }
 
-/** On a phone, the drawing scrolls away with the list, and comes back for a selected row. */
+/** The drawing scrolls away with the list, and comes back for a selected row. */
 export function StackedResults({ summary, tabBar, ...listProps }: ResultsLayoutProps) {
   const { calculation, selection } = listProps;
   const frame = useSafeAreaFrame();
@@ -46,11 +46,11 @@ export function StackedResults({ summary, tabBar, ...listProps }: ResultsLayoutP
     </>
   );
   return (
-    <View style={styles.column}>
+    <View style={styles.stack}>
       <ResultsList
         {...listProps}
         header={header}
-        width={frame.width}
+        width={Math.min(frame.width, MAX_CONTENT_WIDTH)}
         coveredHeight={pinnedHeight}
         onScroll={({ nativeEvent }) =>
           setIsCardScrolledAway(nativeEvent.contentOffset.y > cardBottom - pinnedHeight)
@@ -63,7 +63,7 @@ export function StackedResults({ summary, tabBar, ...listProps }: ResultsLayoutP
   );
 }
 
-/** On a tablet, the drawing stays beside the list. */
+/** On a wide screen, the drawing stays beside the list. */
 export function SideBySideResults({ summary, tabBar, ...listProps }: ResultsLayoutProps) {
   const { calculation, selection } = listProps;
   const { width } = useSafeAreaFrame();
@@ -85,6 +85,7 @@ export function SideBySideResults({ summary, tabBar, ...listProps }: ResultsLayo
 }
 
 const styles = StyleSheet.create({
+  stack: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
   drawingColumn: { flex: 1, paddingLeft: SPACING.lg, paddingBottom: SPACING.lg },

@@ -60,14 +60,14 @@ export function ResultsListItem(props: ResultsListItemProps) {
     case 'layoutMarks':
       return <LayoutMarks marks={item.marks} position={item.position} cardWidth={cardWidth} />;
     case 'tableHeader':
-      return <TableHeader labels={item.labels} isFirst={item.isFirst} />;
+      return <TableHeader labels={item.labels} columns={item.columns} isFirst={item.isFirst} />;
     case 'station':
       return (
         <StationItem
           number={item.number}
           cells={item.cells}
           position={item.position}
-          cellsPerLine={item.cellsPerLine}
+          columns={item.columns}
           {...selectionProps}
         />
       );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
@@ -6,7 +6,7 @@ import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { toSpokenText } from '../../units';
 import { CardRow, ROW_PADDING } from './CardRow';
-import type { CardPosition, TableCell } from './listItem';
+import type { CardPosition, ColumnLayout, TableCell } from './listItem';
 
 const NUMBER_WIDTH = 28;
 const MAX_NUMBER_SCALE = 1.2;
@@ -14,23 +14,30 @@ const MAX_NUMBER_SCALE = 1.2;
 /** What a row's padding and station number take from the card's width. */
 export const TABLE_MARGIN_WIDTH = 2 * ROW_PADDING + NUMBER_WIDTH;
 
-export function TableHeader({ labels, isFirst }: { labels: string[]; isFirst: boolean }) {
+function getCellSize({ isWrapped, widthRatios }: ColumnLayout, index: number): ViewStyle {
+  const ratio = widthRatios[index] ?? 1;
+  return isWrapped ? { width: `${100 * ratio}%` } : { flex: ratio * 100 };
+}
+
+interface TableHeaderProps {
+  labels: string[];
+  columns: ColumnLayout;
+  isFirst: boolean;
+}
+
+export function TableHeader({ labels, columns, isFirst }: TableHeaderProps) {
   return (
     <CardRow position={{ isFirst, isLast: false }}>
       <View aria-hidden style={[styles.row, styles.header]}>
         <AppText variant="captionStrong" color="textMuted" style={styles.number}>
           #
         </AppText>
-        {labels.map((label) => (
-          <AppText
-            key={label}
-            variant="captionStrong"
-            color="textMuted"
-            align="right"
-            style={styles.headerCell}
-          >
-            {label}
-          </AppText>
+        {labels.map((label, index) => (
+          <View key={label} style={[styles.cell, getCellSize(columns, index)]}>
+            <AppText variant="captionStrong" color="textMuted" align="right">
+              {label}
+            </AppText>
+          </View>
         ))}
       </View>
     </CardRow>
@@ -41,14 +48,14 @@ interface StationItemProps {
   number: number;
   cells: TableCell[];
   position: CardPosition;
-  cellsPerLine: number;
+  columns: ColumnLayout;
   isSelected: boolean;
   onPress: () => void;
 }
 
 export function StationItem(props: StationItemProps) {
-  const { number, cells, position, cellsPerLine, isSelected, onPress } = props;
-  const isCellWide = cellsPerLine === 1 && cells.length > 1;
+  const { number, cells, position, columns, isSelected, onPress } = props;
+  const isCellWide = columns.isWrapped && columns.widthRatios[0] === 1;
   const spokenCells = cells.map(({ label, text }) => `${label} ${toSpokenText(text)}`);
   return (
     <CardRow position={position} isSelected={isSelected}>
@@ -67,16 +74,12 @@ export function StationItem(props: StationItemProps) {
           {number}
         </AppText>
         <View style={styles.cells}>
-          {cells.map(({ label, text }) => (
+          {cells.map(({ label, text }, index) => (
             <View
               key={label}
-              style={[
-                styles.cell,
-                isCellWide && styles.wideCell,
-                { width: `${100 / cellsPerLine}%` },
-              ]}
+              style={[styles.cell, isCellWide && styles.wideCell, getCellSize(columns, index)]}
             >
-              {cellsPerLine < cells.length && (
+              {columns.isWrapped && (
                 <AppText variant="caption" color="textMuted" align="right">
                   {label}
                 </AppText>
@@ -99,7 +102,6 @@ export function StationItem(props: StationItemProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.sm },
   header: { alignItems: 'flex-end' },
-  headerCell: { flex: 1, paddingLeft: SPACING.xs },
   station: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
   number: { minWidth: NUMBER_WIDTH },
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },

@@ -12,6 +12,13 @@ export interface TableCell {
   text: string;
 }
 
+export interface ColumnLayout {
+  /** The columns continue on more lines, so each cell carries its own label. */
+  isWrapped: boolean;
+  /** Each column's share of a line. */
+  widthRatios: number[];
+}
+
 /** A row of the list. The `key` of a result, piece, station or step also selects it in the drawing. */
 export type ResultsItem = { key: string } & (
   | { type: 'heading'; title: string; note?: string }
@@ -21,12 +28,12 @@ export type ResultsItem = { key: string } & (
   | { type: 'order'; order: OrderRow; position: CardPosition }
   | { type: 'layoutTitle'; title: string; note: string }
   | { type: 'layoutMarks'; marks: TableCell[]; position: CardPosition }
-  | { type: 'tableHeader'; labels: string[]; isFirst: boolean }
+  | { type: 'tableHeader'; labels: string[]; columns: ColumnLayout; isFirst: boolean }
   | {
       type: 'station';
       number: number;
       cells: TableCell[];
-      cellsPerLine: number;
+      columns: ColumnLayout;
       position: CardPosition;
     }
   | { type: 'step'; number: number; step: Step }

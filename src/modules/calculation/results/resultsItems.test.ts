@@ -98,7 +98,7 @@ describe('a table of four columns', () => {
 
   test('wraps into two lines of two on a narrow phone', () => {
     const items = listItems(vault, 'tables', DEFAULT_SETTINGS, 232);
-    expect(items[1]).toMatchObject({ type: 'station', cellsPerLine: 2 });
+    expect(items[1]).toMatchObject({ columns: { widthRatios: [0.5, 0.5, 0.5, 0.5] } });
   });
 });
 

@@ -4,11 +4,12 @@ import type { DisplaySettings } from '../../../models/Settings';
 import { getVariant } from '../../calculators';
 import { getStationKey } from '../../drawing';
 import { formatQuantity } from '../../units';
-import { createHeading, type ResultsItem, type TableCell } from './listItem';
+import { createHeading, type ColumnLayout, type ResultsItem, type TableCell } from './listItem';
 
 /** At this width for each character, a figure shrinks only slightly. */
 const CHARACTER_WIDTH = 6.4;
-const MIN_CELL_WIDTH = 64;
+const CELL_GAP = 6;
+const MIN_CELL_WIDTH = 52;
 
 /** A long table repeats its header, as a printed one does, so that one is always near. */
 const ROWS_PER_HEADER = 10;
@@ -25,19 +26,27 @@ function formatRow({ columns }: TableDef, row: TableRow, settings: DisplaySettin
   }));
 }
 
-/** Columns that do not fit continue on another line, split evenly. */
-function countCellsPerLine(rows: TableCell[][], columnCount: number, cellsWidth: number): number {
-  const maxTextLength = Math.max(...rows.flat().map(({ text }) => text.length));
-  const cellWidth = Math.max(MIN_CELL_WIDTH, maxTextLength * CHARACTER_WIDTH);
-  const fittingCount = Math.max(1, Math.floor(cellsWidth / cellWidth));
-  return Math.ceil(columnCount / Math.ceil(columnCount / fittingCount));
+function layOutColumns(rows: TableCell[][], labels: string[], cellsWidth: number): ColumnLayout {
+  const widths = labels.map((_, index) => {
+    const maxLength = Math.max(...rows.map((cells) => cells[index]?.text.length ?? 0));
+    return Math.max(MIN_CELL_WIDTH, maxLength * CHARACTER_WIDTH + CELL_GAP);
+  });
+  const totalWidth = widths.reduce((sum, width) => sum + width, 0);
+  if (totalWidth <= cellsWidth) {
+    return { isWrapped: false, widthRatios: widths.map((width) => width / totalWidth) };
+  }
+  const fittingCount = Math.max(1, Math.floor(cellsWidth / Math.max(...widths)));
+  const lineCount = Math.ceil(labels.length / fittingCount);
+  return {
+    isWrapped: true,
+    widthRatios: labels.map(() => 1 / Math.ceil(labels.length / lineCount)),
+  };
 }
 
 function listRowItems(table: TableDef, rows: TableCell[][], cellsWidth: number): ResultsItem[] {
   const labels = table.columns.map(({ label }) => label);
-  const cellsPerLine = countCellsPerLine(rows, labels.length, cellsWidth);
-  // Cells that wrap carry their own labels.
-  const hasHeaders = cellsPerLine === labels.length;
+  const columns = layOutColumns(rows, labels, cellsWidth);
+  const hasHeaders = !columns.isWrapped;
 
   return rows.flatMap((cells, index): ResultsItem[] => {
     const key = getStationKey(table.key, index);
@@ -47,14 +56,17 @@ function listRowItems(table: TableDef, rows: TableCell[][], cellsWidth: number):
       key,
       number: index + 1,
       cells,
-      cellsPerLine,
+      columns,
       position,
     } as const;
     const isHeaderDue =
       index === 0 ||
       (index % ROWS_PER_HEADER === 0 && rows.length - index >= MIN_ROWS_UNDER_HEADER);
     return hasHeaders && isHeaderDue
-      ? [{ type: 'tableHeader', key: `header.${key}`, labels, isFirst: index === 0 }, station]
+      ? [
+          { type: 'tableHeader', key: `header.${key}`, labels, columns, isFirst: index === 0 },
+          station,
+        ]
       : [station];
   });
 }
