@@ -75,7 +75,7 @@ test('acceptance check 11: a dormer above the main ridge', async ({ page, openAp
   await openApp();
   await press(page, 'Cut-in dormer');
   await fillFields(page, {
-    'Main pitch': '4',
+    'Main roof pitch': '4',
     'Dormer pitch': '12',
     'Dormer width': `12'`,
     'Main run': `10'`,

@@ -6,6 +6,7 @@ import {
   getCalculateKey,
   getField,
   pressKeys,
+  scrollTo,
   scrollToRow,
 } from '../support/calculator';
 import { defineScene } from '../support/defineScene';
@@ -15,10 +16,19 @@ const HIP_ROOF = 'Equal-pitch hip roof';
 const GARAGE = { Pitch: '6', Run: `12'`, 'Building length': `36'`, Overhang: '18' };
 const NO_BLADE = { bladeSpeed: 0 } as const;
 
-async function openSampleRecord(page: Page, projectName: RegExp, recordName: RegExp) {
+/** `changeStorage` runs in the page, after the project has loaded and before the record does. */
+async function openSampleRecord(
+  page: Page,
+  projectName: RegExp,
+  recordName: RegExp,
+  changeStorage?: () => unknown,
+) {
   await openTab(page, 'Projects');
   await page.getByRole('button', { name: projectName }).first().click();
-  await page.getByRole('button', { name: recordName }).first().click();
+  const record = page.getByRole('button', { name: recordName }).first();
+  await record.waitFor();
+  if (changeStorage) await page.evaluate(changeStorage);
+  await record.click();
 }
 
 defineScene('calculation-empty', {}, (page) => press(page, HIP_ROOF));
@@ -90,6 +100,12 @@ defineScene('calculation-cut-list', NO_BLADE, async (page) => {
   await (await scrollToRow(page, /^Jack J1,/)).click();
 });
 
+defineScene('calculation-order-and-layout', NO_BLADE, async (page) => {
+  await calculate(page, HIP_ROOF, GARAGE);
+  await press(page, 'Cut list', 'tab');
+  await scrollTo(page, page.getByRole('heading', { name: 'Layout marks' }));
+});
+
 defineScene('calculation-empty-cut-list', NO_BLADE, async (page) => {
   await calculate(page, HIP_ROOF, { Pitch: '6', Run: '1"' });
   await press(page, 'Cut list', 'tab');
@@ -111,28 +127,20 @@ defineScene('calculation-invalid-record', { data: 'sample' }, (page) =>
   openSampleRecord(page, /^Lake house/, /^Boathouse/),
 );
 
-defineScene('calculation-record-error', { data: 'sample' }, async (page) => {
-  await openTab(page, 'Projects');
-  await page
-    .getByRole('button', { name: /^Garage/ })
-    .first()
-    .click();
-  const record = page.getByRole('button', { name: /^Main roof/ }).first();
-  await record.waitFor();
-  await page.evaluate(() => {
-    window.kingpost.faults.mode = 'all';
-  });
-  await record.click();
-});
+defineScene('calculation-loading-record', { data: 'sample' }, (page) =>
+  openSampleRecord(page, /^Garage/, /^Main roof/, () => {
+    window.kingpost.repo.findRecord = () => new Promise(() => undefined);
+  }),
+);
 
-defineScene('calculation-missing-record', { data: 'sample' }, async (page) => {
-  await openTab(page, 'Projects');
-  await page
-    .getByRole('button', { name: /^Garage/ })
-    .first()
-    .click();
-  const record = page.getByRole('button', { name: /^Main roof/ }).first();
-  await record.waitFor();
-  await page.evaluate(() => window.kingpost.repo.deleteProject('sample-garage'));
-  await record.click();
-});
+defineScene('calculation-record-error', { data: 'sample' }, (page) =>
+  openSampleRecord(page, /^Garage/, /^Main roof/, () => {
+    window.kingpost.faults.mode = 'all';
+  }),
+);
+
+defineScene('calculation-missing-record', { data: 'sample' }, (page) =>
+  openSampleRecord(page, /^Garage/, /^Main roof/, () =>
+    window.kingpost.repo.deleteProject('sample-garage'),
+  ),
+);

@@ -45,8 +45,7 @@ export async function calculate(
 }
 
 /** The list holds only the rows near the screen, so a far row must be scrolled to. */
-export async function scrollToRow(page: Page, name: string | RegExp): Promise<Locator> {
-  const row = page.getByRole('button', { name }).first();
+export async function scrollTo(page: Page, row: Locator): Promise<Locator> {
   await expect(async () => {
     if (await row.isVisible()) return;
     await page.getByTestId('results-list').hover();
@@ -55,4 +54,8 @@ export async function scrollToRow(page: Page, name: string | RegExp): Promise<Lo
   }).toPass({ intervals: [50], timeout: 30_000 });
   await row.scrollIntoViewIfNeeded();
   return row;
+}
+
+export function scrollToRow(page: Page, name: string | RegExp): Promise<Locator> {
+  return scrollTo(page, page.getByRole('button', { name }).first());
 }

@@ -12,7 +12,7 @@ import { findCalculator } from '../calculators';
 const HIP_ROOF = 'Equal-pitch hip roof';
 const SIX_BY_TWELVE_FEET = { Pitch: '6', Run: `12'` };
 const TALL_DORMER = {
-  'Main pitch': '4',
+  'Main roof pitch': '4',
   'Dormer pitch': '12',
   'Dormer width': `12'`,
   'Main run': `10'`,
