@@ -74,17 +74,14 @@ export function FrameCanvas({
   );
   const isShaded = !isMoving || solids.length <= MAX_MOVING_SOLID_COUNT;
   const isMeasured = size.width > 0;
-  const faces = useMemo(
-    () => (tree && isShaded && isMeasured ? projectFaces(tree, projector) : undefined),
-    [tree, isShaded, isMeasured, projector],
-  );
   const picture = useMemo(
     () =>
       createPicture((canvas) => {
-        if (faces) drawFaces(canvas, faces, paints, selectedMark);
-        else if (isMeasured) drawCenterLines(canvas, finiteSolids, projector, colors, selectedMark);
+        if (!isMeasured) return;
+        if (tree && isShaded) drawFaces(canvas, tree, projector, paints, selectedMark);
+        else drawCenterLines(canvas, finiteSolids, projector, colors, selectedMark);
       }),
-    [faces, paints, selectedMark, isMeasured, finiteSolids, projector, colors],
+    [isMeasured, tree, isShaded, projector, paints, selectedMark, finiteSolids, colors],
   );
 
   const tap = Gesture.Tap()
@@ -93,7 +90,7 @@ export function FrameCanvas({
     .enabled(onSelectMark !== undefined)
     .maxDistance(MAX_TAP_DISTANCE)
     .onEnd((point, isTap) => {
-      if (isTap && faces) onSelectMark?.(findMarkAt(faces, point));
+      if (isTap && tree) onSelectMark?.(findMarkAt(projectFaces(tree, projector), point));
     });
 
   return (

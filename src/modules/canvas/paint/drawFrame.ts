@@ -1,15 +1,16 @@
 import { PointMode, type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
 
 import type { DrawingPalette } from '../../../models/FigureLayout';
-import type { ProjectedFace } from '../../../models/FrameView';
 import type { Solid } from '../../../models/Geometry';
 import {
   createShadeColors,
   getMemberTone,
   type MemberTone,
+  type PartitionNode,
   projectCenterLines,
   type Projector,
   SEAM_WIDTH,
+  visitProjectedFaces,
 } from '../../drawing';
 import { createFillPaint, createStrokePaint } from './paints';
 
@@ -31,17 +32,18 @@ export function createFacePaints(palette: DrawingPalette, hasSelection: boolean)
 
 export function drawFaces(
   canvas: SkCanvas,
-  faces: ProjectedFace[],
+  tree: PartitionNode,
+  projector: Projector,
   facePaints: FacePaints,
   selectedMark: string | undefined,
 ): void {
   const pathFactory = Skia.Path;
-  for (const { points, mark, shade } of faces) {
+  visitProjectedFaces(tree, projector, ({ points, mark, shade }) => {
     const path = pathFactory.Polygon(points, true);
     const paints = facePaints[getMemberTone(mark, selectedMark)][shade] ?? [];
     for (const paint of paints) canvas.drawPath(path, paint);
     path.dispose();
-  }
+  });
 }
 
 export function drawCenterLines(

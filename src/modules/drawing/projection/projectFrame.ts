@@ -12,15 +12,30 @@ const TOP_BRIGHTNESS = 0.72;
 /** From a lamp at the viewer's left, which turns with the camera. */
 const LAMP_BRIGHTNESS = 0.2;
 
-/** The visible faces in painting order: each hides only what is behind it. */
-export function projectFaces(tree: PartitionNode, projector: Projector): ProjectedFace[] {
+/**
+ * Visits the visible faces in painting order: each hides only what is behind it. No list of them
+ * is kept, because collecting that garbage would take longer than projecting a large frame.
+ */
+export function visitProjectedFaces(
+  tree: PartitionNode,
+  projector: Projector,
+  visitFace: (face: ProjectedFace) => void,
+): void {
   const { project, toCamera, right } = projector;
-  return listVisibleFaces(tree, toCamera).map(({ points, normal, mark }) => {
+  listVisibleFaces(tree, toCamera).forEach(({ points, normal, mark }) => {
     const topLight = normal.z > 0 ? TOP_BRIGHTNESS * Math.sqrt(normal.z) : 0;
     const lampLight = -LAMP_BRIGHTNESS * (normal.x * right.x + normal.y * right.y);
     const brightness = Math.min(1, SIDE_BRIGHTNESS + topLight + lampLight);
-    return { points: points.map(project), mark, shade: Math.round(brightness * (SHADE_COUNT - 1)) };
+    const shade = Math.round(brightness * (SHADE_COUNT - 1));
+    visitFace({ points: points.map(project), mark, shade });
   });
+}
+
+/** The visible faces in painting order. */
+export function projectFaces(tree: PartitionNode, projector: Projector): ProjectedFace[] {
+  const faces: ProjectedFace[] = [];
+  visitProjectedFaces(tree, projector, (face) => faces.push(face));
+  return faces;
 }
 
 /**
