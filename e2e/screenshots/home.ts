@@ -18,3 +18,14 @@ defineScene('home-no-match', {}, (page) => page.getByRole('searchbox').fill('sta
 defineScene('home-storage-error', { storage: 'all' }, (page) =>
   press(page, 'Pin Equal-pitch hip roof'),
 );
+
+defineScene('crash', {}, async (page) => {
+  await page.evaluate(() => {
+    // React logs the error that the boundary catches, which would fail the scene.
+    console.error = () => undefined;
+    // Home throws while it renders a list of favorites that is not an array.
+    Object.assign(window.kingpost.repo, { listFavorites: () => Promise.resolve({}) });
+  });
+  await press(page, 'Pin Equal-pitch hip roof');
+  await page.getByText('Something went wrong').waitFor();
+});

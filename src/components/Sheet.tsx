@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,17 @@ import { AppText } from './AppText';
 import { ConfirmPrompt } from './ConfirmPrompt';
 import { IconButton } from './IconButton';
 import { SheetContainer } from './SheetContainer';
+
+/**
+ * Ignores updates to `children` while closed. An update that lands as the closing animation ends
+ * puts the content back into the library's portal, where nothing removes it.
+ */
+const FrozenWhileClosed = memo(
+  function FrozenWhileClosed({ children }: Pick<SheetProps, 'isOpen' | 'children'>) {
+    return children;
+  },
+  (previous, next) => !previous.isOpen && !next.isOpen,
+);
 
 interface SheetProps {
   isOpen: boolean;
@@ -47,6 +58,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   }, [isOpen]);
 
   function handleDismiss() {
+    setIsOpening(true);
     setIsConfirmingDiscard(false);
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -77,56 +89,58 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      containerComponent={SheetContainer}
-      stackBehavior="push"
-      topInset={insets.top + SPACING.sm}
-      enablePanDownToClose={!hasUnsavedText}
-      keyboardBlurBehavior="restore"
-      backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
-      onChange={(index) => setIsOpening(index < 0)}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={requestClose}
-          style={[
-            styles.content,
-            !isOpen && styles.closing,
-            { paddingBottom: insets.bottom + SPACING.lg },
-          ]}
-        >
-          <View style={styles.header}>
-            <AppText variant="title" role="heading" style={styles.title}>
-              {isConfirmingDiscard ? 'Discard what you typed?' : title}
-            </AppText>
-            <IconButton icon={X} label="Close" onPress={requestClose} />
+    <FrozenWhileClosed isOpen={isOpen}>
+      <BottomSheetModal
+        ref={modalRef}
+        accessible={false}
+        containerComponent={SheetContainer}
+        stackBehavior="push"
+        topInset={insets.top + SPACING.sm}
+        enablePanDownToClose={!hasUnsavedText}
+        keyboardBlurBehavior="restore"
+        backdropComponent={renderBackdrop}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+        onChange={() => setIsOpening(false)}
+        onDismiss={handleDismiss}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={requestClose}
+            style={[
+              styles.content,
+              !isOpen && styles.closing,
+              { paddingBottom: insets.bottom + SPACING.lg },
+            ]}
+          >
+            <View style={styles.header}>
+              <AppText variant="title" role="heading" style={styles.title}>
+                {isConfirmingDiscard ? 'Discard what you typed?' : title}
+              </AppText>
+              <IconButton icon={X} label="Close" onPress={requestClose} />
+            </View>
+            {isConfirmingDiscard && (
+              <ConfirmPrompt
+                message="It hasn't been saved."
+                confirmLabel="Discard"
+                cancelLabel="Keep editing"
+                onConfirm={onClose}
+                onCancel={() => setIsConfirmingDiscard(false)}
+              />
+            )}
+            <View style={isConfirmingDiscard ? styles.hidden : styles.body}>
+              <SheetContext value={setHasUnsavedText}>
+                <IsSheetOpeningContext value={isOpening}>{children}</IsSheetOpeningContext>
+              </SheetContext>
+            </View>
           </View>
-          {isConfirmingDiscard && (
-            <ConfirmPrompt
-              message="It hasn't been saved."
-              confirmLabel="Discard"
-              cancelLabel="Keep editing"
-              onConfirm={onClose}
-              onCancel={() => setIsConfirmingDiscard(false)}
-            />
-          )}
-          <View style={isConfirmingDiscard ? styles.hidden : styles.body}>
-            <SheetContext value={setHasUnsavedText}>
-              <IsSheetOpeningContext value={isOpening}>{children}</IsSheetOpeningContext>
-            </SheetContext>
-          </View>
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+    </FrozenWhileClosed>
   );
 }
 

@@ -17,7 +17,7 @@ const PRECISION_OPTIONS = [
 ] as const;
 
 const ANGLE_OPTIONS = [
-  { value: 'decimal', label: 'Decimal degrees' },
+  { value: 'decimal', label: 'Decimal', accessibilityLabel: 'Decimal degrees' },
   { value: 'dms', label: 'Degrees-minutes' },
 ] as const;
 
