@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import backupVersion1 from '../../dev/fixtures/backupVersion1.json';
-import { fillFields } from '../support/calculator';
+import { fillFields, getField } from '../support/calculator';
 import { defineScene } from '../support/defineScene';
 import { chooseAction, importBackup, openProject, openSaveSheet } from '../support/projects';
-import { openTab, press } from '../support/test';
+import { expect, openTab, press } from '../support/test';
 
 const SAMPLE = { data: 'sample', bladeSpeed: 0 } as const;
 
@@ -21,6 +21,7 @@ defineScene('projects-list', SAMPLE, openProjects);
 defineScene('projects-create', SAMPLE, async (page) => {
   await openProjects(page);
   await press(page, 'New project');
+  await expect(getField(page, 'Project name')).toBeFocused();
   await fillFields(page, {
     'Project name': 'Hillside house, east wing, dormers, porch roofs and the pool pavilion',
   });
@@ -68,6 +69,8 @@ defineScene('projects-save-search', SAMPLE, async (page) => {
 
 defineScene('projects-save-failed', { storage: 'all', bladeSpeed: 0 }, async (page) => {
   await openSaveSheet(page);
+  // Filling a field of a sheet that is still rising scrolls the sheet out of position.
+  await expect(getField(page, 'New project name')).toBeInViewport({ ratio: 1 });
   await fillFields(page, { 'New project name': 'Garage' });
   await press(page, 'Save calculation');
 });
