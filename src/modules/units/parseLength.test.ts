@@ -59,6 +59,7 @@ test.each([
   [`12' 6'`, 'unitOrder'],
   [`6" 3"`, 'unitOrder'],
   [`12' 20 mm`, 'unitOrder'],
+  ['12ft.6in', 'unreadable'],
   ['12²', 'unreadable'],
   [`12'-`, 'unreadable'],
   [`12'--6"`, 'unreadable'],

@@ -27,7 +27,9 @@ const UNITS: LengthUnit[] = [
 ];
 
 /** An amount, its unit if it has one, and the separator before the next amount. */
-const TERM = /^([\d.,/ -]+)(?:(['"]|[a-z]+(?:\.(?!\d))?)(?: ?- ?(?=.)|, | )?|$)/;
+const TERM = /^([\d.,/ -]+)(?:(['"]|[a-z]+\.?)(?: ?- ?(?=.)|, | )?|$)/;
+/** The point in `12ft.6in` may end the abbreviation or start a decimal. */
+const AMBIGUOUS_POINT = /[a-z]\.\d/;
 const LONE_FRACTION = /^\d+\/\d+$/;
 const SPACE_GROUPED = /^[1-9]\d{0,2}( \d{3})+([.,]\d+)?$/;
 
@@ -85,7 +87,7 @@ function sumTerms(terms: Term[], unitSystem: UnitSystem): ParseResult {
 /** Reads a length in inches. A bare number is inches, or millimeters in metric. */
 export function parseLength(text: string, unitSystem: UnitSystem): ParseResult {
   return parseSignedText(text, (normalizedText) => {
-    const terms = splitTerms(normalizedText);
+    const terms = AMBIGUOUS_POINT.test(normalizedText) ? undefined : splitTerms(normalizedText);
     return terms?.length ? sumTerms(terms, unitSystem) : { ok: false, reason: 'unreadable' };
   });
 }
