@@ -58,6 +58,8 @@ test.each([
   ['3 m 82', 'missingUnit'],
   [`12' 6'`, 'unitOrder'],
   [`6" 3"`, 'unitOrder'],
+  [`6 1/2" 1/2`, 'unitOrder'],
+  [`6.5" 1/2`, 'unitOrder'],
   [`12' 20 mm`, 'unitOrder'],
   ['12ft.6in', 'unreadable'],
   ['12²', 'unreadable'],

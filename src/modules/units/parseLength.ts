@@ -53,8 +53,10 @@ function inferUnit(previousUnit: LengthUnit | undefined, unitSystem: UnitSystem)
   return previousUnit === FOOT || previousUnit === INCH ? INCH : undefined;
 }
 
-function canFollow(term: Term, unit: LengthUnit, previousUnit: LengthUnit): boolean {
-  if (unit === INCH && previousUnit === INCH) return LONE_FRACTION.test(term.amountText);
+function canFollow(term: Term, unit: LengthUnit, previousUnit: LengthUnit, inches: number) {
+  if (unit === INCH && previousUnit === INCH) {
+    return Number.isInteger(inches) && LONE_FRACTION.test(term.amountText);
+  }
   return unit.isMetric === previousUnit.isMetric && unit.inches < previousUnit.inches;
 }
 
@@ -73,7 +75,7 @@ function sumTerms(terms: Term[], unitSystem: UnitSystem): ParseResult {
       ? UNITS.find(({ pattern }) => pattern.test(unitText))
       : inferUnit(previousUnit, unitSystem);
     if (!unit) return { ok: false, reason: unitText ? 'unreadable' : 'missingUnit' };
-    if (previousUnit && !canFollow(term, unit, previousUnit)) {
+    if (previousUnit && !canFollow(term, unit, previousUnit, inches)) {
       return { ok: false, reason: 'unitOrder' };
     }
     const length = parseTerm(term, unit);
