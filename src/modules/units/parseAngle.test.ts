@@ -24,12 +24,20 @@ test.each(['6 / 12', '6-12', '6 ON 12', '6in12', '6" in 12"', '1:2', '500/1000',
   },
 );
 
+test.each(['6 and 12', '6 to 12', '6"/ft', '6 inches per foot', '6/12 pitch'])(
+  'reads the wording %s as 6/12',
+  (text) => {
+    expect(parsePitch(text, 'degrees').value).toBeCloseTo(SIX_IN_TWELVE, 8);
+  },
+);
+
 test.each(['7.5/12', '7-1/2/12', '7 1/2 in 12', '7½:12'])('reads %s as 7-1/2 in 12', (text) => {
   expect(parsePitch(text, 'risePer12').value).toBeCloseTo(32.005383208, 8);
 });
 
 test.each([
   ['1/4', 'ambiguousPitch'],
+  ['1/4 pitch', 'ambiguousPitch'],
   ['6 12', 'unreadablePitch'],
   ['6:0', 'zeroDenominator'],
   [`26° 75'`, 'unreadableAngle'],

@@ -7,7 +7,9 @@ import { parseAmount } from './parseNumber';
 const DEGREES = /^(.+?) ?(?:°|deg\.?|degrees?)(?: ?([\d.]+) ?(?:'(?: ?([\d.]+) ?")?)?)?$/;
 const PERCENT = /^(.+?) ?%$/;
 const RISE_OVER_STANDARD_RUN = /^(.+?)"?[/-](12|1000)"?$/;
-const RISE_TO_RUN = /^(.+?)"? ?(?::|in|on|over) ?([\d.,]+)"?$/;
+const RISE_TO_RUN = /^(.+?)"? ?(?::|in|on|over|to|and) ?([\d.,]+)"?$/;
+const RISE_PER_FOOT = /^(.+?) ?(?:"|in\.?|inch|inches)(?:\/| per )(?:ft\.?|foot)$/;
+const PITCH_SUFFIX = / ?(?:pitch|slope)$/;
 const LONE_FRACTION = /^\d+\/\d+$/;
 
 const RUNS = { risePer12: 12, risePer1000: 1000 };
@@ -36,6 +38,9 @@ function parsePitchMagnitude(text: string, pitchUnit: PitchUnit): ParseResult {
   const [, percentText] = PERCENT.exec(text) ?? [];
   if (percentText) return parseSlope(percentText, 100);
 
+  const [, risePerFootText] = RISE_PER_FOOT.exec(text) ?? [];
+  if (risePerFootText) return parseSlope(risePerFootText, RUNS.risePer12);
+
   const [, riseText, runText] = RISE_OVER_STANDARD_RUN.exec(text) ?? RISE_TO_RUN.exec(text) ?? [];
   if (riseText && runText) {
     const run = parseAmount(runText);
@@ -52,7 +57,9 @@ function parsePitchMagnitude(text: string, pitchUnit: PitchUnit): ParseResult {
 
 /** Reads a pitch as its slope in degrees. `pitchUnit` applies only to a bare number. */
 export function parsePitch(text: string, pitchUnit: PitchUnit): ParseResult {
-  const result = parseSignedText(text, (pitchText) => parsePitchMagnitude(pitchText, pitchUnit));
+  const result = parseSignedText(text, (pitchText) =>
+    parsePitchMagnitude(pitchText.replace(PITCH_SUFFIX, ''), pitchUnit),
+  );
   return withReason(result, 'unreadablePitch');
 }
 
