@@ -38,6 +38,7 @@ test.each(['7.5/12', '7-1/2/12', '7 1/2 in 12', '7½:12'])('reads %s as 7-1/2 in
 test.each([
   ['1/4', 'ambiguousPitch'],
   ['1/4 pitch', 'ambiguousPitch'],
+  ['6/12°', 'unreadablePitch'],
   ['6 12', 'unreadablePitch'],
   ['6:0', 'zeroDenominator'],
   [`26° 75'`, 'unreadableAngle'],

@@ -5,6 +5,7 @@ import { mapValue, parseSignedText } from './normalizeText';
 import { parseAmount } from './parseNumber';
 
 const DEGREES = /^(.+?) ?(?:°|deg\.?|degrees?)(?: ?([\d.]+) ?(?:'(?: ?([\d.]+) ?")?)?)?$/;
+const SLOPE_IN_DEGREES = /\/(12|1000) ?(°|deg)/;
 const PERCENT = /^(.+?) ?%$/;
 const RISE_OVER_STANDARD_RUN = /^(.+?)"?[/-](12|1000)"?$/;
 const RISE_TO_RUN = /^(.+?)"? ?(?::|in|on|over|to|and) ?([\d.,]+)"?$/;
@@ -33,6 +34,7 @@ function parseSlope(riseText: string, run: number): ParseResult {
 }
 
 function parsePitchMagnitude(text: string, pitchUnit: PitchUnit): ParseResult {
+  if (SLOPE_IN_DEGREES.test(text)) return { ok: false, reason: 'unreadablePitch' };
   if (DEGREES.test(text)) return parseDegrees(text);
 
   const [, percentText] = PERCENT.exec(text) ?? [];
