@@ -19,7 +19,8 @@ export interface PieceRow {
 }
 
 function describeQuantity({ quantity, leftCount, rightCount }: CutListEntry): string {
-  if (leftCount + rightCount !== quantity) return quantity === 1 ? '1 piece' : `${quantity} pieces`;
+  if (quantity === 1) return '1 piece';
+  if (leftCount + rightCount !== quantity) return `${quantity} pieces`;
   return [leftCount > 0 && `${leftCount} left`, rightCount > 0 && `${rightCount} right`]
     .filter(Boolean)
     .join(', ');
