@@ -1,10 +1,22 @@
 import { calculateRoof, getEntry, toPitch } from '../../../../dev/testing/roofArbitraries';
 import { DEFAULT_SETTINGS } from '../../../models/Settings';
-import { describePiece } from '..';
+import { describePiece, describePieceMarks } from '..';
 
 const pitch = toPitch(8);
 const bay = calculateRoof('bay-hip', { pitch, frontWidth: 72, projection: 30, overhang: 12 });
 
+function listMarks(entry) {
+  const marks = describePieceMarks(entry, DEFAULT_SETTINGS);
+  return Object.fromEntries(marks.map(({ label, text }) => [label, text]));
+}
+
 test('gives a single piece no hand in its quantity', () => {
   expect(describePiece(getEntry(bay, 'L'), DEFAULT_SETTINGS).quantity).toBe('1 piece');
+});
+
+test('names the face that has the short point of a beveled tail', () => {
+  // A wall rafter is long against the house at its top cut, and so is its tail.
+  const wallRafter = getEntry(bay, 'W');
+  expect(wallRafter.hand).toBe('right');
+  expect(listMarks(wallRafter)['Tail cut, short point on the left']).toBe(`5' 3-1/8"`);
 });

@@ -43,12 +43,18 @@ function listBirdsmouthMarks({ birdsmouth, tailLength, overallLength }: CutListE
   return marks;
 }
 
+/** Every mark along the top edge is taken from one point, so that the tape is hooked once. */
+function describeHook(entry: CutListEntry): string {
+  return `Along the top edge, from the ${nameEnds(entry).head.toLowerCase()}’s long point`;
+}
+
 /** The marks of an end with two cheeks, which no single length describes. */
-function listCheekMarks(endName: string, end: EndCut, thickness: number): LengthMark[] {
+function listCheekMarks(entry: CutListEntry, endName: string, end: EndCut): LengthMark[] {
+  const { thickness } = entry;
   const isPointed =
     end.longPointOffset > LENGTH_TOLERANCE && end.longPointOffset < thickness - LENGTH_TOLERANCE;
   if (!isPointed || !end.cheeks.some(({ shortFace }) => shortFace)) return [];
-  const hint = 'From the long point, along the top edge';
+  const hint = describeHook(entry);
   const isSymmetric = Math.abs(end.leftMark - end.rightMark) < LENGTH_TOLERANCE;
   const faceMarks = isSymmetric
     ? [{ label: `${endName}, both faces`, hint, length: end.leftMark }]
@@ -72,10 +78,11 @@ function listShortPointMarks(entry: CutListEntry): LengthMark[] {
     const hint = birdsmouth ? 'To heel line' : 'To the long point of the far end';
     marks.push({ label: 'Short point', hint, length: shortPointLength });
   }
-  if (foot.cheeks.length === 1 && foot.cheeks[0]?.shortFace) {
+  const footShortFace = foot.cheeks[0]?.shortFace;
+  if (foot.cheeks.length === 1 && footShortFace) {
     marks.push({
-      label: `${nameEnds(entry).foot}, short point`,
-      hint: 'From the long point, along the top edge',
+      label: `${nameEnds(entry).foot}, short point on the ${footShortFace}`,
+      hint: describeHook(entry),
       length: Math.min(foot.leftMark, foot.rightMark),
     });
   }
@@ -95,8 +102,8 @@ export function describePieceMarks(entry: CutListEntry, settings: DisplaySetting
   const lengthMarks = [
     ...listBirdsmouthMarks(entry),
     ...listShortPointMarks(entry),
-    ...listCheekMarks(names.head, entry.head, entry.thickness),
-    ...listCheekMarks(names.foot, entry.foot, entry.thickness),
+    ...listCheekMarks(entry, names.head, entry.head),
+    ...listCheekMarks(entry, names.foot, entry.foot),
   ];
   return [
     ...describeSquare(entry, settings),
