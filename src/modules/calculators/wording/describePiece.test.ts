@@ -1,6 +1,6 @@
 import { calculateRoof, getEntry, toPitch } from '../../../../dev/testing/roofArbitraries';
 import { DEFAULT_SETTINGS } from '../../../models/Settings';
-import { describePiece, describePieceMarks } from '..';
+import { describePiece, describePieceMarks, describeSawCuts } from '..';
 
 const pitch = toPitch(8);
 const bay = calculateRoof('bay-hip', { pitch, frontWidth: 72, projection: 30, overhang: 12 });
@@ -19,4 +19,24 @@ test('names the face that has the short point of a beveled tail', () => {
   const wallRafter = getEntry(bay, 'W');
   expect(wallRafter.hand).toBe('right');
   expect(listMarks(wallRafter)['Tail cut, short point on the left']).toBe(`5' 3-1/8"`);
+});
+
+describe('a hip that bears on a narrow king post and on its neighbors', () => {
+  const hip = getEntry(
+    calculateRoof('polygon', { sideCount: 6, pitch, run: 60, kingPostWidth: 2 }),
+    'H',
+  );
+
+  test('has its flat centered on the top edge', () => {
+    expect(hip.head.longPointOffset).toBeCloseTo(0.75, 8);
+  });
+
+  test('names the flat between its cheeks', () => {
+    const names = describeSawCuts(hip, DEFAULT_SETTINGS).map(({ name }) => name);
+    expect(names.slice(0, 3)).toEqual([
+      'Top cut, left cheek',
+      'Top cut, flat',
+      'Top cut, right cheek',
+    ]);
+  });
 });

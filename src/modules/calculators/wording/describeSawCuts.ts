@@ -38,10 +38,12 @@ function describeCheek(name: string, cheek: Cheek, settings: DisplaySettings): S
   };
 }
 
-function nameCheek({ shortFace, line }: Cheek, cheeks: Cheek[]): string {
-  if (!shortFace) return `${line} line`;
-  const isOnlyOneOnFace = cheeks.filter((cheek) => cheek.shortFace === shortFace).length === 1;
-  return isOnlyOneOnFace ? `${shortFace} cheek` : `${shortFace} cheek, ${line} line`;
+function nameCheek(cheek: Cheek, cheeks: Cheek[]): string {
+  const { shortFace, line } = cheek;
+  if (cheeks.some((other) => other.line !== line)) return `${line} line`;
+  if (!shortFace) return 'flat';
+  const isOnlyOneOnFace = cheeks.filter((other) => other.shortFace === shortFace).length === 1;
+  return isOnlyOneOnFace ? `${shortFace} cheek` : `${shortFace} cheek ${cheeks.indexOf(cheek) + 1}`;
 }
 
 function describeEnd(endName: string, { cheeks }: EndCut, settings: DisplaySettings): SawCut[] {

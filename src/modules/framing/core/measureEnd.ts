@@ -43,22 +43,27 @@ export function listFacets(stock: Stock, end: End): Facet[] {
     .sort((first, second) => second.plane.normal.y - first.plane.normal.y);
 }
 
-/** The point of the top edge that reaches farthest at `end`. A square end's is on the center line. */
+/** The point of the top edge that reaches farthest at `end`. A flat's is at its middle. */
 export function findLongPoint(facets: Facet[], end: End): { station: number; sideOffset: number } {
   const sign = end === 'head' ? 1 : -1;
-  let longPoint = { station: -sign * Infinity, sideOffset: 0 };
+  let longPoint = { station: -sign * Infinity, minOffset: 0, maxOffset: 0 };
   for (const { plane, region } of facets) {
     for (const { x: sideOffset, y: height } of region) {
       if (height < -LENGTH_TOLERANCE) continue;
       const station = getStation(plane, sideOffset, 0);
       const gain = sign * (station - longPoint.station);
-      if (gain > LENGTH_TOLERANCE) longPoint = { station, sideOffset };
-      else if (gain > -LENGTH_TOLERANCE) {
-        longPoint.sideOffset = (longPoint.sideOffset + sideOffset) / 2;
+      if (gain > LENGTH_TOLERANCE) {
+        longPoint = { station, minOffset: sideOffset, maxOffset: sideOffset };
+      } else if (gain > -LENGTH_TOLERANCE) {
+        longPoint.minOffset = Math.min(longPoint.minOffset, sideOffset);
+        longPoint.maxOffset = Math.max(longPoint.maxOffset, sideOffset);
       }
     }
   }
-  return longPoint;
+  return {
+    station: longPoint.station,
+    sideOffset: (longPoint.minOffset + longPoint.maxOffset) / 2,
+  };
 }
 
 function classifyLine(stock: Stock, { normal }: Plane): Cheek['line'] {
