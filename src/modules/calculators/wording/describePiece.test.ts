@@ -1,9 +1,24 @@
+import { calculateValid } from '../../../../dev/testing/calculatorCases';
 import { calculateRoof, getEntry, toPitch } from '../../../../dev/testing/roofArbitraries';
 import { DEFAULT_SETTINGS } from '../../../models/Settings';
 import { describePiece, describePieceMarks, describeSawCuts } from '..';
 
 const pitch = toPitch(8);
 const bay = calculateRoof('bay-hip', { pitch, frontWidth: 72, projection: 30, overhang: 12 });
+
+const dormer = calculateValid({
+  calculatorId: 'cut-in-dormer',
+  variant: 'sleeper',
+  inputs: {
+    mainPitch: pitch,
+    dormerPitch: toPitch(10),
+    dormerWidth: 96,
+    mainRun: 192,
+    wallHeight: 30,
+    overhang: 12,
+  },
+  unitSystem: 'imperialFraction',
+});
 
 function listMarks(entry) {
   const marks = describePieceMarks(entry, DEFAULT_SETTINGS);
@@ -38,5 +53,13 @@ describe('a hip that bears on a narrow king post and on its neighbors', () => {
       'Top cut, flat',
       'Top cut, right cheek',
     ]);
+  });
+});
+
+describe('a dormer common whose tail sits on the main roof', () => {
+  const common = getEntry(dormer, 'C2');
+
+  test('comes in two hands', () => {
+    expect(describePiece(common, DEFAULT_SETTINGS).quantity).toBe('1 left, 1 right');
   });
 });

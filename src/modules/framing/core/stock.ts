@@ -96,7 +96,16 @@ function findLongerFace(stock: Stock, end: End): Face | undefined {
   return leftExcess > 0 ? 'left' : 'right';
 }
 
+/** A beveled level cut may leave the top edge symmetric, and show only on the bottom edge. */
+function findLongerFaceBelow(stock: Stock): Face | undefined {
+  if (stock.foot.length < 2) return undefined;
+  const origin = movePoint(stock.origin, stock.up, -stock.depth);
+  return findLongerFace({ ...stock, origin }, 'foot');
+}
+
 /** The face that is longer at the head, or else at the foot. A symmetric piece has no hand. */
 export function findHand(stock: Stock): Face | undefined {
-  return findLongerFace(stock, 'head') ?? findLongerFace(stock, 'foot');
+  return (
+    findLongerFace(stock, 'head') ?? findLongerFace(stock, 'foot') ?? findLongerFaceBelow(stock)
+  );
 }
