@@ -77,6 +77,11 @@ export interface EndCut {
   /** Where the cut meets the top of each face. */
   leftMark: number;
   rightMark: number;
+  /**
+   * Where a level cut meets a plumb cut on each face, down the plumb line from the top edge. It is
+   * negative on a face whose level line reaches the top edge first.
+   */
+  levelCutDrops?: Record<Face, number>;
 }
 
 export interface Birdsmouth {

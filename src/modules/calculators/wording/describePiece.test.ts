@@ -62,4 +62,20 @@ describe('a dormer common whose tail sits on the main roof', () => {
   test('comes in two hands', () => {
     expect(describePiece(common, DEFAULT_SETTINGS).quantity).toBe('1 left, 1 right');
   });
+
+  test('marks the level cut where the main roof passes under each face', () => {
+    // Heights above the main roof at the dormer's face. The rafter lies 32" to 33.5" behind that.
+    const tailTop = 30 + dormer.values.heightAbovePlate - 10;
+    expect(common.foot.levelCutDrops).toEqual({
+      right: expect.closeTo(tailTop - (32 * 8) / 12, 8),
+      left: expect.closeTo(tailTop - (33.5 * 8) / 12, 8),
+    });
+  });
+
+  test('has the level cut among its marks', () => {
+    expect(listMarks(common)).toMatchObject({
+      'Level line, right face': '4-1/16"',
+      'Level line, left face': '3-1/16"',
+    });
+  });
 });

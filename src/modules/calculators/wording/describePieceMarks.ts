@@ -48,27 +48,47 @@ function describeHook(entry: CutListEntry): string {
   return `Along the top edge, from the ${nameEnds(entry).head.toLowerCase()}’s long point`;
 }
 
-/** The marks of an end with two cheeks, which no single length describes. */
-function listCheekMarks(entry: CutListEntry, endName: string, end: EndCut): LengthMark[] {
-  const { thickness } = entry;
-  const isPointed =
-    end.longPointOffset > LENGTH_TOLERANCE && end.longPointOffset < thickness - LENGTH_TOLERANCE;
-  if (!isPointed || !end.cheeks.some(({ shortFace }) => shortFace)) return [];
+/** The faces that an end with several cuts leaves short of its long point. */
+function listFaceMarks(entry: CutListEntry, endName: string, end: EndCut): LengthMark[] {
   const hint = describeHook(entry);
   const isSymmetric = Math.abs(end.leftMark - end.rightMark) < LENGTH_TOLERANCE;
-  const faceMarks = isSymmetric
+  const marks = isSymmetric
     ? [{ label: `${endName}, both faces`, hint, length: end.leftMark }]
     : [
         { label: `${endName}, left face`, hint, length: end.leftMark },
         { label: `${endName}, right face`, hint, length: end.rightMark },
       ];
-  if (Math.abs(end.longPointOffset - thickness / 2) < LENGTH_TOLERANCE) return faceMarks;
-  const pointMark = {
-    label: `${endName}, point`,
-    hint: 'Across the top edge from the left face',
-    length: end.longPointOffset,
-  };
-  return [...faceMarks, pointMark];
+  return marks.filter(({ length }) => Math.abs(length - end.longPointMark) > LENGTH_TOLERANCE);
+}
+
+/** Where two cheeks meet, when that is neither on a face nor on the center line. */
+function listPointMarks({ thickness }: CutListEntry, endName: string, end: EndCut): LengthMark[] {
+  const isImplied = [0, thickness / 2, thickness].some(
+    (offset) => Math.abs(end.longPointOffset - offset) < LENGTH_TOLERANCE,
+  );
+  if (isImplied || end.cheeks.some(({ shortFace }) => !shortFace)) return [];
+  const hint = 'Across the top edge from the left face';
+  return [{ label: `${endName}, point`, hint, length: end.longPointOffset }];
+}
+
+function listLevelCutMarks({ levelCutDrops = { left: 0, right: 0 } }: EndCut): LengthMark[] {
+  return Object.entries(levelCutDrops)
+    .filter(([, length]) => length > LENGTH_TOLERANCE)
+    .map(([face, length]) => ({
+      label: `Level line, ${face} face`,
+      hint: 'Down the lower end’s plumb line from the top edge',
+      length,
+    }));
+}
+
+/** The marks of an end with several cuts, which no single length describes. */
+function listCheekMarks(entry: CutListEntry, endName: string, end: EndCut): LengthMark[] {
+  if (end.cheeks.length < 2) return [];
+  return [
+    ...listFaceMarks(entry, endName, end),
+    ...listPointMarks(entry, endName, end),
+    ...listLevelCutMarks(end),
+  ];
 }
 
 function listShortPointMarks(entry: CutListEntry): LengthMark[] {

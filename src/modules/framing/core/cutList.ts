@@ -10,7 +10,13 @@ import type {
 } from '../../../models/Member';
 import type { UnitSystem } from '../../../models/Settings';
 import { atan2Degrees } from '../../geometry';
-import { type Facet, findLongPoint, listFacets, measureCheek } from './measureEnd';
+import {
+  type Facet,
+  findLongPoint,
+  listFacets,
+  measureCheek,
+  measureLevelCutDrops,
+} from './measureEnd';
 import { buildOutlines } from './outlines';
 import { type End, findHand, getEndStations } from './stock';
 
@@ -38,6 +44,7 @@ function measureEndCut(member: Member, end: End, facets: Facet[], headStation: n
     longPointOffset: member.thickness / 2 - longPoint.sideOffset,
     leftMark: headStation - left,
     rightMark: headStation - right,
+    levelCutDrops: measureLevelCutDrops(member, facets),
   };
 }
 

@@ -1,6 +1,6 @@
 import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { Plane, Point } from '../../../models/Geometry';
-import type { Cheek, Stock } from '../../../models/Member';
+import type { Cheek, EndCut, Stock } from '../../../models/Member';
 import { asinDegrees, atan2Degrees, clipPolygon, createRectangle } from '../../geometry';
 import { getStation, toLocalPlane } from './localPlanes';
 import type { End } from './stock';
@@ -84,4 +84,22 @@ export function measureCheek(stock: Stock, { plane }: Facet): Cheek {
   };
   if (isBeveled) cheek.shortFace = y > 0 ? 'left' : 'right';
   return cheek;
+}
+
+/** Undefined unless the end has both a plumb cut and a level cut. */
+export function measureLevelCutDrops(stock: Stock, facets: Facet[]): EndCut['levelCutDrops'] {
+  const findCut = (line: Cheek['line']) =>
+    facets.find(({ plane }) => classifyLine(stock, plane) === line)?.plane;
+  const plumbCut = findCut('plumb');
+  const levelCut = plumbCut && findCut('level');
+  if (!plumbCut || !levelCut) return undefined;
+  const measureDrop = (sideOffset: number) => {
+    const getGap = (height: number) =>
+      getStation(levelCut, sideOffset, height) - getStation(plumbCut, sideOffset, height);
+    const height = getGap(0) / (getGap(0) - getGap(1));
+    return (
+      (-height * Math.hypot(plumbCut.normal.x, plumbCut.normal.z)) / Math.abs(plumbCut.normal.x)
+    );
+  };
+  return { left: measureDrop(stock.thickness / 2), right: measureDrop(-stock.thickness / 2) };
 }
