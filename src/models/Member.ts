@@ -141,6 +141,8 @@ export interface CutListEntry extends LumberSize {
   head: EndCut;
   foot: EndCut;
   birdsmouth?: Birdsmouth;
+  /** A single bevel along the top edge, as on a sleeper. `shortFace` is left the narrower. */
+  edgeBevel?: { sawBevelAngle: number; shortFace: Face };
   /** A lower corner meets the outside of the wall, and must be trimmed to clear it. */
   needsWallRelief: boolean;
   outlines: PieceOutlines;

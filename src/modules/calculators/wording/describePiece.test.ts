@@ -79,3 +79,19 @@ describe('a dormer common whose tail sits on the main roof', () => {
     });
   });
 });
+
+describe('a sleeper', () => {
+  const sleeper = getEntry(dormer, 'S');
+
+  test('has no framing square figures, which would give a wrong top cut', () => {
+    expect(listMarks(sleeper)).not.toHaveProperty('Framing square');
+  });
+
+  test('is ripped at the sleeper bevel of the results', () => {
+    expect(sleeper.edgeBevel.sawBevelAngle).toBeCloseTo(dormer.values.sleeperBevelAngle, 8);
+  });
+
+  test('has the rip among its marks', () => {
+    expect(listMarks(sleeper)['Rip the top edge']).toBe('39.73°');
+  });
+});

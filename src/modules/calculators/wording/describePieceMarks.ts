@@ -1,7 +1,7 @@
 import { ANGLE_TOLERANCE, LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { CutListEntry, EndCut } from '../../../models/Member';
 import type { DisplaySettings } from '../../../models/Settings';
-import { formatLength, formatSquarePair } from '../../units';
+import { formatAngle, formatLength, formatSquarePair } from '../../units';
 import { nameEnds } from './describeSawCuts';
 
 /** One thing to lay out on the board. */
@@ -109,11 +109,27 @@ function listShortPointMarks(entry: CutListEntry): LengthMark[] {
   return marks;
 }
 
-function describeSquare({ slopeAngle }: CutListEntry, settings: DisplaySettings): PieceMark[] {
+function describeSquare(
+  { kind, slopeAngle }: CutListEntry,
+  settings: DisplaySettings,
+): PieceMark[] {
+  // A sleeper lies flat on the main roof, so its slope gives none of its cuts.
+  if (kind === 'sleeper') return [];
   if (slopeAngle < ANGLE_TOLERANCE || slopeAngle > 90 - ANGLE_TOLERANCE) return [];
   const text = formatSquarePair(slopeAngle, settings);
   const [rise, run] = text.split(' and ');
   return [{ label: 'Framing square', hint: `Plumb on the ${rise}, level on the ${run}`, text }];
+}
+
+function describeEdgeBevel({ edgeBevel }: CutListEntry, settings: DisplaySettings): PieceMark[] {
+  if (!edgeBevel) return [];
+  return [
+    {
+      label: 'Rip the top edge',
+      hint: `Blade tilt from square, after the end cuts. The ${edgeBevel.shortFace} face ends up narrower, and faces the sky`,
+      text: formatAngle(edgeBevel.sawBevelAngle, settings.angleFormat),
+    },
+  ];
 }
 
 /** Everything on a cut card besides the length and the saw's settings. */
@@ -132,5 +148,6 @@ export function describePieceMarks(entry: CutListEntry, settings: DisplaySetting
       hint,
       text: formatLength(length, settings),
     })),
+    ...describeEdgeBevel(entry, settings),
   ];
 }

@@ -9,7 +9,7 @@ import type {
   PieceOutlines,
 } from '../../../models/Member';
 import type { UnitSystem } from '../../../models/Settings';
-import { atan2Degrees } from '../../geometry';
+import { asinDegrees, atan2Degrees, dotProduct } from '../../geometry';
 import {
   type Facet,
   findLongPoint,
@@ -56,6 +56,13 @@ function measureBirdsmouth(member: Member, { seatLine }: PieceOutlines): Birdsmo
     seatLength: corner && seatEnd ? Math.hypot(seatEnd.x - corner.x, seatEnd.y - corner.y) : 0,
     tailRipDepth: member.birdsmouth.tailDepth,
   };
+}
+
+function measureEdgeBevel({ edgeCuts = [], across }: Member): CutListEntry['edgeBevel'] {
+  const [edgeCut] = edgeCuts;
+  if (!edgeCut || edgeCuts.length > 1) return undefined;
+  const lean = dotProduct(edgeCut.normal, across);
+  return { sawBevelAngle: asinDegrees(Math.abs(lean)), shortFace: lean > 0 ? 'left' : 'right' };
 }
 
 function getLengthBasis(member: Member, endCuts: EndCut[]): LengthBasis {
@@ -109,6 +116,7 @@ export function measurePieces(pieces: Pieces, unitSystem: UnitSystem): CutListEn
     head,
     foot,
     birdsmouth: measureBirdsmouth(member, outlines),
+    edgeBevel: measureEdgeBevel(member),
     needsWallRelief: member.relief !== undefined,
     outlines,
   };
