@@ -95,3 +95,8 @@ describe('a sleeper', () => {
     expect(listMarks(sleeper)['Rip the top edge']).toBe('39.73°');
   });
 });
+
+test('says which figure of the square a side cut is marked on', () => {
+  const [topCut] = describeSawCuts(getEntry(bay, 'WJ1'), DEFAULT_SETTINGS);
+  expect(topCut.sideCut.squarePair).toBe('10 and 12, mark on the 12');
+});

@@ -25,6 +25,13 @@ function isSameSetting(first: Cheek, second: Cheek): boolean {
   );
 }
 
+/** A side cut is measured from the length, so it follows the second figure, unlike a plumb cut. */
+function describeSideCutPair(sideCutAngle: number, settings: DisplaySettings): string {
+  const pair = formatSquarePair(sideCutAngle, settings);
+  const [, secondFigure] = pair.split(' and ');
+  return `${pair}, mark on the ${secondFigure}`;
+}
+
 function describeCheek(name: string, cheek: Cheek, settings: DisplaySettings): SawCut {
   return {
     name,
@@ -32,7 +39,7 @@ function describeCheek(name: string, cheek: Cheek, settings: DisplaySettings): S
     bevel: formatAngle(cheek.sawBevelAngle, settings.angleFormat),
     sideCut: cheek.shortFace && {
       text: formatAngle(cheek.sideCutAngle, settings.angleFormat),
-      squarePair: formatSquarePair(cheek.sideCutAngle, settings),
+      squarePair: describeSideCutPair(cheek.sideCutAngle, settings),
     },
     bevelNote: describeSteepBevel(cheek.sawBevelAngle, settings),
   };
