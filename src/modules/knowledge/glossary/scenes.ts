@@ -10,7 +10,7 @@ export const GABLE = {
 export const GABLE_SECTION = Object.values(GABLE).join('');
 
 /** One common at 6/12. The plate's outside corner is (26, 62) and the ridge's center is x = 103. */
-export const RAFTER = {
+const RAFTER = {
   rafter: 'M8 61L100 15V29L34 62H26V66L8 75Z',
   ridge: 'M100 15H106V34H100Z',
   wall: 'M26 62H38V67H26ZM26 67H38V86H26Z',
