@@ -46,6 +46,8 @@ export const inputDefSchema = z.strictObject({
   isRemembered: z.boolean().default(false),
   /** The field offers the sizes in `STOCK_DEPTHS`. */
   offersStockDepths: z.boolean().default(false),
+  /** The keypad also has the length units of the other unit system. */
+  offersAllUnits: z.boolean().default(false),
   /** On `hipDepth` and `ridgeDepth`, what the lumber summary calls that stock: "valleys", "ledger". */
   stockName: z.string().optional(),
 });

@@ -8,6 +8,7 @@ import { useToast } from '../../hooks/useToast';
 import type { CalculationRequest, Quantities } from '../../models/Calculation';
 import type { CalcRecord } from '../../models/CalcRecord';
 import { calculate } from '../calculators';
+import { reduceForm } from './form/formReducer';
 import { buildRequest, createFormState } from './form/formState';
 import { createFormStore } from './form/formStore';
 import { mergeEditedInputs, omitFormInputs } from './form/rememberedInputs';
@@ -31,7 +32,8 @@ export function useCalculatorSession(options: SessionOptions) {
   const [store] = useState(() => {
     const inputs = record?.inputs ?? rememberedInputs;
     const variant = record?.variant;
-    return createFormStore(createFormState({ calculatorId, variant, settings, inputs }));
+    const state = createFormState({ calculatorId, variant, settings, inputs });
+    return createFormStore(record ? reduceForm(state, { type: 'focusError' }) : state);
   });
   // The form shows while there is no request, so results never appear beside changed inputs.
   const [request, setRequest] = useState<Omit<CalculationRequest, 'unitSystem'> | undefined>(

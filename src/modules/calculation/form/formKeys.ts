@@ -52,6 +52,12 @@ function listPitchKeys(pitchUnit: PitchUnit): FormKey[] {
 
 function listLengthShortcuts({ input }: Field, settings: DisplaySettings): FormKey[] {
   const isMetric = settings.unitSystem === 'metric';
+  if (input.offersAllUnits) {
+    const otherKeys = isMetric
+      ? [...getLengthUnitKeys('imperialFraction'), SPACE_KEY]
+      : [...getLengthUnitKeys('metric'), ...['1/4', '1/2', '3/4'].map(createFractionKey)];
+    return otherKeys.map((keyDef) => ({ ...keyDef, tone: 'shortcut' }));
+  }
   if (!input.offersStockDepths) return isMetric ? [] : EIGHTH_KEYS;
   return STOCK_DEPTHS[isMetric ? 'metric' : 'imperial'].map((depth) =>
     createChoiceKey(formatStockDepth(depth, settings), depth),

@@ -66,6 +66,11 @@ describe('the keypad', () => {
     expect(labels).not.toContain('ft');
   });
 
+  test('has both kinds of unit for a length to convert', () => {
+    const state = openForm({ calculatorId: 'carpenter', variant: 'convert' });
+    expect(listKeyLabels(state)).toEqual(expect.arrayContaining(['ft', 'mm']));
+  });
+
   test('has common pitches for a pitch', () => {
     expect(listKeyLabels(openForm())).toContain('6/12');
   });

@@ -18,7 +18,9 @@ export function useScrollIntoView() {
       if (height === 0) return;
       const leastOffset = top + rowHeight + SPACING.sm - height;
       const y = Math.min(top, Math.max(offset, leastOffset));
-      if (y !== offset) scrollRef.current?.scrollTo({ y });
+      // An animation still running would make the next row's offset stale.
+      scrollRef.current?.scrollTo({ y, animated: false });
+      viewportRef.current.offset = y;
     });
   }, []);
 

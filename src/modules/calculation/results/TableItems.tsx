@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   station: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
   number: { minWidth: NUMBER_WIDTH },
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
-  cell: { alignItems: 'flex-end', justifyContent: 'flex-end', paddingLeft: SPACING.xs },
+  cell: { alignItems: 'flex-end', justifyContent: 'flex-end', paddingLeft: SPACING.sm },
   wideCell: {
     flexDirection: 'row',
     flexWrap: 'wrap',
