@@ -3,6 +3,7 @@ import MiniSearch from 'minisearch';
 
 import { createTestRepo } from '../../../dev/storage/createTestRepo';
 import { openTab, press, renderApp } from '../../../dev/testing/renderApp';
+import { stubListLayout } from '../../../dev/testing/stubListLayout';
 import { listFeaturedEntries } from './entries/ranking';
 
 const BACKING_TITLE = 'Backing or dropping an octagon hip';
@@ -22,6 +23,8 @@ function search(query: string): void {
 async function openFirstEntryMenu(): Promise<void> {
   fireEvent(await screen.findByText(FIRST_TITLE), 'longPress');
 }
+
+beforeEach(stubListLayout);
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -45,6 +48,15 @@ test('opens on the basics of the common rafter', async () => {
   await openKnowledge();
 
   expect(await screen.findByText(FIRST_TITLE)).toBeOnTheScreen();
+});
+
+test('renders only the rows near the screen of a long list', async () => {
+  await openKnowledge();
+
+  await press('Geometry');
+
+  expect(await screen.findByText(/^\d{3} entries$/)).toBeOnTheScreen();
+  expect(screen.getAllByRole('link').length).toBeLessThan(30);
 });
 
 test('the app builds the search index only once Knowledge opens', async () => {
