@@ -90,5 +90,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.small,
     backgroundColor: colors.surfaceRaised,
   },
-  alternativeLabel: { maxWidth: 76 },
+  alternativeLabel: { maxWidth: 94 },
 }));
