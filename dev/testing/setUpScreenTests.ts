@@ -3,12 +3,15 @@ import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { enforceNativeSkiaChecks } from './enforceNativeSkiaChecks';
+
 jest.mock(
   '@gorhom/bottom-sheet',
   () => jest.requireActual<{ bottomSheetMock: object }>('./bottomSheetMock').bottomSheetMock,
 );
 
 setUpTests();
+enforceNativeSkiaChecks();
 
 const FRAME_INTERVAL_MS = 50;
 

@@ -13,5 +13,7 @@ export function drawDotGrid(canvas: SkCanvas, { width, height }: Size, color: st
   for (let y = (height / 2) % DOT_SPACING; y < height; y += DOT_SPACING) {
     for (let x = (width / 2) % DOT_SPACING; x < width; x += DOT_SPACING) dots.push({ x, y });
   }
+  // Native Skia throws on an empty array, which an unmeasured canvas gives.
+  if (dots.length === 0) return;
   canvas.drawPoints(PointMode.Points, dots, createStrokePaint(color, DOT_DIAMETER, DOT_OPACITY));
 }
