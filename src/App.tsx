@@ -3,13 +3,13 @@ import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
 import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
 import { BarlowSemiCondensed_700Bold } from '@expo-google-fonts/barlow-semi-condensed/700Bold';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { type ReactNode, useState, useSyncExternalStore } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { SheetProvider } from './components/SheetProvider';
 import { ToastProvider } from './components/ToastProvider';
 import { FONT_FAMILIES } from './constants/typography';
 import { FontScaleContext } from './hooks/useFontScale';
@@ -43,7 +43,7 @@ interface AppProps {
   onReady?: () => void;
 }
 
-/** Sheets render inside `BottomSheetModalProvider`, so every context that they use is above it. */
+/** Sheets render inside `SheetProvider`, so every context that they use is above it. */
 export function AppProviders({ services, onReady, children }: AppProps & { children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
   const fontScale = useSyncExternalStore(services.fontScale.subscribe, services.fontScale.getValue);
@@ -58,7 +58,7 @@ export function AppProviders({ services, onReady, children }: AppProps & { child
                 <LinkProvider>
                   <ErrorBoundary>
                     <ThemedNavigationContainer>
-                      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                      <SheetProvider>{children}</SheetProvider>
                     </ThemedNavigationContainer>
                   </ErrorBoundary>
                 </LinkProvider>
