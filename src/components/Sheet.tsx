@@ -18,6 +18,7 @@ import { AppText } from './AppText';
 import { ConfirmPrompt } from './ConfirmPrompt';
 import { IconButton } from './IconButton';
 import { SheetContainer } from './SheetContainer';
+import { SheetBackground, SheetHandle } from './SheetDecorations';
 
 /**
  * Ignores updates to `children` while closed. An update that lands as the closing animation ends
@@ -78,6 +79,8 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       <BottomSheetBackdrop
         {...backdropProps}
         accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.6}
@@ -93,7 +96,11 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       <BottomSheetModal
         ref={modalRef}
         accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
         containerComponent={SheetContainer}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         stackBehavior="push"
         topInset={insets.top + SPACING.sm}
         enablePanDownToClose={!hasUnsavedText}
