@@ -1,5 +1,5 @@
 /** Control characters, and those that a file system or a `file:` address gives a meaning. */
-const RESERVED_CHARACTERS = /[^ -~\u00A0-\uFFFF]|[/\\:*?"<>|#%\u202A-\u202E\u2066-\u2069]/g;
+const RESERVED_CHARACTERS = /[^ -~\u00A0-\uFFFF]|[/\\:*?"<>|#%[\]\u202A-\u202E\u2066-\u2069]/g;
 
 /** At four bytes a character, this keeps the whole name within a file system's 255 bytes. */
 const MAX_NAME_LENGTH = 50;
