@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createGarageRepo } from '../../../dev/storage/createGarageRepo';
 import { createTestRepo } from '../../../dev/storage/createTestRepo';
+import { createFaultSwitch, injectFaults } from '../../../dev/storage/faultSwitch';
 import { MAIN_ROOF } from '../../../dev/storage/recordDrafts';
 import { openSqlJsDatabase } from '../../../dev/storage/sqlJsDatabase';
 import { createRepo } from './createRepo';
@@ -25,6 +26,16 @@ test('opens the database again after a failed open', async () => {
   await expect(repo.listProjects()).rejects.toThrow('while opening');
   faults.mode = 'none';
   expect(await repo.listProjects()).toEqual([]);
+});
+
+test('retries a failed migration on the connection that is already open', async () => {
+  const faults = createFaultSwitch('writes');
+  const openDatabase = jest.fn(injectFaults(() => openSqlJsDatabase(), faults));
+  const repo = createRepo(openDatabase, randomUUID);
+  await expect(repo.listProjects()).rejects.toThrow('Injected');
+  faults.mode = 'none';
+  expect(await repo.listProjects()).toEqual([]);
+  expect(openDatabase).toHaveBeenCalledTimes(1);
 });
 
 test('reads still work while writes fail', async () => {

@@ -19,12 +19,11 @@ async function runInTransaction<Result>(database: Database, task: Task<Result>):
   return result as Result;
 }
 
-async function prepareDatabase(database: Database): Promise<Database> {
+async function prepareDatabase(database: Database): Promise<void> {
   await migrateDatabase(database);
   // SQLite turns foreign keys off for every new connection.
   await database.execAsync('PRAGMA foreign_keys = ON');
   await commitPendingDeletions(database);
-  return database;
 }
 
 /**
@@ -33,11 +32,15 @@ async function prepareDatabase(database: Database): Promise<Database> {
  */
 export function createConnection(openDatabase: () => Promise<Database>): Connection {
   let database: Database | undefined;
+  let isPrepared = false;
   let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<Result>(task: Task<Result>): Promise<Result> {
     const result = queueTail.then(async () => {
-      database ??= await prepareDatabase(await openDatabase());
+      // Never opened twice: on Android, collecting one handle closes the connection that both share.
+      database ??= await openDatabase();
+      if (!isPrepared) await prepareDatabase(database);
+      isPrepared = true;
       return task(database);
     });
     // The caller receives the rejection. The queue only needs to know that the task has ended.
