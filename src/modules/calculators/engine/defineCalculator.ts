@@ -36,17 +36,27 @@ export function defineCalculator({
   solvers,
 }: CalculatorSource): Calculator {
   const { variants, messages, ...header } = calculatorFileSchema.parse(definition);
-  const catalog = mergeCatalogs(
-    [...catalogs, { messages }].map((contents) => catalogSchema.parse(contents)),
-  );
-  const [defaultVariant, ...otherVariants] = variants;
+  let expandedVariants: CalculatorDef['variants'] | undefined;
+
+  function expandVariants(): CalculatorDef['variants'] {
+    const catalog = mergeCatalogs(
+      [...catalogs, { messages }].map((contents) => catalogSchema.parse(contents)),
+    );
+    const [defaultVariant, ...otherVariants] = variants;
+    return [
+      expandVariant(defaultVariant, catalog),
+      ...otherVariants.map((variant) => expandVariant(variant, catalog)),
+    ];
+  }
+
   return {
     definition: {
       ...header,
-      variants: [
-        expandVariant(defaultVariant, catalog),
-        ...otherVariants.map((variant) => expandVariant(variant, catalog)),
-      ],
+      // Expanded on first use, because the app's first screen needs only the header.
+      get variants() {
+        expandedVariants ??= expandVariants();
+        return expandedVariants;
+      },
     },
     solvers,
   };
