@@ -22,9 +22,8 @@ export const nameSchema = z
     `Use ${MAX_NAME_LENGTH} characters or fewer`,
   );
 
-export const noteSchema = z
-  .string()
-  .refine(
-    (note) => countCharacters(note) <= MAX_NOTE_LENGTH,
-    `Use ${MAX_NOTE_LENGTH.toLocaleString('en-US')} characters or fewer`,
-  );
+export const noteSchema = z.string().refine(
+  (note) => countCharacters(note) <= MAX_NOTE_LENGTH,
+  // A function, so that the app does not load the locale's data while it starts.
+  { error: () => `Use ${MAX_NOTE_LENGTH.toLocaleString('en-US')} characters or fewer` },
+);
