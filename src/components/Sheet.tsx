@@ -86,6 +86,8 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
         opacity={0.6}
         // A backdrop with no press behavior would let touches through to the screen.
         pressBehavior={hasUnsavedText ? 0 : 'close'}
+        // Snapping to index 0 lowers the sheet, which an open keyboard would then cover.
+        onPress={hasUnsavedText ? () => Keyboard.dismiss() : undefined}
       />
     ),
     [hasUnsavedText],
