@@ -50,7 +50,12 @@ export function FormField({ store, fieldKey, isCompact }: FormFieldProps) {
       style={[styles.field, isFocused && styles.focused, hasError && styles.invalid]}
     >
       <View style={styles.body}>
-        <AppText variant="caption" color={hasError ? 'error' : focusedLabelColor} aria-hidden>
+        {/* Hidden on iOS only: TalkBack reads a filled input's text instead of its label. */}
+        <AppText
+          variant="caption"
+          color={hasError ? 'error' : focusedLabelColor}
+          accessibilityElementsHidden
+        >
           {isFocused && hint && !isCompact ? `${label} · ${hint}` : label}
         </AppText>
         <View style={styles.valueRow}>
