@@ -62,6 +62,10 @@ const PHONE_SYNTAX = [
     message: 'A gesture callback that calls a plain function throws without .runOnJS(true).',
   },
   {
+    selector: `${selectElementWithout('"TextInput"', 'disableKeyboardShortcuts')} > JSXAttribute[name.name="showSoftInputOnFocus"]`,
+    message: 'Without disableKeyboardShortcuts, an iPad shows its shortcuts bar over the keypad.',
+  },
+  {
     selector: 'Property[key.name="presentation"][value.value=/modal|sheet/i]',
     message: 'A modal screen covers sheets and toasts.',
   },

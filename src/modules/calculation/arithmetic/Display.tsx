@@ -63,6 +63,7 @@ export function Display({ state, readout, onAction }: DisplayProps) {
           submitBehavior="submit"
           maxLength={MAX_ENTRY_LENGTH}
           showSoftInputOnFocus={false}
+          disableKeyboardShortcuts
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus

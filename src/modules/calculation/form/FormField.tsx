@@ -67,6 +67,7 @@ export function FormField({ store, fieldKey, isCompact }: FormFieldProps) {
             value={field.text}
             placeholder={field.placeholder}
             showSoftInputOnFocus={false}
+            disableKeyboardShortcuts
             autoCapitalize="none"
             autoComplete="off"
             autoCorrect={false}
