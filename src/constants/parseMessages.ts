@@ -6,6 +6,7 @@ export const PARSE_ERROR_MESSAGES: Record<ParseErrorCode, string> = {
   tooLong: `A value can have at most ${MAX_VALUE_TEXT_LENGTH} characters.`,
   unreadable: 'That isn’t a number Kingpost can read.',
   ambiguousComma: 'That comma could mean thousands or a decimal. Leave it out, or use a point.',
+  ambiguousPoint: 'That could be millimeters or meters. Leave the point out, or add m.',
   improperFraction:
     'That fraction is one or more. Put a space after the whole number, as in 6 3/16.',
   zeroDenominator: 'A fraction can’t have 0 on the bottom.',

@@ -3,6 +3,7 @@ export type ParseErrorCode =
   | 'tooLong'
   | 'unreadable'
   | 'ambiguousComma'
+  | 'ambiguousPoint'
   | 'improperFraction'
   | 'zeroDenominator'
   | 'missingUnit'

@@ -38,6 +38,7 @@ test.each([
   ['2 540 mm', 100],
   ['2 m 540 mm', 100],
   ['2,54 metres', 100],
+  ['2.540 m', 100],
   [`-1' 2-1/2"`, -14.5],
 ])('reads %s as %d inches', (text, expectedInches) => {
   expect(parseLength(text, 'imperialFraction')).toEqual({
@@ -51,6 +52,7 @@ test.each([
   ['1'.repeat(61), 'tooLong'],
   ['2,400 mm', 'ambiguousComma'],
   [`12' 63/16"`, 'improperFraction'],
+  ['2.400 mm', 'ambiguousPoint'],
   ['4/4', 'improperFraction'],
   ['6 3/0', 'zeroDenominator'],
   ['12-6', 'missingUnit'],

@@ -32,6 +32,8 @@ const TERM = /^([\d.,/ -]+)(?:(['"]|[a-z]+\.?)(?: ?- ?(?=.)|, | )?|$)/;
 const AMBIGUOUS_POINT = /[a-z]\.\d/;
 const LONE_FRACTION = /^\d+\/\d+$/;
 const SPACE_GROUPED = /^[1-9]\d{0,2}( \d{3})+([.,]\d+)?$/;
+/** As millimeters, `2.400` is far more often 2400 or 2.4 m than what it says. */
+const POINT_GROUPED = /^[1-9]\d?\.\d{3}$/;
 
 interface Term {
   amountText: string;
@@ -61,6 +63,9 @@ function canFollow(term: Term, unit: LengthUnit, previousUnit: LengthUnit, inche
 }
 
 function parseTerm({ amountText }: Term, unit: LengthUnit): ParseResult {
+  if (unit === MILLIMETER && POINT_GROUPED.test(amountText)) {
+    return { ok: false, reason: 'ambiguousPoint' };
+  }
   const isSpaceGrouped = unit.isMetric && SPACE_GROUPED.test(amountText);
   const amount = parseAmount(isSpaceGrouped ? amountText.replace(/ /g, '') : amountText);
   return mapValue(amount, (value) => value * unit.inches);
