@@ -26,3 +26,5 @@ export const LENGTH_BASIS_LABELS: Record<LengthBasis, string> = {
 /** The widths of a sheet of sheathing, in inches. */
 export const SHEET_WIDTH = 48;
 export const METRIC_SHEET_WIDTH = 1200 / MILLIMETERS_PER_INCH;
+
+export const WALL_RELIEF_NOTE = 'A lower corner meets the outside of the wall. Trim it to clear.';

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { FigureText } from '../../../components/FigureText';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { WALL_RELIEF_NOTE } from '../../../constants/framing';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -33,7 +34,7 @@ function listNotes({ hand, leftCount, rightCount, needsWallRelief }: CutListEntr
     hand &&
       `Drawn ${hand}-hand: its long point is on the ${hand} face, looking up the piece from its foot.` +
         (hasBothHands ? ' The other hand is its mirror image.' : ''),
-    needsWallRelief && 'A lower corner meets the outside of the wall. Trim it to clear.',
+    needsWallRelief && WALL_RELIEF_NOTE,
   ].filter((note) => typeof note === 'string');
 }
 

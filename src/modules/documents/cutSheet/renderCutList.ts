@@ -1,3 +1,4 @@
+import { WALL_RELIEF_NOTE } from '../../../constants/framing';
 import type { CutListEntry, LayoutRun } from '../../../models/Member';
 import type { DisplaySettings } from '../../../models/Settings';
 import {
@@ -9,18 +10,23 @@ import {
 import { formatInches } from '../../units';
 import { html, type HtmlContent, renderDetail, renderTable } from './html';
 
+const CUT_LIST_NOTE =
+  'Lengths are along the top edge, with every deduction made. Left and right are seen looking up the piece from its foot. Where there are both hands, the figures are for the right, and the left is its mirror image.';
+
 function renderPieceRow(entry: CutListEntry, settings: DisplaySettings): HtmlContent[] {
   const piece = describePiece(entry, settings);
+  const cuts = describeSawCuts(entry, settings);
+  const marks = describePieceMarks(entry, settings).map(
+    ({ label, text }) => html`<span class="mark">${label} <strong>${text}</strong></span> `,
+  );
+  const notes = new Set(cuts.map(({ bevelNote }) => bevelNote));
+  if (entry.needsWallRelief) notes.add(WALL_RELIEF_NOTE);
   return [
     html`<b>${piece.mark}</b>`,
     [piece.name, renderDetail(piece.quantity), renderDetail(`${piece.size}, ${piece.stockLength}`)],
     [html`<b>${piece.lengthText}</b>`, renderDetail(piece.tapeText), renderDetail(piece.basis)],
-    describeSawCuts(entry, settings).map(({ name, miter, bevel }) =>
-      renderDetail(`${name}: ${miter} / ${bevel}`),
-    ),
-    describePieceMarks(entry, settings).map(
-      ({ label, text }) => html`<span class="mark">${label} <strong>${text}</strong></span> `,
-    ),
+    cuts.map(({ name, miter, bevel }) => renderDetail(`${name}: ${miter} / ${bevel}`)),
+    [marks, [...notes].map(renderDetail)],
   ];
 }
 
@@ -29,7 +35,7 @@ export function renderCutList(cutList: CutListEntry[], settings: DisplaySettings
   return renderTable(
     {
       title: 'Cut list',
-      note: 'Lengths are along the top edge, with every deduction made.',
+      note: CUT_LIST_NOTE,
       className: 'pieces',
     },
     [

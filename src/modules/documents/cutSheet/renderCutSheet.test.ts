@@ -60,6 +60,12 @@ test('always shows overhang, spacing and lumber', () => {
   expect(decode(renderSheet([HIP_ROOF]))).toContain('18" overhang · 2×6 at 16"');
 });
 
+test('says how to cut a bevel that is over 45°', () => {
+  const octagon = { calculatorId: 'octagon', inputs: { pitch: 30, run: 72 } };
+  const [cutList] = renderSheet([octagon]).split('Lumber order');
+  expect(cutList).toContain('set 22.50°');
+});
+
 test('sets the chosen paper size', () => {
   expect(renderSheet([HIP_ROOF], { paperSize: 'a4' })).toContain('@page { size: a4;');
 });
