@@ -95,7 +95,6 @@ module.exports = defineConfig(
       '@typescript-eslint/no-deprecated': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': 'error',
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['/writeTemplatePdf$'] }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-default-export': 'error',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],

@@ -13,7 +13,8 @@ const DEVELOPMENT_SOURCE =
 
 const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
 
-function exportBundles() {
+/** Returns the path of each platform's bundle. */
+function exportBundles(extraArguments) {
   const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync(
@@ -22,38 +23,41 @@ function exportBundles() {
       expoCliPath,
       'export',
       ...platformArguments,
-      '--source-maps',
       '--output-dir',
       OUTPUT_DIRECTORY,
+      ...extraArguments,
     ],
     { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
   );
-}
-
-function findBundleProblems(platform) {
   const { fileMetadata } = readJson(join(OUTPUT_DIRECTORY, 'metadata.json'));
-  const bundlePath = join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
-  const { size } = statSync(bundlePath);
-  const { sources } = readJson(`${bundlePath}.map`);
-  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode, ${sources.length} modules`);
-
-  const problems = sources
-    .filter((source) => DEVELOPMENT_SOURCE.test(source))
-    .map((source) => `The ${platform} bundle contains ${source}.`);
-  if (!sources.includes(ENTRY_SOURCE)) {
-    problems.push(
-      `The ${platform} source map lacks ${ENTRY_SOURCE}, so its paths cannot be checked.`,
-    );
-  }
-  if (size > MAX_BUNDLE_BYTES) {
-    problems.push(`The ${platform} bundle has ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}.`);
-  }
-  return problems;
+  return PLATFORMS.map((platform) => join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle));
 }
 
-exportBundles();
+function findSourceProblems(bundlePath) {
+  const { sources } = readJson(`${bundlePath}.map`);
+  if (!sources.includes(ENTRY_SOURCE)) {
+    return [
+      `The source map of ${bundlePath} lacks ${ENTRY_SOURCE}, so its paths cannot be checked.`,
+    ];
+  }
+  return sources
+    .filter((source) => DEVELOPMENT_SOURCE.test(source))
+    .map((source) => `${bundlePath} contains ${source}.`);
+}
 
-const problems = PLATFORMS.flatMap(findBundleProblems);
+function findSizeProblems(bundlePath) {
+  const { size } = statSync(bundlePath);
+  console.log(`${bundlePath}: ${(size / 1e6).toFixed(2)} MB of bytecode`);
+  return size > MAX_BUNDLE_BYTES
+    ? [`${bundlePath} has ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}.`]
+    : [];
+}
+
+const problems = [
+  ...exportBundles(['--source-maps']).flatMap(findSourceProblems),
+  // Without source maps the bytecode keeps its debug information, so this export is the larger one.
+  ...exportBundles([]).flatMap(findSizeProblems),
+];
 if (existsSync(join(OUTPUT_DIRECTORY, 'preview.html'))) {
   problems.push(`The export copied dev/public into ${OUTPUT_DIRECTORY}.`);
 }

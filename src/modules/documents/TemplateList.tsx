@@ -18,12 +18,8 @@ import type { TiledTemplate } from '../../models/Template';
 import { calculate, listTemplates } from '../calculators';
 import { createFileName } from './createFileName';
 import { tileDrawing } from './template/tileDrawing';
+import { writeTemplatePdf } from './template/writeTemplatePdf';
 import type { DocumentTasks } from './useDocumentTask';
-
-/** Required on first use, because evaluating pdf-lib would delay the app's first screen. */
-function loadTemplateWriter(): typeof import('./template/writeTemplatePdf') {
-  return require('./template/writeTemplatePdf');
-}
 
 /** A project of several records has none: its templates are shared from each record. */
 function tileTemplates({ records }: SheetSource, paperSize: PaperSize, unitSystem: UnitSystem) {
@@ -58,11 +54,11 @@ function TemplateRow(props: { template: TiledTemplate; title: string; tasks: Doc
   const shareTask = {
     id: label,
     failureMessage: SHARE_FAILED_MESSAGE,
-    run: async () =>
+    run: () =>
       documents.shareFile({
         name: createFileName(`${title} ${label}`, 'template'),
         mimeType: 'application/pdf',
-        contents: await loadTemplateWriter().writeTemplatePdf(template, settings),
+        contents: writeTemplatePdf(template, settings),
       }),
   };
   return (

@@ -1,17 +1,6 @@
-import {
-  degrees,
-  lineTo,
-  moveTo,
-  type PDFFont,
-  type PDFPage,
-  setDashPattern,
-  setLineWidth,
-  setStrokingGrayscaleColor,
-  stroke,
-} from '@cantoo/pdf-lib';
-
 import { POINTS_PER_INCH } from '../../../constants/paper';
 import type { Point } from '../../../models/Geometry';
+import { encodePdfText, FONT_NAME } from './serializePdf';
 
 /** Widths and dashes are in points. `gray` runs from 0, black, to 1, white. */
 const LINE_STYLES = {
@@ -21,30 +10,36 @@ const LINE_STYLES = {
   frame: { width: 0.3, gray: 0.6, dashes: [] },
 };
 
+const LINE_HEIGHT_EMS = 1.4;
+
 interface TextOptions {
   /** In points. */
   size?: number;
-  isCentered?: boolean;
   /** The text reads upward. */
   isVertical?: boolean;
 }
 
-/** A PDF page that is drawn on in inches, from its lower left corner. */
+/** A hundredth of a point is far finer than a printer, and keeps the file small. */
+export function toPoints(inches: number): number {
+  return Math.round(inches * POINTS_PER_INCH * 100) / 100;
+}
+
+function formatPoint({ x, y }: Point): string {
+  return `${toPoints(x)} ${toPoints(y)}`;
+}
+
+/** The drawing operators of one PDF page. Positions are in inches from its lower left corner. */
 export class TemplatePage {
-  constructor(
-    private readonly page: PDFPage,
-    private readonly font: PDFFont,
-  ) {}
+  private readonly operators: string[] = [];
+
+  getContent(): string {
+    return this.operators.join('\n');
+  }
 
   drawLine(points: Point[], styleName: keyof typeof LINE_STYLES): void {
     const { width, gray, dashes } = LINE_STYLES[styleName];
-    this.page.pushOperators(
-      setLineWidth(width),
-      setStrokingGrayscaleColor(gray),
-      setDashPattern(dashes, 0),
-      ...points.map(({ x, y }, index) => (index === 0 ? moveTo : lineTo)(toPoints(x), toPoints(y))),
-      stroke(),
-    );
+    const path = points.map((point, index) => `${formatPoint(point)} ${index === 0 ? 'm' : 'l'}`);
+    this.operators.push(`${width} w`, `${gray} G [${dashes.join(' ')}] 0 d`, path.join('\n'), 'S');
   }
 
   drawFrame({ x, y }: Point, width: number, height: number): void {
@@ -58,19 +53,13 @@ export class TemplatePage {
     this.drawLine(corners, 'frame');
   }
 
-  drawText(text: string, at: Point, { size = 9, isCentered, isVertical }: TextOptions = {}): void {
-    const offset = isCentered ? this.font.widthOfTextAtSize(text, size) / 2 : 0;
-    this.page.drawText(text, {
-      x: toPoints(at.x) - (isVertical ? 0 : offset),
-      y: toPoints(at.y) - (isVertical ? offset : 0),
-      rotate: degrees(isVertical ? 90 : 0),
-      size,
-      lineHeight: 1.4 * size,
-    });
+  drawText(text: string, start: Point, { size = 9, isVertical }: TextOptions = {}): void {
+    const rotation = isVertical ? '0 1 -1 0' : '1 0 0 1';
+    this.operators.push(
+      `BT ${FONT_NAME} ${size.toFixed(1)} Tf ${(LINE_HEIGHT_EMS * size).toFixed(1)} TL`,
+      `${rotation} ${formatPoint(start)} Tm`,
+      ...text.split('\n').map((line) => `${encodePdfText(line)} Tj T*`),
+      'ET',
+    );
   }
-}
-
-/** A hundredth of a point is far finer than a printer, and keeps the file small. */
-function toPoints(inches: number): number {
-  return Math.round(inches * POINTS_PER_INCH * 100) / 100;
 }

@@ -55,8 +55,8 @@ function drawMap(page: TemplatePage, layout: TemplateLayout, drawing: Drawing): 
     page.drawLine(outline.map(toPage), role === 'guide' ? 'guide' : 'curve');
   }
   const zero = toPage({ x: 0, y: 0 });
-  page.drawText('•', { x: zero.x, y: zero.y - 0.07 }, { size: 14, isCentered: true });
-  page.drawText('zero', { x: zero.x, y: zero.y - 0.18 }, { isCentered: true });
+  page.drawText('•', { x: zero.x - 0.035, y: zero.y - 0.07 }, { size: 14 });
+  page.drawText('zero', { x: zero.x - 0.12, y: zero.y - 0.18 });
 }
 
 /** The first page: what the template is, how to print it, and where each page goes. */

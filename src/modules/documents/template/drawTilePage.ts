@@ -40,10 +40,10 @@ function drawAlignmentMarks(page: TemplatePage, { tileSize }: TemplateLayout): v
 function drawNeighborLabels(page: TemplatePage, layout: TemplateLayout, tile: Tile): void {
   const { width, height } = layout.tileSize;
   const edges = [
-    { column: tile.column, row: tile.row - 1, x: width / 4, y: height + 0.06 },
-    { column: tile.column, row: tile.row + 1, x: width / 4, y: -0.14 },
-    { column: tile.column - 1, row: tile.row, x: -0.06, y: height / 4 },
-    { column: tile.column + 1, row: tile.row, x: width + 0.14, y: height / 4 },
+    { column: tile.column, row: tile.row - 1, x: width / 5, y: height + 0.06 },
+    { column: tile.column, row: tile.row + 1, x: width / 5, y: -0.14 },
+    { column: tile.column - 1, row: tile.row, x: -0.06, y: height / 5 },
+    { column: tile.column + 1, row: tile.row, x: width + 0.14, y: height / 5 },
   ];
   for (const edge of edges) {
     const neighbor = layout.tiles.find(
@@ -53,7 +53,7 @@ function drawNeighborLabels(page: TemplatePage, layout: TemplateLayout, tile: Ti
     page.drawText(
       `Joins page ${getPageNumber(layout, neighbor)}`,
       { x: FRAME_ORIGIN.x + edge.x, y: FRAME_ORIGIN.y + edge.y },
-      { size: 8, isCentered: true, isVertical: edge.row === tile.row },
+      { size: 8, isVertical: edge.row === tile.row },
     );
   }
 }

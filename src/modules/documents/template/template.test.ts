@@ -17,18 +17,14 @@ const ellipse = calculateValid({
 
 async function printTemplate(calculation, template, paperSize = 'letter') {
   const layout = tileDrawing(template.drawing, paperSize);
-  const bytes = await writeTemplatePdf({ ...template, calculation, layout }, DEFAULT_SETTINGS);
-  return { layout, pages: (await PDFDocument.load(bytes)).getPages() };
+  const file = writeTemplatePdf({ ...template, calculation, layout }, DEFAULT_SETTINGS);
+  const pdf = await PDFDocument.load(Buffer.from(file), { throwOnInvalidObject: true });
+  return { layout, file, pages: pdf.getPages() };
 }
 
 /** The page's stroked paths as a printer reads them, in inches. */
 function readPaths(page) {
-  const streams = page.node.Contents().asArray();
-  const content = streams
-    .map((reference) =>
-      Buffer.from(decodePDFRawStream(page.doc.context.lookup(reference)).decode()),
-    )
-    .join('\n');
+  const content = Buffer.from(decodePDFRawStream(page.node.Contents()).decode()).toString();
   return [...content.matchAll(/([\d.]+) w\n[^S]*S/g)].map(([path, width]) => ({
     width: Number(width),
     points: [...path.matchAll(/(\S+) (\S+) [ml]\n/g)].map(([, x, y]) => ({ x: x / 72, y: y / 72 })),
@@ -66,6 +62,24 @@ test('prints a check ruler that is 6" long', async () => {
   const { pages } = await printTemplate(ellipse, listTemplates(ellipse)[0]);
   const [start, end] = readPaths(pages[1])[0].points;
   expect(end.x - start.x).toBeCloseTo(6, 3);
+});
+
+test('makes its pages the size of the paper', async () => {
+  const { pages } = await printTemplate(ellipse, listTemplates(ellipse)[0]);
+  expect(Object.values(pages[1].getSize()).sort()).toEqual([612, 792]);
+});
+
+test('gives the byte offset of each object in the cross-reference table', async () => {
+  const { file } = await printTemplate(ellipse, listTemplates(ellipse)[0]);
+  const bytes = Buffer.from(file);
+  const tableOffset = Number(/startxref\n(\d+)/.exec(file)[1]);
+  const entries = [...bytes.toString('latin1', tableOffset).matchAll(/(\d{10}) 00000 n /g)];
+  const objectNumbers = entries.map(([, offset]) =>
+    parseInt(bytes.toString('latin1', Number(offset), Number(offset) + 8)),
+  );
+  expect(objectNumbers).toEqual(
+    [...file.matchAll(/^(\d+) 0 obj$/gm)].map(([, text]) => Number(text)),
+  );
 });
 
 test('keeps the whole length of a line when it is divided into tiles', () => {

@@ -1,14 +1,13 @@
-import { PDFDocument, PrintScaling, StandardFonts } from '@cantoo/pdf-lib';
-
-import { POINTS_PER_INCH, TEMPLATE_MARGINS } from '../../../constants/paper';
+import { TEMPLATE_MARGINS } from '../../../constants/paper';
 import type { Calculation } from '../../../models/Calculation';
 import type { DisplaySettings } from '../../../models/Settings';
 import type { TiledTemplate } from '../../../models/Template';
 import { describeInputs, getVariant } from '../../calculators';
 import { drawCheckRuler } from './drawCheckRuler';
 import { drawMapPage } from './drawMapPage';
-import { drawTilePage, getPageNumber } from './drawTilePage';
-import { TemplatePage } from './TemplatePage';
+import { drawTilePage } from './drawTilePage';
+import { serializePdf } from './serializePdf';
+import { TemplatePage, toPoints } from './TemplatePage';
 
 const INPUTS_PER_LINE = 4;
 
@@ -20,32 +19,27 @@ function listInputLines(calculation: Calculation, settings: DisplaySettings): st
 }
 
 /** Written directly as PDF, because HTML printed by the system is never exactly to scale. */
-export async function writeTemplatePdf(
+export function writeTemplatePdf(
   { calculation, label, drawing, layout }: TiledTemplate,
   settings: DisplaySettings,
-): Promise<Uint8Array> {
+): string {
   const title = `${getVariant(calculation.request).calculator.name}: ${label}`;
-  const pdf = await PDFDocument.create({ updateMetadata: false });
-  pdf.setTitle(title);
-  pdf.setCreator('Kingpost');
-  pdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
-  const font = await pdf.embedFont(StandardFonts.Helvetica);
+  const pages: TemplatePage[] = [];
 
-  function addPage(pageNumber: number, caption: string): TemplatePage {
-    const { width, height } = layout.pageSize;
-    const pdfPage = pdf.addPage([width * POINTS_PER_INCH, height * POINTS_PER_INCH]);
-    pdfPage.setFont(font);
-    const page = new TemplatePage(pdfPage, font);
+  function addPage(caption: string): TemplatePage {
+    const page = new TemplatePage();
+    pages.push(page);
     const x = TEMPLATE_MARGINS.side;
-    page.drawText(`Page ${pageNumber} of ${layout.pageCount} · ${caption}`, { x, y: 0.8 });
+    page.drawText(`Page ${pages.length} of ${layout.pageCount} · ${caption}`, { x, y: 0.8 });
     drawCheckRuler(page, { x, y: 0.5 }, settings.unitSystem);
     return page;
   }
 
   const inputLines = listInputLines(calculation, settings);
-  drawMapPage(addPage(1, 'Map, not to scale'), layout, { title, inputLines, drawing });
-  for (const tile of layout.tiles) {
-    drawTilePage(addPage(getPageNumber(layout, tile), title), layout, tile, settings);
-  }
-  return pdf.save();
+  drawMapPage(addPage('Map, not to scale'), layout, { title, inputLines, drawing });
+  for (const tile of layout.tiles) drawTilePage(addPage(title), layout, tile, settings);
+  return serializePdf(
+    pages.map((page) => page.getContent()),
+    { width: toPoints(layout.pageSize.width), height: toPoints(layout.pageSize.height) },
+  );
 }
