@@ -44,3 +44,14 @@ export interface GivenRafterLumber {
 }
 
 export type RafterLumber = Required<GivenRafterLumber>;
+
+/** The lumber of a roof that has hips or valleys and a ridge or ledger, before depths are chosen. */
+export interface GivenRoofLumber extends GivenRafterLumber {
+  rafterSpacing: number;
+  hipThickness: number;
+  hipDepth?: number;
+  ridgeThickness: number;
+  ridgeDepth?: number;
+}
+
+export type RoofLumber = Required<GivenRoofLumber>;

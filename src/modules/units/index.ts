@@ -13,3 +13,4 @@ export { parseAngle, parsePitch } from './parseAngle';
 export { parseLength } from './parseLength';
 export { parseNumber } from './parseNumber';
 export { toSpokenText } from './toSpokenText';
+export { getUnitFamily } from './unitFamily';

@@ -3,13 +3,14 @@ import { z } from 'zod';
 import type { Quantities } from '../../../models/Calculation';
 import type { SettingsStore } from '../../../models/Services';
 import type { UnitSystem } from '../../../models/Settings';
+import { getUnitFamily } from '../../units';
 import { listFields, type FormState } from './formState';
 
 const rememberedInputsSchema = z.record(z.string(), z.number());
 
 /** A 2×6 at 16" means nothing on a metric job, so each kind of unit has its own sizes. */
 export function getStorageKey(unitSystem: UnitSystem): string {
-  return `rememberedInputs.${unitSystem === 'metric' ? 'metric' : 'imperial'}`;
+  return `rememberedInputs.${getUnitFamily(unitSystem)}`;
 }
 
 export async function readRememberedInputs(

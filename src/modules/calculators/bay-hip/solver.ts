@@ -1,6 +1,6 @@
 import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { InputError } from '../../../models/Calculation';
-import type { GivenRafterLumber } from '../../../models/Frame';
+import type { GivenRoofLumber } from '../../../models/Frame';
 import type { UnitSystem } from '../../../models/Settings';
 import {
   calculateBayDepths,
@@ -15,17 +15,12 @@ import { getHouseWallAngles } from '../bay/houseWallAngles';
 import { getCommonRafterValues } from '../roof/commonRafterValues';
 import { getEqualHipValues } from '../roof/equalHipValues';
 
-export interface BayHipGiven extends GivenRafterLumber {
+export interface BayHipGiven extends GivenRoofLumber {
   pitch: number;
   frontWidth: number;
   projection: number;
   wallAngle: number;
   overhang: number;
-  rafterSpacing: number;
-  hipThickness: number;
-  hipDepth?: number;
-  ridgeThickness: number;
-  ridgeDepth?: number;
 }
 
 export type BayHipInputs = ReturnType<typeof resolveInputs>;

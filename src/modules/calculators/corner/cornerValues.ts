@@ -12,7 +12,7 @@ export function getSideAngles({ pitch, ...angles }: RoofSide) {
   };
 }
 
-export function isLeaningPastSquare(side: RoofSide): boolean {
+function isLeaningPastSquare(side: RoofSide): boolean {
   return side.planAngle > 90 + ANGLE_TOLERANCE;
 }
 

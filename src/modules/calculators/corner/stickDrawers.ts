@@ -64,7 +64,7 @@ export function createSawBevelDrawer(faceName: string): StickDrawer {
   return ({ key, value }) => drawSawBevel({ key, bevel: value, faceName });
 }
 
-export function createBackingDrawer(member: string): StickDrawer {
+function createBackingDrawer(member: string): StickDrawer {
   return ({ key, value, sideName, getOppositeValue }) =>
     drawBacking({
       key,

@@ -1,6 +1,6 @@
 import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { InputError } from '../../../models/Calculation';
-import type { GivenRafterLumber } from '../../../models/Frame';
+import type { GivenRoofLumber } from '../../../models/Frame';
 import type { UnitSystem } from '../../../models/Settings';
 import { calculateSupportDepth, resolveSeat, selectStockDepth, validateSeat } from '../../framing';
 import { sinDegrees, solveHipCorner, tanDegrees } from '../../geometry';
@@ -10,7 +10,7 @@ import { resolveRun } from '../roof/commonRafterValues';
 export type JackSupport = 'valley' | 'sleeper';
 
 /** The support's size is `hipThickness` by `hipDepth`. A sleeper's depth is its width. */
-export interface DormerGiven extends GivenRafterLumber {
+export interface DormerGiven extends GivenRoofLumber {
   mainPitch: number;
   dormerPitch: number;
   dormerWidth: number;
@@ -19,11 +19,6 @@ export interface DormerGiven extends GivenRafterLumber {
   setback: number;
   wallHeight: number;
   overhang: number;
-  rafterSpacing: number;
-  hipThickness: number;
-  hipDepth?: number;
-  ridgeThickness: number;
-  ridgeDepth?: number;
 }
 
 export type DormerInputs = ReturnType<typeof resolveInputs>;

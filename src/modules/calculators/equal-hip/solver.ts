@@ -1,30 +1,19 @@
 import { METRIC_SHEET_WIDTH, SHEET_WIDTH } from '../../../constants/framing';
 import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { InputError } from '../../../models/Calculation';
-import type { GivenRafterLumber } from '../../../models/Frame';
+import type { GivenRoofLumber } from '../../../models/Frame';
 import type { UnitSystem } from '../../../models/Settings';
 import { frameHipRoof, resolveHipRoofDepths, resolveSeat, validateSeat } from '../../framing';
-import {
-  calculateJackDifference,
-  cosDegrees,
-  placeHipStock,
-  solveHipCorner,
-  tanDegrees,
-} from '../../geometry';
-import { getSideAngles } from '../corner/cornerValues';
+import { cosDegrees, solveHipCorner, tanDegrees } from '../../geometry';
 import { getCommonRafterValues, resolveRun } from '../roof/commonRafterValues';
+import { getEqualHipValues } from '../roof/equalHipValues';
 
-export interface EqualHipGiven extends GivenRafterLumber {
+export interface EqualHipGiven extends GivenRoofLumber {
   pitch: number;
   run?: number;
   span?: number;
   buildingLength?: number;
   overhang: number;
-  rafterSpacing: number;
-  hipThickness: number;
-  hipDepth?: number;
-  ridgeThickness: number;
-  ridgeDepth?: number;
 }
 
 export type EqualHipInputs = ReturnType<typeof resolveInputs>;
@@ -57,37 +46,25 @@ export function toHipRoofDesign(inputs: EqualHipInputs) {
 }
 
 export function solve(inputs: EqualHipInputs, unitSystem: UnitSystem) {
-  const { pitch, run, span, buildingLength, overhang, heightAbovePlate } = inputs;
-  const corner = solveHipCorner(pitch, pitch, 90);
-  const { hipPlumbAngle, hipLevelAngle, main: side } = corner;
-  const { hipDrop } = placeHipStock(corner, inputs.hipThickness);
-  const hipPlanLength = run * Math.SQRT2;
-  const hipLength = hipPlanLength / cosDegrees(hipPlumbAngle);
+  const { pitch, span, buildingLength, overhang } = inputs;
+  const hipValues = getEqualHipValues(inputs, solveHipCorner(pitch, pitch, 90));
   const roof = frameHipRoof(toHipRoofDesign(inputs), {
-    hipLength,
+    hipLength: hipValues.hipLength,
     jackNaming: JACK_NAMING,
     unitSystem,
   });
   return {
     ...roof,
     values: {
-      ...getSideAngles(side),
+      ...hipValues,
       ...getCommonRafterValues(inputs, roof.cutLengths.common),
-      hipPlumbAngle,
-      hipLevelAngle,
-      hipPlanLength,
-      hipLength,
       hipCutLength: roof.cutLengths.hip,
-      hipTailLength: (overhang * Math.SQRT2) / cosDegrees(hipPlumbAngle),
-      hipDrop,
-      hipHeightAbovePlate: heightAbovePlate > hipDrop ? heightAbovePlate - hipDrop : undefined,
-      jackDifference: calculateJackDifference(side, inputs.rafterSpacing),
       ridgeLength: roof.cutLengths.ridge,
       roofArea:
         buildingLength &&
         ((buildingLength + 2 * overhang) * (span + 2 * overhang)) / cosDegrees(pitch),
-      sheathingOffset: SHEET_WIDTH / tanDegrees(side.sheathingAngle),
-      metricSheathingOffset: METRIC_SHEET_WIDTH / tanDegrees(side.sheathingAngle),
+      sheathingOffset: SHEET_WIDTH / tanDegrees(hipValues.sheathingAngle),
+      metricSheathingOffset: METRIC_SHEET_WIDTH / tanDegrees(hipValues.sheathingAngle),
     },
   };
 }

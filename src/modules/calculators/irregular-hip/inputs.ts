@@ -1,23 +1,18 @@
 import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { InputError } from '../../../models/Calculation';
-import type { GivenRafterLumber } from '../../../models/Frame';
+import type { GivenRoofLumber } from '../../../models/Frame';
 import type { UnitSystem } from '../../../models/Settings';
 import { resolveHipRoofDepths, resolveSharedSeat, validateSeat } from '../../framing';
 import { tanDegrees } from '../../geometry';
 import { resolveRun } from '../roof/commonRafterValues';
 
-export interface IrregularHipGiven extends GivenRafterLumber {
+export interface IrregularHipGiven extends GivenRoofLumber {
   mainPitch: number;
   adjacentPitch: number;
   mainRun?: number;
   span?: number;
   buildingLength?: number;
   overhang: number;
-  rafterSpacing: number;
-  hipThickness: number;
-  hipDepth?: number;
-  ridgeThickness: number;
-  ridgeDepth?: number;
 }
 
 export type IrregularHipInputs = ReturnType<typeof resolveInputs>;

@@ -3,7 +3,7 @@ import type { StickPattern } from '../../../models/LumberOrder';
 import type { CutListEntry } from '../../../models/Member';
 import type { DisplaySettings } from '../../../models/Settings';
 import { buildLumberOrder } from '../../framing';
-import { formatLumberSize, formatStockLength } from '../../units';
+import { formatLumberSize, formatStockLength, getUnitFamily } from '../../units';
 
 export interface OrderRow {
   size: string;
@@ -27,7 +27,7 @@ export function describeLumberOrder(
   cutList: CutListEntry[],
   settings: DisplaySettings,
 ): OrderRow[] {
-  const { longest } = STICK_LIMITS[settings.unitSystem === 'metric' ? 'metric' : 'imperial'];
+  const { longest } = STICK_LIMITS[getUnitFamily(settings.unitSystem)];
   const warning = `Over ${formatStockLength(longest, settings)}: special-order it, or splice it over a support.`;
   return buildLumberOrder(cutList, settings.unitSystem).map((line) => ({
     size: formatLumberSize(line.thickness, line.depth, settings),

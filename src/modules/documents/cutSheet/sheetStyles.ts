@@ -27,7 +27,8 @@ export function renderSheetStyles(paperSize: PaperSize): Html {
       .notice { padding: 4pt 8pt; border: 0.75pt solid #000; }
       .pieces td:not(:last-child) { white-space: nowrap; }
       .results { break-inside: avoid; page-break-inside: avoid; }
-      .results td { padding-top: 2pt; padding-bottom: 2pt; }
+      .results td { padding-top: 1.5pt; padding-bottom: 1.5pt; line-height: 1.2; }
+      .results b { font-size: 10pt; }
       .results td:first-child { width: 44%; }
       .results td:last-child { width: 16%; }
       .mark { display: inline-block; margin-right: 6pt; font-size: 8pt; }

@@ -1,6 +1,7 @@
 import { MILLIMETERS_PER_INCH } from '../../../constants/units';
 import type { Point } from '../../../models/Geometry';
 import type { UnitSystem } from '../../../models/Settings';
+import { getUnitFamily } from '../../units';
 import type { TemplatePage } from './TemplatePage';
 
 const RULERS = {
@@ -15,7 +16,7 @@ const RULERS = {
 
 /** Lets the user confirm with a tape that the printer did not scale the page. */
 export function drawCheckRuler(page: TemplatePage, start: Point, unitSystem: UnitSystem): void {
-  const ruler = unitSystem === 'metric' ? RULERS.metric : RULERS.imperial;
+  const ruler = RULERS[getUnitFamily(unitSystem)];
   const end = { x: start.x + ruler.unitLength * ruler.unitCount, y: start.y };
   page.drawLine([start, end], 'mark');
   for (let tick = 0; tick <= ruler.unitCount * ruler.ticksPerUnit; tick++) {

@@ -1,19 +1,14 @@
-import type { RafterLumber } from '../../../models/Frame';
+import type { RoofLumber } from '../../../models/Frame';
 import type { Stock } from '../../../models/Member';
 import { createPlumbPlane, tanDegrees } from '../../geometry';
 import { createRoofPlane, placePlates } from '../core';
 
-export interface BayRoofDesign extends RafterLumber {
+export interface BayRoofDesign extends RoofLumber {
   pitch: number;
   frontWidth: number;
   projection: number;
   wallAngle: number;
   overhang: number;
-  rafterSpacing: number;
-  hipThickness: number;
-  hipDepth: number;
-  ridgeThickness: number;
-  ridgeDepth: number;
 }
 
 export type BayPlanes = ReturnType<typeof createBayPlanes>;

@@ -10,6 +10,7 @@ import type {
 } from '../../../models/Member';
 import type { UnitSystem } from '../../../models/Settings';
 import { asinDegrees, atan2Degrees, dotProduct } from '../../geometry';
+import { getUnitFamily } from '../../units';
 import {
   type Facet,
   findLongPoint,
@@ -25,7 +26,7 @@ type Pieces = [Member, ...Member[]];
 
 /** The shortest length sold that holds `length`. */
 export function selectStockLength(length: number, unitSystem: UnitSystem): number {
-  const { shortest, step } = STOCK_LENGTHS[unitSystem === 'metric' ? 'metric' : 'imperial'];
+  const { shortest, step } = STOCK_LENGTHS[getUnitFamily(unitSystem)];
   return shortest + step * Math.max(0, Math.ceil((length - shortest - LENGTH_TOLERANCE) / step));
 }
 

@@ -3,6 +3,7 @@ import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { Notice } from '../../../models/Calculation';
 import type { UnitSystem } from '../../../models/Settings';
 import { cosDegrees } from '../../geometry';
+import { getUnitFamily } from '../../units';
 
 /** The depth of a ridge, or of a hip at `supportSlope`, that covers the plumb cut of a rafter. */
 export function calculateSupportDepth(
@@ -16,7 +17,7 @@ export function calculateSupportDepth(
 /** The smallest stock size of at least `minimum`, or the largest one if none is that deep. */
 export function selectStockDepth(minimum: number, unitSystem: UnitSystem): number {
   if (Number.isNaN(minimum)) return NaN;
-  const depths = STOCK_DEPTHS[unitSystem === 'metric' ? 'metric' : 'imperial'];
+  const depths = STOCK_DEPTHS[getUnitFamily(unitSystem)];
   return depths.find((depth) => depth >= minimum - LENGTH_TOLERANCE) ?? Math.max(...depths);
 }
 

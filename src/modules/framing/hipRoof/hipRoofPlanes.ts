@@ -1,10 +1,10 @@
-import type { RafterLumber, RoofPlane } from '../../../models/Frame';
+import type { RoofLumber, RoofPlane } from '../../../models/Frame';
 import type { Point } from '../../../models/Geometry';
 import { tanDegrees } from '../../geometry';
 import { createRoofPlane } from '../core';
 
 /** A hip roof over a rectangle. The main sides run along the ridge, and the adjacent sides are its ends. */
-export interface HipRoofDesign extends RafterLumber {
+export interface HipRoofDesign extends RoofLumber {
   mainPitch: number;
   adjacentPitch: number;
   mainRun: number;
@@ -12,11 +12,6 @@ export interface HipRoofDesign extends RafterLumber {
   /** Without it, only the left end is framed. */
   buildingLength?: number | undefined;
   overhang: number;
-  rafterSpacing: number;
-  hipThickness: number;
-  hipDepth: number;
-  ridgeThickness: number;
-  ridgeDepth: number;
 }
 
 /** The front left corner is the origin, and the ridge runs along x. The lower plates are at z = 0. */

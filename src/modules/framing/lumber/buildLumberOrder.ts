@@ -3,6 +3,7 @@ import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { OrderLine } from '../../../models/LumberOrder';
 import type { CutListEntry } from '../../../models/Member';
 import type { UnitSystem } from '../../../models/Settings';
+import { getUnitFamily } from '../../units';
 import { nestPieces } from './nestPieces';
 
 /** Groups by a key made of lengths, which unit conversion may leave a rounding error apart. */
@@ -21,7 +22,7 @@ function groupByLengths<Item>(items: Item[], getLengths: (item: Item) => number[
 
 /** The sticks to buy for `cutList`, by size and then by length, with short pieces nested. */
 export function buildLumberOrder(cutList: CutListEntry[], unitSystem: UnitSystem): OrderLine[] {
-  const { longest } = STICK_LIMITS[unitSystem === 'metric' ? 'metric' : 'imperial'];
+  const { longest } = STICK_LIMITS[getUnitFamily(unitSystem)];
   return groupByLengths(cutList, ({ thickness, depth }) => [thickness, depth])
     .flatMap((entries) =>
       groupByLengths(nestPieces(entries, unitSystem), ({ stockLength }) => [stockLength]).map(

@@ -4,6 +4,7 @@ import type { StickPattern } from '../../../models/LumberOrder';
 import type { CutListEntry } from '../../../models/Member';
 import type { UnitSystem } from '../../../models/Settings';
 import { cosDegrees } from '../../geometry';
+import { getUnitFamily } from '../../units';
 import { selectStockLength } from '../core';
 
 /** A mark that still needs `remainingCount` pieces. */
@@ -70,7 +71,7 @@ function getYield({ usedLength, stockLength }: Stick): number {
 
 /** Tries each stock length that holds `first`, and keeps the one that wastes the least. */
 function chooseStick(first: Demand, shortestFirst: Demand[], unitSystem: UnitSystem): Stick {
-  const { longestNested } = STICK_LIMITS[unitSystem === 'metric' ? 'metric' : 'imperial'];
+  const { longestNested } = STICK_LIMITS[getUnitFamily(unitSystem)];
   const getNextLength = (stockLength: number) => selectStockLength(stockLength + 1, unitSystem);
   let best = fillStick(first, first.entry.stockLength, shortestFirst);
   for (
