@@ -28,14 +28,14 @@ function listRecordNames(page: Page): Promise<string[]> {
   });
 }
 
-test('acceptance 1: a fresh install has no projects', async ({ page, openApp }) => {
+test('acceptance check 1: a fresh install has no projects', async ({ page, openApp }) => {
   await openApp();
   await openTab(page, 'Projects');
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
   expect(await listRecordNames(page)).toEqual([]);
 });
 
-test('acceptance 5: a saved record reopens after a reload', async ({ page, openApp }) => {
+test('acceptance check 5: a saved record reopens after a reload', async ({ page, openApp }) => {
   await openApp();
   await saveMainRoof(page);
 
@@ -49,7 +49,7 @@ test('acceptance 5: a saved record reopens after a reload', async ({ page, openA
   await expect(getField(page, 'Run')).toHaveValue(`12' 0"`);
 });
 
-test('acceptance 6: a saved record reopens in millimeters', async ({ page, openApp }) => {
+test('acceptance check 6: a saved record reopens in millimeters', async ({ page, openApp }) => {
   await openApp();
   await saveMainRoof(page);
 
@@ -64,7 +64,7 @@ test('acceptance 6: a saved record reopens in millimeters', async ({ page, openA
   await expect(getField(page, 'Run')).toHaveValue('3658 mm');
 });
 
-test('acceptance 7: undo restores a project and both records', async ({ page, openApp }) => {
+test('acceptance check 7: undo restores a project and both records', async ({ page, openApp }) => {
   await openApp({ data: 'sample' });
   await deleteGarage(page);
   await press(page, 'Undo');
@@ -76,7 +76,7 @@ test('acceptance 7: undo restores a project and both records', async ({ page, op
   await expect(page.getByText('Kitchen bay')).toBeVisible();
 });
 
-test('acceptance 7: without undo, the project is gone', async ({ page, openApp }) => {
+test('acceptance check 7: without undo, the project is gone', async ({ page, openApp }) => {
   await openApp({ data: 'sample' });
   await deleteGarage(page);
   await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden({ timeout: 10_000 });

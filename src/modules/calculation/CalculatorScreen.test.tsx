@@ -22,8 +22,8 @@ function getCalculateKey() {
   return screen.getByRole('button', { name: 'Calculate' });
 }
 
-describe('acceptance checks', () => {
-  test(`2: a 6/12 hip roof with a 12' run gives its lengths and plumb angle`, async () => {
+describe('the calculator screen', () => {
+  test(`acceptance check 2: a 6/12 hip roof with a 12' run gives its lengths and plumb angle`, async () => {
     await openCalculator(HIP_ROOF);
     pressKeys('6');
     await press('Next');
@@ -37,7 +37,7 @@ describe('acceptance checks', () => {
     expect(screen.getByRole('button', { name: /^Common plumb cut,/ })).toHaveTextContent(/26\.57°/);
   });
 
-  test('3: a polygon refuses 17 sides', async () => {
+  test('acceptance check 3: a polygon refuses 17 sides', async () => {
     await openCalculator('Polygon roof');
     fillFields({ ...SIX_BY_TWELVE_FEET, Sides: '17' });
 
@@ -45,12 +45,12 @@ describe('acceptance checks', () => {
     expect(getCalculateKey()).toBeDisabled();
   });
 
-  test('4: an octagon has a top miter of 22.5°', async () => {
+  test('acceptance check 4: an octagon has a top miter of 22.5°', async () => {
     await calculate('Octagon roof', SIX_BY_TWELVE_FEET);
     expect(screen.getByRole('button', { name: /^Top miter,/ })).toHaveTextContent(/22\.50°/);
   });
 
-  test('9: Help while offline shows the no-connection toast', async () => {
+  test('acceptance check 9: Help while offline shows the no-connection toast', async () => {
     const { linkOpener } = await openCalculator(HIP_ROOF, { links: 'offline' });
     await press('Help');
 
@@ -58,21 +58,21 @@ describe('acceptance checks', () => {
     expect(linkOpener.openedUrls).toEqual([]);
   });
 
-  test('10: at blade speed 0 the results appear at once', async () => {
+  test('acceptance check 10: at blade speed 0 the results appear at once', async () => {
     await calculate(HIP_ROOF, SIX_BY_TWELVE_FEET, { settings: { bladeSpeed: 0 } });
 
     expect(screen.queryByRole('progressbar', { name: 'Calculating' })).toBeNull();
     expect(screen.getByText(`13' 5"`)).toBeOnTheScreen();
   });
 
-  test('11: a dormer above the main ridge is refused, with no results', async () => {
+  test('acceptance check 11: a dormer above the main ridge is refused, with no results', async () => {
     await calculate('Cut-in dormer', TALL_DORMER);
 
     expect(screen.getByText(/^Dormer ridge exceeds main ridge\./)).toBeOnTheScreen();
     expect(screen.queryByRole('tab', { name: 'Results' })).toBeNull();
   });
 
-  test(`12: a Gothic vault with a 10' span asks for a radius of at least 5'`, async () => {
+  test(`acceptance check 12: a Gothic vault with a 10' span asks for a radius of at least 5'`, async () => {
     await openCalculator('Groin vault');
     await press('Gothic', 'radio');
     fillFields({ Span: `10'`, 'Arc radius': `4'` });

@@ -20,7 +20,7 @@ async function deleteGarage() {
   return app;
 }
 
-test('acceptance 7: undo within 5 seconds restores the project and both records', async () => {
+test('acceptance check 7: undo within 5 seconds restores the project and both records', async () => {
   const { repo } = await deleteGarage();
   await advanceTime(4500);
   await press('Undo');
@@ -29,7 +29,7 @@ test('acceptance 7: undo within 5 seconds restores the project and both records'
   expect((await repo.exportBackup()).records).toHaveLength(2);
 });
 
-test('acceptance 7: without undo, the project and both records are gone', async () => {
+test('acceptance check 7: without undo, the project and both records are gone', async () => {
   const { database } = await deleteGarage();
   await advanceTime(5000);
   expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();

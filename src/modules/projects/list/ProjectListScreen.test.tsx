@@ -7,7 +7,7 @@ import { openTab, press, renderApp } from '../../../../dev/testing/renderApp';
 
 const EMPTY_MESSAGE = 'No projects yet — save a calculation to start one.';
 
-test('acceptance 1: a fresh install shows the empty message and has no records', async () => {
+test('acceptance check 1: a fresh install shows the empty message and has no records', async () => {
   const { repo } = await renderApp();
   await openTab('Projects');
   expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();

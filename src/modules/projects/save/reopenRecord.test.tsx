@@ -43,7 +43,7 @@ async function editRunAndSave() {
   return app;
 }
 
-test('acceptance 5: a saved record reopens with the same inputs and results', async () => {
+test('acceptance check 5: a saved record reopens with the same inputs and results', async () => {
   await saveAndRestart();
   await reopenMainRoof();
   expect(await findCommonRafter()).toHaveTextContent(/13' 5"/);
@@ -52,7 +52,7 @@ test('acceptance 5: a saved record reopens with the same inputs and results', as
   expect(screen.getByLabelText('Run')).toHaveDisplayValue(`12' 0"`);
 });
 
-test('acceptance 6: a record reopened in metric shows the same lengths in millimeters', async () => {
+test('acceptance check 6: a record reopened in metric shows the same lengths in millimeters', async () => {
   await saveAndRestart();
   await switchToMetric();
   await reopenMainRoof();
