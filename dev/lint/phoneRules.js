@@ -66,6 +66,10 @@ const PHONE_SYNTAX = [
     message: 'Without disableKeyboardShortcuts, an iPad shows its shortcuts bar over the keypad.',
   },
   {
+    selector: 'JSXOpeningElement[name.name="ActivityIndicator"] > JSXAttribute[name.name=/^aria-/]',
+    message: 'ActivityIndicator reads aria props only on the web: put them on a View around it.',
+  },
+  {
     selector: 'Property[key.name="presentation"][value.value=/modal|sheet/i]',
     message: 'A modal screen covers sheets and toasts.',
   },

@@ -7,9 +7,9 @@ import { AppText } from './AppText';
 export function LoadingState({ label }: { label: string }) {
   const { colors } = useTheme();
   return (
-    <View style={styles.state}>
-      <ActivityIndicator size="large" color={colors.accent} aria-label={label} />
-      <AppText variant="secondary" color="textMuted" align="center" aria-hidden>
+    <View accessible role="progressbar" aria-label={label} style={styles.state}>
+      <ActivityIndicator size="large" color={colors.accent} />
+      <AppText variant="secondary" color="textMuted" align="center">
         {label}
       </AppText>
     </View>
