@@ -12,6 +12,7 @@ import { CONTROL_HEIGHT, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../constants
 import { createStylesHook } from '../hooks/createStylesHook';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { ToastOptions } from '../hooks/useToast';
+import { toSpokenText } from '../modules/units';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -30,7 +31,7 @@ export function Toast({
   onDismiss,
 }: ToastProps) {
   const styles = useStyles();
-  useAnnouncement(message);
+  useAnnouncement(toSpokenText(message));
 
   useEffect(() => {
     const timeout = setTimeout(() => onDismiss(id), durationMs);

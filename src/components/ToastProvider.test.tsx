@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { press, renderApp } from '../../dev/testing/renderApp';
 import { type ToastOptions, useToast } from '../hooks/useToast';
@@ -21,6 +22,16 @@ test('shows a toast for its duration', async () => {
 
   act(() => jest.advanceTimersByTime(1));
   expect(screen.queryByText('Copied')).not.toBeOnTheScreen();
+});
+
+test('announces a length in a toast as words', async () => {
+  await renderApp({ children: <ToastButton message={`Copied 13' 5"`} /> });
+
+  await press('Show');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Copied 13 feet 5 inches',
+  );
 });
 
 test('shows a repeated message once', async () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { type ColorName, RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import type { SawCut } from '../../calculators';
 import { toSpokenText } from '../../units';
@@ -21,6 +21,15 @@ function SettingTile({ label, text }: { label: string; text: string }) {
   );
 }
 
+function SawNote({ text, color }: { text: string; color: ColorName }) {
+  const styles = useStyles();
+  return (
+    <AppText variant="caption" color={color} aria-label={toSpokenText(text)} style={styles.note}>
+      {text}
+    </AppText>
+  );
+}
+
 export function SawSettings({ cuts }: { cuts: SawCut[] }) {
   const styles = useStyles();
   return cuts.map(({ name, miter, bevel, sideCut, bevelNote }) => (
@@ -31,15 +40,12 @@ export function SawSettings({ cuts }: { cuts: SawCut[] }) {
         <SettingTile label="Blade bevel" text={bevel} />
       </View>
       {sideCut && (
-        <AppText variant="caption" color="textMuted" style={styles.note}>
-          {`Side cut ${sideCut.text} from the length, on the top edge (${sideCut.squarePair}).`}
-        </AppText>
+        <SawNote
+          color="textMuted"
+          text={`Side cut ${sideCut.text} from the length, on the top edge (${sideCut.squarePair}).`}
+        />
       )}
-      {bevelNote !== undefined && (
-        <AppText variant="caption" color="accentText" style={styles.note}>
-          {bevelNote}
-        </AppText>
-      )}
+      {bevelNote !== undefined && <SawNote color="accentText" text={bevelNote} />}
     </Fragment>
   ));
 }

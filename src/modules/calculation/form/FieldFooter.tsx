@@ -38,6 +38,7 @@ export function FieldFooter({ store, fieldKey, isCompact }: FieldFooterProps) {
     <AppText
       variant={field?.message ? 'secondary' : 'caption'}
       color={error === undefined ? 'textMuted' : 'error'}
+      aria-label={toSpokenText(text)}
       style={styles.footer}
     >
       {text}

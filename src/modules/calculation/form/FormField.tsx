@@ -7,6 +7,7 @@ import { FONT_FAMILIES } from '../../../constants/typography';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useTextInputProps } from '../../../hooks/useTextInputProps';
 import { useTheme } from '../../../hooks/useTheme';
+import { toSpokenText } from '../../units';
 import { FieldChips } from './FieldChips';
 import type { FormStore } from './formStore';
 import { useFormView } from './useFormView';
@@ -83,7 +84,12 @@ export function FormField({ store, fieldKey, isCompact }: FormFieldProps) {
             ]}
           />
           {echo !== undefined && !isCompact && (
-            <AppText variant="secondary" color="textMuted" maxScale={MAX_ECHO_SCALE}>
+            <AppText
+              variant="secondary"
+              color="textMuted"
+              maxScale={MAX_ECHO_SCALE}
+              aria-label={`Equals ${toSpokenText(echo)}`}
+            >
               = {echo}
             </AppText>
           )}

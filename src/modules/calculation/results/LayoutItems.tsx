@@ -17,7 +17,7 @@ export function LayoutTitle({ title, note }: { title: string; note: string }) {
   const styles = useStyles();
   return (
     <CardRow position={{ isFirst: true, isLast: false }}>
-      <View accessible style={styles.title}>
+      <View accessible aria-label={toSpokenText(`${title}. ${note}`)} style={styles.title}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" color="textMuted">
           {note}
