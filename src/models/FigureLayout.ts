@@ -14,6 +14,7 @@ export type PathRole =
   | 'selectedLine'
   | 'extension'
   | 'dimension'
+  | 'calloutLine'
   | 'selectedDimension'
   | 'dot'
   | 'selectedDot';

@@ -52,7 +52,15 @@ function labelView(
   const describeKey = (key: string) => describeAnnotation(definition, calculation, key, settings);
   const { shapes, annotations } = drawView(calculation, view, selectedKey);
   const labels: Record<string, string> = {};
-  const labeledAnnotations = annotations.map((annotation) => {
+  // The layout reserves space for hidden annotations, and no result row selects an input's.
+  const isInputOnly = (key: string) =>
+    key !== selectedKey &&
+    !(key in calculation.values) &&
+    definition.inputs.some((input) => input.key === key);
+  const resultAnnotations = annotations.filter(
+    ({ key, isPermanent }) => isPermanent || !isInputOnly(key),
+  );
+  const labeledAnnotations = resultAnnotations.map((annotation) => {
     const text = annotation.text ?? describeKey(annotation.key);
     // The cells of a selected station are shown and highlighted with it.
     if (annotation.key.startsWith(`${selectedKey}.`) && selectedKey && text) {

@@ -22,17 +22,28 @@ function drawInputs(request: CalculationRequest, key: string | undefined): Drawi
   return findDrawing(result, key);
 }
 
+/** A guide shows one dimension at a time, which leaves that one's name room to stand upright. */
+function hideDimensions({ shapes, annotations }: Drawing): Drawing {
+  return {
+    shapes,
+    annotations: annotations.map((annotation) =>
+      annotation.type === 'dimension' ? { ...annotation, isPermanent: false } : annotation,
+    ),
+  };
+}
+
 /** The form's drawing: the user's roof once it can be drawn, and the definition's example until then. */
 export function buildGuideFigure(request: CalculationRequest, focusedKey?: string): Figure {
   const { calculator, definition } = getVariant(request);
   const exampleRequest = { ...request, inputs: definition.exampleInputs };
   const input = definition.inputs.find(({ key }) => key === focusedKey);
   return {
-    drawing:
+    drawing: hideDimensions(
       drawInputs(request, focusedKey) ??
-      drawInputs(exampleRequest, focusedKey) ??
-      drawInputs(exampleRequest, undefined) ??
-      EMPTY_DRAWING,
+        drawInputs(exampleRequest, focusedKey) ??
+        drawInputs(exampleRequest, undefined) ??
+        EMPTY_DRAWING,
+    ),
     labels: input ? { [input.key]: input.label } : {},
     selectedKey: focusedKey,
     description: input

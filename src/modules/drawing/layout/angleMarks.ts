@@ -1,8 +1,8 @@
 import type { AngleMark } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
-import { createBox, measureLabel } from './marks';
+import { createBox, measureLabel, positionPast } from './marks';
 import type { Mark, MarkContext } from './marks';
-import { getBoxExtent, getBoxRadius, getDistance, offsetPoint } from './screenGeometry';
+import { getBoxExtent, getDistance, offsetPoint } from './screenGeometry';
 
 const MINIMUM_RADIUS = 18;
 const MAXIMUM_RADIUS = 56;
@@ -10,6 +10,7 @@ const MAXIMUM_RADIUS = 56;
 const PREFERRED_ARC_LENGTH = 22;
 const RAY_OVERSHOOT = 5;
 const LABEL_GAP = 2;
+const NARROW_RADIANS = 0.3;
 const RADIANS_PER_SEGMENT = 0.15;
 
 function getUnitVector(radians: number): Point {
@@ -37,18 +38,22 @@ export function buildAngleMark(angle: AngleMark, context: MarkContext): Mark {
   const rayEnds = [0, 1].map((end) => offsetPoint(vertex, getRay(end), radius + RAY_OVERSHOOT));
 
   const content = measureLabel(angle, context);
-  const positionPast = (point: Point, direction: Point, gap = 0) => {
-    const distance = getBoxRadius(createBox(content, point), direction) + LABEL_GAP + gap;
-    return { center: offsetPoint(point, direction, distance), rotation: 0 };
-  };
+  const position = (point: Point, direction: Point, extraGap = 0) =>
+    positionPast(content, point, direction, LABEL_GAP + extraGap);
   const anchor = offsetPoint(vertex, getRay(0.5), radius);
   const quarterTurn = (Math.sign(sweep) * Math.PI) / 2;
-  const onBisector = positionPast(anchor, getRay(0.5));
+  const onBisector = position(anchor, getRay(0.5));
+  // A wide label on a sloping bisector lies far from its arc.
+  const levelWithArc = position(anchor, { x: anchor.x < vertex.x ? -1 : 1, y: 0 }, RAY_OVERSHOOT);
   const rayNormals = [startRadians - quarterTurn, startRadians + sweep + quarterTurn];
   const besideRays = [0, content.height / 2].flatMap((gap) =>
     rayNormals.map((radians, end) =>
-      positionPast(offsetPoint(vertex, getRay(end), radius), getUnitVector(radians), gap),
+      position(offsetPoint(vertex, getRay(end), radius), getUnitVector(radians), gap),
     ),
+  );
+  // A narrow angle has room for its label only where its rays have spread.
+  const alongBisector = (Math.abs(sweep) < NARROW_RADIANS ? [3, 5] : []).map((heightCount) =>
+    position(anchor, getRay(0.5), heightCount * content.height),
   );
   return {
     paths: [
@@ -64,9 +69,11 @@ export function buildAngleMark(angle: AngleMark, context: MarkContext): Mark {
       avoidsLines: true,
       positions: [
         onBisector,
-        positionPast(anchor, getRay(0.5), content.height),
+        levelWithArc,
+        position(anchor, getRay(0.5), content.height),
+        ...alongBisector,
         ...besideRays,
-        positionPast(vertex, getUnitVector(startRadians + sweep / 2 + Math.PI)),
+        position(vertex, getUnitVector(startRadians + sweep / 2 + Math.PI)),
       ],
     },
     extent: [...arc, ...rayEnds, ...getBoxExtent(createBox(content, onBisector.center))],

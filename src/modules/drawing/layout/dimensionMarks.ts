@@ -1,12 +1,12 @@
 import type { Dimension } from '../../../models/Drawing';
-import type { Polyline } from '../../../models/FigureLayout';
+import type { Polyline, Size } from '../../../models/FigureLayout';
 import type { Point } from '../../../models/Geometry';
 import { atan2Degrees } from '../../geometry';
 import { findFreeOffset, type Lane } from './lanes';
-import { createBox, measureLabel } from './marks';
+import { LABEL_EDGE_GAP, createBox, measureLabel, positionPast } from './marks';
 import type { LabelContent, LabelPosition, LabelRequest, Mark, MarkContext } from './marks';
 import {
-  getBoxRadius,
+  getBoxExtent,
   getCenter,
   getDirection,
   offsetPoint,
@@ -17,7 +17,7 @@ const TICK_RADIUS = 3.5;
 const EXTENSION_GAP = 3;
 const LANE_GAP = 3;
 /** The least line that stays visible on each side of text in a gap. */
-const MINIMUM_STUB_LENGTH = 6;
+const MINIMUM_STUB_LENGTH = 4;
 
 const SIDE_NORMALS = {
   top: { x: 0, y: -1 },
@@ -54,10 +54,9 @@ function listTextStations(
   return middle > drawingMiddle + 1 ? [before, after] : [after, before];
 }
 
-/** Upright, beside the middle of the line, in `direction`. */
-function positionBeside(content: LabelContent, middle: Point, direction: Point): LabelPosition {
-  const distance = getBoxRadius(createBox(content, middle), direction) + TICK_RADIUS + 1;
-  return { center: offsetPoint(middle, direction, distance), rotation: 0 };
+/** Whether text that reads upward at `position` stays between the viewport's top and bottom. */
+function fitsHeight({ width }: LabelContent, { center }: LabelPosition, viewport: Size): boolean {
+  return Math.min(center.y, viewport.height - center.y) >= width / 2 + LABEL_EDGE_GAP;
 }
 
 function buildTick(point: Point, axis: Point): Polyline {
@@ -105,18 +104,20 @@ export function buildDimensionMark(
   const rotation = atan2Degrees(axis.y, axis.x);
   const onLine = { center: getLinePoint(station), rotation };
   const alongLine = otherStations.map((distance) => ({ center: getLinePoint(distance), rotation }));
-  const outside = positionBeside(content, middle, normal);
-  const inside = positionBeside(content, middle, { x: -normal.x, y: -normal.y });
+  const outside = positionPast(content, middle, normal, TICK_RADIUS + 1);
   // Text that misses the gap of a vertical line reads better upright, if no lane is further out.
   const prefersUpright =
     normal.y === 0 && !dimension.isPermanent && (station < start || station > end);
   const label: LabelRequest = {
     content,
     anchor: middle,
-    positions: prefersUpright
-      ? [outside, onLine, ...alongLine, inside]
-      : [onLine, ...alongLine, outside, inside],
+    positions: prefersUpright ? [outside, onLine, ...alongLine] : [onLine, ...alongLine, outside],
   };
+  // The drawing makes room for upright text only when that is the one position left.
+  const needsMargin =
+    prefersUpright &&
+    content.role === 'selected' &&
+    ![onLine, ...alongLine].some((position) => fitsHeight(content, position, context.viewport));
   const extensions = [from, to].map((point) => ({
     points: [
       offsetPoint(point, normal, EXTENSION_GAP),
@@ -126,7 +127,10 @@ export function buildDimensionMark(
   return {
     lane,
     label,
-    extent: ends.map((point) => offsetPoint(point, normal, content.height / 2)),
+    extent: [
+      ...ends.map((point) => offsetPoint(point, normal, content.height / 2)),
+      ...(needsMargin ? getBoxExtent(createBox(content, outside.center)) : []),
+    ],
     paths: [
       { role: 'extension', polylines: extensions },
       {

@@ -101,6 +101,24 @@ describe('dimensions', () => {
     expect(getLabel(layout, 'left').center.y).toBeCloseTo(getLabel(layout, 'right').center.y);
   });
 
+  test('makes room beside the drawing for a selected name too long to read upward', () => {
+    const depth: Dimension = {
+      type: 'dimension',
+      key: 'depth',
+      text: 'Height above plate',
+      side: 'right',
+      from: { x: 432, y: 0 },
+      to: { x: 432, y: 144 },
+    };
+    const layout = layoutFigure(createWallFigure(432, 144, [depth], 'depth'), {
+      width: 288,
+      height: 112,
+    });
+    const { center, width } = getLabel(layout, 'depth');
+    const lineEnd = getPolylines(layout, 'selectedDimension')[0]?.points[0];
+    expect(center.x - width / 2).toBeGreaterThan(lineEnd?.x ?? Infinity);
+  });
+
   test('leaves out an annotation that has no text', () => {
     const unlabeled = { ...createDimension('length', 0, 432), text: undefined };
     expect(layoutPlan([unlabeled]).paths.map(({ role }) => role)).toEqual(['wall']);

@@ -20,9 +20,6 @@ export interface LayoutOptions extends Size {
 
 const PAINTING_ORDER = Object.keys(PATH_STYLES);
 
-/** Lines that a label may hide at no cost. */
-const BACKGROUND_ROLES: PathRole[] = ['surface', 'rafter'];
-
 function listAnchorPoints(annotation: Annotation): Point[] {
   switch (annotation.type) {
     case 'dimension':
@@ -105,7 +102,7 @@ export function layoutFigure(figure: Figure, options: LayoutOptions): FigureLayo
   ]);
   const { labels, leaders } = placeLabels(
     marks.flatMap(({ label }) => label ?? []),
-    paths.flatMap(({ role, polylines }) => (BACKGROUND_ROLES.includes(role) ? [] : polylines)),
+    paths,
     viewport,
   );
   const allPaths = mergeByRole([...paths, { role: 'extension', polylines: leaders }]);

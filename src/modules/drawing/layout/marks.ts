@@ -7,7 +7,7 @@ import type {
   Size,
 } from '../../../models/FigureLayout';
 import type { Point } from '../../../models/Geometry';
-import type { Bounds } from './screenGeometry';
+import { type Bounds, getBoxRadius, offsetPoint, projectOnAxis } from './screenGeometry';
 import { CAP_HEIGHT, measureText, widenFeetGap } from './textMetrics';
 
 /** The least distance from a label to the edge of the viewport. */
@@ -16,6 +16,8 @@ export const LABEL_EDGE_GAP = 4;
 const PILL_PADDING = 5;
 const HALO_PADDING = 2;
 const LINE_HEIGHT = 1.3;
+/** A unit vector counts as diagonal once both of its components are this large. */
+const DIAGONAL_COMPONENT = 0.6;
 
 export interface MarkContext {
   toScreen: (point: Point) => Point;
@@ -84,6 +86,26 @@ export function measureLabel(annotation: Annotation, context: MarkContext): Labe
 
 export function createBox(size: Size, center: Point, rotation = 0): LabelBox {
   return { width: size.width, height: size.height, center, rotation };
+}
+
+/**
+ * Upright, and `gap` clear of the line through `point` that is square to the unit vector
+ * `direction`. On a diagonal, the label's corner is at `point`, which keeps a wide label near it.
+ */
+export function positionPast(
+  size: Size,
+  point: Point,
+  direction: Point,
+  gap: number,
+): LabelPosition {
+  const getShare = (component: number) => Math.max(-1, Math.min(1, component / DIAGONAL_COMPONENT));
+  const offset = {
+    x: (getShare(direction.x) * size.width) / 2,
+    y: (getShare(direction.y) * size.height) / 2,
+  };
+  const distance =
+    getBoxRadius(createBox(size, point), direction) - projectOnAxis(offset, direction) + gap;
+  return { center: offsetPoint(offsetPoint(point, offset, 1), direction, distance), rotation: 0 };
 }
 
 export function getPreferredBox({ content, positions: [first] }: LabelRequest): LabelBox {

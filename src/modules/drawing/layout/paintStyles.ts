@@ -19,6 +19,7 @@ export const PATH_STYLES: Record<PathRole, PathStyle> = {
   layoutLine: { color: 'accentText', stroke: { width: 1.6, opacity: 1, dash: [3, 4] } },
   extension: { color: 'dimension', stroke: { width: 0.8, opacity: 0.45 } },
   dimension: { color: 'dimension', stroke: { width: 1.2, opacity: 1 } },
+  calloutLine: { color: 'dimension', stroke: { width: 2.4, opacity: 1 } },
   selectedLine: { color: 'accent', stroke: { width: 3.5, opacity: 1 } },
   selectedDimension: { color: 'accentText', stroke: { width: 2, opacity: 1 } },
   dot: { color: 'dimension', stroke: { width: 5, opacity: 1 } },

@@ -1,4 +1,11 @@
-import type { LabelBox, LayoutLabel, Polyline, Size } from '../../../models/FigureLayout';
+import type {
+  LabelBox,
+  LayoutLabel,
+  LayoutPath,
+  PathRole,
+  Polyline,
+  Size,
+} from '../../../models/FigureLayout';
 import { LABEL_EDGE_GAP, createBox, getPreferredBox } from './marks';
 import type { LabelRequest } from './marks';
 import { doBoxesOverlap, doesSegmentCrossBox, getBoxExtent, getDistance } from './screenGeometry';
@@ -6,8 +13,25 @@ import { doBoxesOverlap, doesSegmentCrossBox, getBoxExtent, getDistance } from '
 // The costs of a free position. The cheapest one wins.
 const COST_PER_RANK = 0.7;
 const COST_PER_SHIFTED_POINT = 0.4;
-const COST_PER_HIDDEN_LINE = 5;
 const COST_PER_DISPLACED_LABEL = 6;
+/** Hiding context costs little. Hiding a measured line is dear, since the label would seem to be its own. */
+const COST_PER_HIDDEN_LINE: Record<PathRole, number> = {
+  surface: 0,
+  rafter: 0,
+  guide: 1.5,
+  extension: 2,
+  wall: 5,
+  stock: 5,
+  beam: 5,
+  selectedArea: 5,
+  layoutLine: 5,
+  dot: 5,
+  selectedDot: 5,
+  dimension: 12,
+  calloutLine: 12,
+  selectedLine: 12,
+  selectedDimension: 12,
+};
 
 const SEARCH_RING_SPACING = 10;
 const SEARCH_RING_COUNT = 20;
@@ -34,9 +58,16 @@ function countHiddenLines(box: LabelBox, lines: Polyline[]): number {
   ).length;
 }
 
+function getHidingCost(box: LabelBox, paths: LayoutPath[]): number {
+  return paths.reduce((cost, { role, polylines }) => {
+    const lineCost = COST_PER_HIDDEN_LINE[role];
+    return lineCost === 0 ? cost : cost + lineCost * countHiddenLines(box, polylines);
+  }, 0);
+}
+
 interface Surroundings {
   viewport: Size;
-  lines: Polyline[];
+  paths: LayoutPath[];
   placed: LabelBox[];
   /** The first choices of the labels that are still to be placed. */
   pending: LabelBox[];
@@ -57,11 +88,10 @@ function choosePosition(request: LabelRequest, surroundings: Surroundings): Labe
     const box = findFreeBox(createBox(request.content, center, rotation), surroundings);
     if (!box) continue;
     const displaced = neighbors.filter((other) => doBoxesOverlap(box, other));
-    const hiddenLineCount = request.avoidsLines ? countHiddenLines(box, surroundings.lines) : 0;
     const cost =
       rank * COST_PER_RANK +
       getDistance(center, box.center) * COST_PER_SHIFTED_POINT +
-      hiddenLineCount * COST_PER_HIDDEN_LINE +
+      (request.avoidsLines ? getHidingCost(box, surroundings.paths) : 0) +
       displaced.length * COST_PER_DISPLACED_LABEL;
     if (cost < lowestCost) [best, lowestCost] = [box, cost];
   }
@@ -89,7 +119,7 @@ function searchPosition({ content, anchor }: LabelRequest, surroundings: Surroun
  * Gives each label a position inside the viewport that no other label overlaps, the selected ones
  * first. A label that moves away from its mark gets a leader line, and one that fits nowhere is left out.
  */
-export function placeLabels(requests: LabelRequest[], lines: Polyline[], viewport: Size) {
+export function placeLabels(requests: LabelRequest[], paths: LayoutPath[], viewport: Size) {
   const ordered = [
     ...requests.filter(({ content }) => content.role === 'selected'),
     ...requests.filter(({ content }) => content.role !== 'selected'),
@@ -97,7 +127,7 @@ export function placeLabels(requests: LabelRequest[], lines: Polyline[], viewpor
   const pending = ordered.filter(({ anchor }) => anchor).map(getPreferredBox);
   const labels: LayoutLabel[] = [];
   const leaders: Polyline[] = [];
-  const surroundings = { viewport, lines, placed: labels, pending };
+  const surroundings = { viewport, paths, placed: labels, pending };
   for (const request of ordered) {
     const { content, anchor } = request;
     if (anchor) pending.shift();

@@ -84,6 +84,8 @@ export function renderSvg(layout: FigureLayout, palette: DrawingPalette): string
       'aria-label': layout.description,
       'font-family': FONT_FAMILY,
       'font-weight': 600,
+      // Kerning closes the gap between a 1 and its feet mark, and the layout measures without it.
+      style: 'font-kerning: none',
       'stroke-linecap': 'round',
       'stroke-linejoin': 'round',
     },

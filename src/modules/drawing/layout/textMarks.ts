@@ -1,17 +1,11 @@
 import type { Callout, Caption } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
-import { createBox, measureLabel } from './marks';
+import { createBox, measureLabel, positionPast } from './marks';
 import type { LabelPosition, Mark, MarkContext } from './marks';
-import {
-  getBoxExtent,
-  getBoxRadius,
-  getDirection,
-  getDistance,
-  offsetPoint,
-} from './screenGeometry';
+import { getBoxExtent, getDirection, getDistance, offsetPoint } from './screenGeometry';
 
-/** The least line that stays visible on each side of a callout's pill. */
-const MINIMUM_STUB_LENGTH = 10;
+/** The most of a callout's line that its own pill may hide. */
+const MAX_HIDDEN_FRACTION = 0.45;
 const CALLOUT_GAP = 5;
 const CALLOUT_EXTRA_HEIGHT = 4;
 
@@ -64,10 +58,8 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
   const length = measurePolyline(points);
   const { point: middle, direction } = interpolatePolyline(points, length / 2);
 
-  const normal = { x: direction.y, y: -direction.x };
-  const sideDistance = getBoxRadius(createBox(content, middle), normal) + CALLOUT_GAP;
-  const onLeft = positionUpright(offsetPoint(middle, normal, sideDistance));
-  const onRight = positionUpright(offsetPoint(middle, normal, -sideDistance));
+  const onLeft = positionPast(content, middle, { x: direction.y, y: -direction.x }, CALLOUT_GAP);
+  const onRight = positionPast(content, middle, { x: -direction.y, y: direction.x }, CALLOUT_GAP);
   const hiddenLength = Math.min(
     content.width / Math.abs(direction.x),
     content.height / Math.abs(direction.y),
@@ -75,15 +67,22 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
   const offCenter = [0.35, 0.65].map((fraction) =>
     positionUpright(interpolatePolyline(points, length * fraction).point),
   );
-  const endDistance =
-    length / 2 + getBoxRadius(createBox(content, middle), direction) + CALLOUT_GAP;
-  const pastEnds = [endDistance, -endDistance].map((distance) =>
-    positionUpright(offsetPoint(middle, direction, distance)),
-  );
-  const fitsOnLine = length >= hiddenLength + 2 * MINIMUM_STUB_LENGTH;
+  const pastEnds = [1, -1].map((sign) => {
+    const end = offsetPoint(middle, direction, (sign * length) / 2);
+    return positionPast(
+      content,
+      end,
+      { x: sign * direction.x, y: sign * direction.y },
+      CALLOUT_GAP,
+    );
+  });
+  const fitsOnLine = hiddenLength <= length * MAX_HIDDEN_FRACTION;
   return {
     paths: [
-      { role: content.role === 'selected' ? 'selectedLine' : 'dimension', polylines: [{ points }] },
+      {
+        role: content.role === 'selected' ? 'selectedLine' : 'calloutLine',
+        polylines: [{ points }],
+      },
     ],
     label: {
       content,
