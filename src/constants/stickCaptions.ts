@@ -23,6 +23,11 @@ export const STICK_CAPTIONS = {
   awayFromHouse: 'Away from the house',
 } as const;
 
+/** The words on the plan of a hip roof. */
+export const HIP_PLAN_CAPTIONS = {
+  anyLength: 'Any length',
+} as const;
+
 /** Captions that name a face of a member such as "hip" or "jack". */
 export const FACE_CAPTIONS = {
   side: (member: string) => `Side of the ${member}`,

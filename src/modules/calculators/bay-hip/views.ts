@@ -2,15 +2,15 @@ import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
 import type { Annotation, Drawing } from '../../../models/Drawing';
 import type { DrawingView } from '../../../models/Solver';
 import { createDimension, drawFramePlan, mergeDrawings } from '../../drawing';
-import { intersectPlanes } from '../../geometry';
+import { intersectPlanes, tanDegrees } from '../../geometry';
 import { HOUSE_WALL_DRAWERS } from '../bay/houseWallDrawers';
 import { createStickView } from '../corner/stickView';
 import { drawCommonRafterElevation } from '../roof/commonRafterElevation';
-import { createDetailView, getHipSection, getRidgeSection } from '../roof/detailView';
+import { createDetailView, getHipSection, getRidgeSection, HIP_DRAWERS } from '../roof/detailView';
 import type { BayHipInputs, BayHipSolution } from './solver';
 
-/** How far the house wall is drawn past the eaves, as a share of the roof's width. */
-const HOUSE_WALL_MARGIN = 0.06;
+/** How far the house wall is drawn past each eave, as a share of the roof's width. */
+const HOUSE_WALL_MARGIN = 0.03;
 
 function annotatePlan(inputs: BayHipInputs, { planes, values }: BayHipSolution): Annotation[] {
   const { projection, overhang, rafterSpacing } = inputs;
@@ -20,13 +20,12 @@ function annotatePlan(inputs: BayHipInputs, { planes, values }: BayHipSolution):
   const eaveCorner = intersectPlanes(left.eave, front.eave, front.surface);
   const hip = [front.from, leftPeak];
   const wallRafter = [right.to, rightPeak];
+  const jackStep = Math.min(projection, rafterSpacing * tanDegrees(values.planAngle));
   return [
     ...createDimension('frontWidth', [front.from, front.to], 'bottom', true),
     ...createDimension('projection', [front.to, right.to], 'right', true),
     ...createDimension('openingWidth', [left.from, right.to], 'top'),
     ...createDimension('ledgerLength', [leftPeak, rightPeak], 'top', true),
-    ...createDimension('sideWallLength', [left.to, left.from], 'aligned'),
-    ...createDimension('hipPlanLength', [front.from, leftPeak], 'aligned'),
     ...createDimension('overhang', [{ x: front.to.x, y: -overhang }, front.to], 'right'),
     ...createDimension(
       'rafterSpacing',
@@ -39,6 +38,14 @@ function annotatePlan(inputs: BayHipInputs, { planes, values }: BayHipSolution):
     { type: 'angle', key: 'wallAngle', vertex: left.from, from: left.to, to: right.to },
     { type: 'angle', key: 'cornerAngle', vertex: front.to, from: front.from, to: right.to },
     { type: 'angle', key: 'planAngle', vertex: front.from, from: front.to, to: leftPeak },
+    { type: 'callout', key: 'sideWallLength', points: [left.from, left.to] },
+    {
+      type: 'callout',
+      key: 'jackDifference',
+      points: [leftPeak, { x: leftPeak.x, y: projection - jackStep }],
+    },
+    { type: 'callout', key: 'ledgerCutLength', points: [leftPeak, rightPeak] },
+    { type: 'callout', key: 'hipPlanLength', points: hip },
     { type: 'callout', key: 'hipLength', points: hip },
     { type: 'callout', key: 'hipCutLength', points: hip },
     { type: 'callout', key: 'hipTailLength', points: [eaveCorner, front.from] },
@@ -62,10 +69,9 @@ function drawPlan(
   const plan = drawFramePlan(solution, {
     outline: [{ x: -eaveX, y }, leftCorner, rightCorner, { x: eaveX, y }],
     roofLines: [[leftCorner, { x: -ledgerX, y }, { x: ledgerX, y }, rightCorner]],
-    keysByMark: { FJ1: ['jackDifference'], FJ2: ['jackDifference'], L: ['ledgerCutLength'] },
     selectedKey,
   });
-  const captionPoint = { x: -0.8 * eaveX, y: y + HOUSE_WALL_MARGIN * houseX };
+  const captionPoint = { x: -0.8 * eaveX, y: y + 3 * HOUSE_WALL_MARGIN * houseX };
   return mergeDrawings(plan, {
     shapes: [{ role: 'wall', points: [-houseX, houseX].map((x) => ({ x, y })) }],
     annotations: [
@@ -123,6 +129,6 @@ export const views: DrawingView<BayHipInputs, BayHipSolution>[] = [
       lumber: inputs,
       tailKey: 'tailLength',
     }),
-    createStickView({ drawers: HOUSE_WALL_DRAWERS }),
+    createStickView({ drawers: { ...HIP_DRAWERS, ...HOUSE_WALL_DRAWERS } }),
   ),
 ];

@@ -7,6 +7,26 @@ export interface ConvertInputs {
   pitch?: number;
 }
 
+const LENGTH_KEYS = [
+  'feetAndInches',
+  'inches',
+  'decimalInches',
+  'decimalFeet',
+  'yards',
+  'millimeters',
+  'centimeters',
+  'meters',
+];
+const PITCH_KEYS = [
+  'pitch',
+  'risePer12',
+  'risePer1000',
+  'degrees',
+  'degreesAndMinutes',
+  'percent',
+  'slopeFactor',
+];
+
 /** The graduations of each edge of the rule, finest first, in inches. */
 const IMPERIAL_STEPS = [1 / 16, 1 / 4, 1, 12, 120, 1200];
 const METRIC_STEPS = [1, 10, 100, 1000, 10000].map((step) => step / MILLIMETERS_PER_INCH);
@@ -37,6 +57,7 @@ function drawRule(length: number): Drawing {
         role: 'stock',
         points: [from, to, { x: length, y: top }, { x: 0, y: top }],
         isClosed: true,
+        keys: LENGTH_KEYS,
       },
       ...drawTicks(length, IMPERIAL_STEPS, top, top - TICK_LENGTH * length),
       ...drawTicks(length, METRIC_STEPS, bottom, bottom + TICK_LENGTH * length),
@@ -55,7 +76,7 @@ function drawSlope(pitch: number, slopeLength: number): Drawing {
     shapes: [
       { role: 'surface', points: [foot, corner, peak], isClosed: true },
       { role: 'guide', points: [foot, corner, peak] },
-      { role: 'beam', points: [foot, peak], keys: ['pitch'] },
+      { role: 'beam', points: [foot, peak], keys: PITCH_KEYS },
     ],
     annotations: [
       { type: 'angle', key: 'pitch', vertex: foot, from: corner, to: peak, isPermanent: true },

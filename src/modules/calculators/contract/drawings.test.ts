@@ -5,7 +5,8 @@ import {
   createUsualRequests,
   listVariantCases,
 } from '../../../../dev/testing/calculatorCases';
-import { buildGuideFigure, calculate, getVariant } from '..';
+import { DEFAULT_SETTINGS } from '../../../models/Settings';
+import { buildFigure, buildGuideFigure, calculate, findViewId, getVariant, listViews } from '..';
 import { drawView, hasKey } from '../figures';
 import { findKeyedQuantity } from '../wording/describeAnnotation';
 
@@ -59,6 +60,16 @@ describe.each(listVariantCases())('$name', (variantCase) => {
       ({ key }) => !hasKey(buildGuideFigure(emptyRequest, key).drawing, key),
     );
     expect(unmarkedInputs.map(({ key }) => key)).toEqual([]);
+  });
+
+  test('highlights each result in some view', () => {
+    const calculation = calculateValid(exampleRequest);
+    const [firstView] = listViews(exampleRequest);
+    const isHighlighted = (key) => {
+      const viewId = findViewId(calculation, key, firstView.id);
+      return hasKey(buildFigure(calculation, viewId, DEFAULT_SETTINGS, key).drawing, key);
+    };
+    expect(Object.keys(calculation.values).filter((key) => !isHighlighted(key))).toEqual([]);
   });
 
   test('draws shapes in every view', () => {

@@ -44,8 +44,16 @@ function drawRoofs(inputs: DormerInputs, { dormer }: DormerSolution): Drawing {
       { role: 'guide', points: [FACE_FOOT, levelFromFoot] },
       { role: 'guide', points: [crown, levelFromCrown] },
       { role: 'wall', points: [{ x: 0, y: wallHeight }, locateOnRoof(inputs, wallDepth)] },
-      { role: 'wall', points: roofEnds.map((x) => locateOnRoof(inputs, x)), keys: ['mainPitch'] },
-      { role: 'beam', points: [crown, valleyTop], keys: ['dormerPitch', 'crownBevelAngle'] },
+      {
+        role: 'wall',
+        points: roofEnds.map((x) => locateOnRoof(inputs, x)),
+        keys: ['mainPitch', 'closingRate'],
+      },
+      {
+        role: 'beam',
+        points: [crown, valleyTop],
+        keys: ['dormerPitch', 'crownBevelAngle', 'closingRate'],
+      },
     ],
     annotations: [
       makePermanent({

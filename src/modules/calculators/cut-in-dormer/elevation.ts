@@ -71,7 +71,7 @@ function drawSide(
         ...(isSpanSelected ? createDimension('span', [mainWall, farWall], 'bottom') : []),
         ...createDimension('mainRidgeHeight', [underRidge, mainRidge], 'right', true),
         ...createDimension('dormerRidgeHeight', [mainWall, facePeak], 'left', isPermanent),
-        ...createDimension('dormerRidgeLength', [facePeak, valleyPeak], 'aligned', isPermanent),
+        ...createDimension('dormerRidgeLength', [facePeak, valleyPeak], 'aligned'),
         ...createDimension('setback', [mainWall, faceFoot], 'bottom'),
         ...createDimension('wallHeight', [faceFoot, facePlate], 'aligned'),
         ...createDimension('faceHeight', [faceFoot, facePeak], 'aligned'),

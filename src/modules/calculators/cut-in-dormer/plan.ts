@@ -59,7 +59,7 @@ export function drawPlan(
         type: 'caption',
         key: 'mainRoof',
         text: DORMER_CAPTIONS.mainRoof,
-        point: { x: 0.7 * halfWidth, y: peak.y },
+        point: { x: 0.85 * eave, y: peak.y - 0.25 * halfWidth * valleyGradient },
         isPermanent: true,
       },
     ],

@@ -1,8 +1,9 @@
 import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
-import type { Annotation } from '../../../models/Drawing';
+import type { Annotation, Drawing } from '../../../models/Drawing';
 import type { DrawingView } from '../../../models/Solver';
 import {
   createDimension,
+  drawBreakLine,
   drawFrameElevation,
   drawHipSection,
   drawSlopeTriangle,
@@ -68,6 +69,30 @@ const drawPlan: View['draw'] = (inputs, roof, selectedKey) => {
   });
 };
 
+/** The size of the zigzag across a shortened elevation, as a share of its height. */
+const ZIGZAG_RATIO = 0.06;
+
+/** Seen from the side, a whole building would dwarf its hip end, so the frame stops at a break line. */
+function drawHipEndElevation(
+  { adjacentRun }: IrregularHipInputs,
+  roof: IrregularHipSolution,
+  selectedKey: string | undefined,
+): Drawing {
+  const { front, left, right } = roof.planes;
+  const { shapes, annotations } = drawFrameElevation(roof, left, { selectedKey });
+  const x = Math.min(1.5 * adjacentRun, right ? front.wallLength / 2 : front.wallLength);
+  const ridgeHeight = front.heightAbovePlate + roof.values.rise;
+  // Only the ridge and the plates cross the break, and they are level.
+  const nearShapes = shapes
+    .filter(({ points }) => points.some((point) => point.x < x))
+    .map((shape) => ({
+      ...shape,
+      points: shape.points.map((point) => ({ x: Math.min(point.x, x), y: point.y })),
+    }));
+  const breakLine = drawBreakLine({ x, y: 0 }, { x, y: ridgeHeight }, ZIGZAG_RATIO * ridgeHeight);
+  return { shapes: [...nearShapes, breakLine], annotations };
+}
+
 /** Looks along the main wall, or along the end wall while something of that side is selected. */
 const drawElevation: View['draw'] = (inputs, roof, selectedKey) => {
   const isAdjacent = /^(adjacent|K$|A\d)/.test(selectedKey ?? '');
@@ -75,7 +100,9 @@ const drawElevation: View['draw'] = (inputs, roof, selectedKey) => {
   const roofPlane = isAdjacent ? roof.planes.left : roof.planes.front;
   const { values } = roof;
   return mergeDrawings(
-    drawFrameElevation(roof, roofPlane, { selectedKey }),
+    isAdjacent
+      ? drawHipEndElevation(inputs, roof, selectedKey)
+      : drawFrameElevation(roof, roofPlane, { selectedKey }),
     drawSlopeTriangle(roofPlane, {
       run: inputs[`${side}Run`],
       keys: {

@@ -1,7 +1,7 @@
-import type { Annotation, Drawing } from '../../../models/Drawing';
+import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
 import type { DrawingView } from '../../../models/Solver';
-import { createDimension, drawFramePlan, mergeDrawings } from '../../drawing';
-import { getPolarPoint, listPolygonCorners } from '../../geometry';
+import { createDimension, drawFramePlan, drawInscribedCircle, mergeDrawings } from '../../drawing';
+import { getPolarPoint, listPolygonCorners, tanDegrees } from '../../geometry';
 import { addApexDetail } from '../roof/apexDetailView';
 import { drawCommonRafterElevation } from '../roof/commonRafterElevation';
 import { createDetailView, getHipSection } from '../roof/detailView';
@@ -9,12 +9,23 @@ import type { PolygonInputs, PolygonSolution } from './solver';
 
 const CENTER = { x: 0, y: 0 };
 
-function annotateHip({ overhang, run }: PolygonInputs, { front }: PolygonSolution): Annotation[] {
+function annotateHip(
+  { overhang, run, rafterSpacing }: PolygonInputs,
+  { front, values }: PolygonSolution,
+  selectedKey: string | undefined,
+): Annotation[] {
   const heel = front.from;
   const eaveScale = (run + overhang) / run;
   const eaveCorner = { x: heel.x * eaveScale, y: heel.y * eaveScale };
+  const jackStep = Math.min(run, rafterSpacing * tanDegrees(values.planAngle));
   return [
-    { type: 'callout', key: 'hipLength', points: [heel, CENTER], isPermanent: true },
+    { type: 'callout', key: 'jackDifference', points: [CENTER, { x: 0, y: -jackStep }] },
+    {
+      type: 'callout',
+      key: 'hipLength',
+      points: [heel, CENTER],
+      isPermanent: selectedKey === undefined,
+    },
     { type: 'callout', key: 'hipCutLength', points: [heel, CENTER] },
     { type: 'callout', key: 'hipTailLength', points: [eaveCorner, heel] },
     { type: 'callout', key: 'cornerRadius', points: [front.to, CENTER] },
@@ -34,17 +45,17 @@ function drawPolygonPlan(
   const plan = drawFramePlan(solution, {
     outline: eaveCorners,
     roofLines: eaveCorners.map((corner) => [corner, CENTER]),
-    keysByMark: { J1: ['jackDifference'], J2: ['jackDifference'] },
     selectedKey,
   });
   const wallMiddle = { x: 0, y: -run };
   const nextWallMiddle = getPolarPoint(run, 360 / sideCount - 90);
   const walls = listPolygonCorners(sideCount, run);
+  const sides: Shape = { role: 'beam', isClosed: true, points: walls, keys: ['sideCount'] };
   return mergeDrawings(plan, {
-    shapes:
-      selectedKey === 'sideCount'
-        ? [{ role: 'beam', points: [...walls, from], keys: ['sideCount'] }]
-        : [],
+    shapes: [
+      ...(selectedKey === 'sideCount' ? [sides] : []),
+      ...(selectedKey === 'span' ? drawInscribedCircle(sideCount, run) : []),
+    ],
     annotations: [
       ...createDimension('run', [wallMiddle, CENTER], 'right', true),
       ...createDimension('span', [wallMiddle, { x: 0, y: run }], 'right'),
@@ -52,8 +63,7 @@ function drawPolygonPlan(
       ...createDimension('overhang', [{ x: to.x, y: -run - overhang }, to], 'right'),
       ...createDimension('rafterSpacing', [wallMiddle, { x: rafterSpacing, y: -run }], 'bottom'),
       { type: 'angle', key: 'cornerAngle', vertex: to, from, to: nextWallMiddle },
-      { type: 'caption', key: 'sideCount', point: CENTER },
-      ...annotateHip(inputs, solution),
+      ...annotateHip(inputs, solution, selectedKey),
     ],
   });
 }

@@ -1,10 +1,12 @@
+import { HIP_PLAN_CAPTIONS } from '../../../constants/stickCaptions';
 import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
-import { createDimension, drawFramePlan, mergeDrawings } from '../../drawing';
-import { countSteps, type HipRoof, type HipRoofDesign } from '../../framing';
+import { createDimension, drawBreakLine, drawFramePlan, mergeDrawings } from '../../drawing';
+import { type HipRoof, type HipRoofDesign } from '../../framing';
 import { createRectangle, intersectPlanes } from '../../geometry';
 
-const MAX_OPEN_END_COMMONS = 8;
+/** The size of the zigzag across an open end, as a share of the run. */
+const ZIGZAG_RATIO = 0.09;
 
 /** What differs between the hip roof calculators. */
 interface HipRoofPlanOptions {
@@ -39,26 +41,42 @@ function annotateHip(
     { type: 'callout', key: 'hipLength', points: [heel, peak], isPermanent: options.isHipLabeled },
     { type: 'callout', key: 'hipCutLength', points: [heel, peak] },
     { type: 'callout', key: 'hipTailLength', points: [eaveCorner, heel] },
-    ...createDimension('hipPlanLength', [heel, peak], 'aligned'),
+    { type: 'callout', key: 'hipPlanLength', points: [heel, peak] },
     { type: 'angle', key: options.planAngleKey, vertex: heel, from: alongWall, to: peak },
   ];
 }
 
-/** The ridge and the next few commons of a roof whose length is not given. */
-function drawOpenEnd(design: HipRoofDesign, length: number): Shape[] {
-  const { mainRun, adjacentRun, overhang, rafterSpacing } = design;
-  const commonCount = Math.min(
-    MAX_OPEN_END_COMMONS,
-    countSteps(length - adjacentRun, rafterSpacing),
-  );
-  const commons = Array.from({ length: commonCount }, (_, index) =>
-    [-overhang, 2 * mainRun + overhang].map((y) => ({
-      x: adjacentRun + (index + 1) * rafterSpacing,
-      y,
-    })),
-  );
-  const ridge = [adjacentRun, length].map((x) => ({ x, y: mainRun }));
-  return [ridge, ...commons].map((points) => ({ role: 'guide', points }));
+/** A roof with no length given is drawn `length` long, and dashed past a break line at its middle. */
+function drawOpenEnd({ mainRun, adjacentRun, overhang }: HipRoofDesign, length: number): Drawing {
+  const [breakX, span] = [length / 2, 2 * mainRun];
+  const farPeak = { x: length - adjacentRun, y: mainRun };
+  const frontCorner = { x: length, y: 0 };
+  const dashedLines = [
+    [{ x: breakX, y: 0 }, frontCorner, { x: length, y: span }, { x: breakX, y: span }],
+    [{ x: length + overhang, y: -overhang }, farPeak, { x: length + overhang, y: span + overhang }],
+    [{ x: adjacentRun, y: mainRun }, farPeak],
+  ];
+  return {
+    shapes: [
+      ...dashedLines.map((points): Shape => ({ role: 'guide', points })),
+      drawBreakLine(
+        { x: breakX, y: -overhang },
+        { x: breakX, y: span + overhang },
+        ZIGZAG_RATIO * mainRun,
+      ),
+    ],
+    annotations: [
+      {
+        type: 'dimension',
+        key: 'anyLength',
+        text: HIP_PLAN_CAPTIONS.anyLength,
+        from: { x: 0, y: 0 },
+        to: frontCorner,
+        side: 'bottom',
+        isPermanent: true,
+      },
+    ],
+  };
 }
 
 export function drawHipRoofPlan(
@@ -90,20 +108,21 @@ export function drawHipRoofPlan(
     selectedKey,
   });
 
-  const frontRight = front.to;
+  const farX = right ? length : 2 * length;
+  const frontRight = { x: farX, y: 0 };
   const frontCommon = { x: adjacentRun, y: 0 };
   const firstJack = { x: adjacentRun - rafterSpacing, y: 0 };
   // A spacing wider than the hip end would widen the drawing even while it is hidden.
   const hasSpacing = selectedKey === 'rafterSpacing';
   const halfRidge = (roof.cutLengths.ridge ?? 0) / 2;
   const getRidgePoint = (offset: number) => ({ x: length / 2 + offset, y: mainRun });
-  return mergeDrawings(plan, {
-    shapes: right ? [] : drawOpenEnd(design, length),
+  return mergeDrawings(plan, ...(right ? [] : [drawOpenEnd(design, farX)]), {
+    shapes: [],
     annotations: [
-      ...createDimension(options.runKey, [frontRight, { x: length, y: mainRun }], 'right', true),
-      ...createDimension('span', [frontRight, { x: length, y: span }], 'right'),
+      ...createDimension(options.runKey, [frontRight, { x: farX, y: mainRun }], 'right', true),
+      ...createDimension('span', [frontRight, { x: farX, y: span }], 'right'),
       ...(right ? createDimension('buildingLength', [front.from, frontRight], 'bottom', true) : []),
-      ...createDimension('overhang', [{ x: length, y: -overhang }, frontRight], 'right'),
+      ...createDimension('overhang', [{ x: farX, y: -overhang }, frontRight], 'right'),
       ...(hasSpacing ? createDimension('rafterSpacing', [firstJack, frontCommon], 'bottom') : []),
       ...createDimension(
         'ridgeLength',

@@ -74,7 +74,7 @@ export function drawPattern(
       {
         type: 'callout',
         key: 'flatPatternAngle',
-        points: traceArc(patternRadius * 0.3, flatPatternAngle),
+        points: traceArc(patternRadius * 0.45, flatPatternAngle),
         isPermanent: true,
       },
       {

@@ -24,11 +24,14 @@ function drawPlan(
   solution: RoundTowerSolution,
   selectedKey: string | undefined,
 ): Drawing {
+  // The first bay is centered at the bottom, so that its chord is level.
+  const rotation = -180 / rafterCount;
   const getPlatePoint = (bayCount: number) =>
-    getPolarPoint(radius, (bayCount * 360) / rafterCount - 90);
+    getPolarPoint(radius, (bayCount * 360) / rafterCount - 90 + rotation);
   const plan = drawFramePlan(solution, {
     outline: listPolygonCorners(CIRCLE_SEGMENTS, radius + overhang),
     roofLines: Array.from({ length: rafterCount }, (_, index) => [getPlatePoint(index), CENTER]),
+    rotation,
     keysByMark: { C: ['rafterCount'] },
     selectedKey,
   });
@@ -40,10 +43,16 @@ function drawPlan(
     shapes: [],
     annotations: [
       ...createDimension('radius', [CENTER, { x: 0, y: radius }], 'right', true),
-      ...createDimension('overhang', [{ x: 0, y: -radius - overhang }, heel], 'right'),
-      ...createDimension('rafterChordSpacing', [nextHeel, heel], 'aligned', true),
+      ...createDimension(
+        'overhang',
+        [
+          { x: radius, y: 0 },
+          { x: radius + overhang, y: 0 },
+        ],
+        'bottom',
+      ),
+      ...createDimension('rafterChordSpacing', [heel, nextHeel], 'bottom', true),
       { type: 'callout', key: 'rafterArcSpacing', points: bayArc },
-      { type: 'caption', key: 'rafterCount', point: CENTER },
     ],
   });
 }

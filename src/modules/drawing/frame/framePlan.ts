@@ -1,6 +1,7 @@
 import type { Drawing, Shape } from '../../../models/Drawing';
 import type { Frame } from '../../../models/Frame';
 import type { Point } from '../../../models/Geometry';
+import { rotatePoint } from '../stick/polar';
 import { drawCenterLine, labelSelectedMark, type MemberSelection } from './memberShapes';
 
 interface FramePlanOptions extends MemberSelection {
@@ -8,16 +9,21 @@ interface FramePlanOptions extends MemberSelection {
   outline: Point[];
   /** The center lines of hips, valleys and ridges, which are drawn when the frame has no members. */
   roofLines: Point[][];
+  /** Turns the walls and members counterclockwise about the origin, in degrees. */
+  rotation?: number;
 }
 
 /** The frame from above, in its own x and y: the roof, its walls, and each member's center line. */
 export function drawFramePlan({ roofPlanes, members }: Frame, options: FramePlanOptions): Drawing {
-  const project = ({ x, y }: Point) => ({ x, y });
+  const project = (point: Point) => rotatePoint(point, options.rotation ?? 0);
   const roofLines = members.length > 0 ? [] : options.roofLines;
   return {
     shapes: [
       { role: 'surface', points: options.outline, keys: ['roofArea'] },
-      ...roofPlanes.map(({ from, to }): Shape => ({ role: 'wall', points: [from, to] })),
+      ...roofPlanes.map(({ from, to }): Shape => ({
+        role: 'wall',
+        points: [from, to].map(project),
+      })),
       ...roofLines.map((points): Shape => ({ role: 'beam', points })),
       ...members.map((member) => drawCenterLine(member, project, options)),
     ],

@@ -11,6 +11,7 @@ import {
   tanDegrees,
 } from '../../geometry';
 import { mergeDrawings } from '../curves';
+import { drawBreakLine } from './breakLine';
 import { outlineProfile } from './frameElevation';
 import { drawSection, drawSectionRow, listSectionKeys, type LumberSection } from './lumberSections';
 import { createDimension } from './slopeTriangle';
@@ -37,22 +38,12 @@ export interface RafterDetail {
 const MAX_TAIL_DEPTHS = 2.5;
 const STUB_DEPTHS = 2;
 
-/** The zigzag across a rafter that is drawn shorter than it is. */
-function drawBreakLine(top: Point, pitch: number, depth: number): Shape {
-  const [cosine, sine] = [cosDegrees(pitch), sinDegrees(pitch)];
-  const zigzag: [number, number][] = [
-    [0, -0.15],
-    [0, 0.38],
-    [0.12, 0.46],
-    [-0.12, 0.54],
-    [0, 0.62],
-    [0, 1.15],
-  ];
-  const points = zigzag.map(([along, down]) => ({
-    x: top.x + (along * cosine + down * sine) * depth,
-    y: top.y + (along * sine - down * cosine) * depth,
-  }));
-  return { role: 'wall', points };
+/** In rafter depths. */
+const ZIGZAG_DEPTHS = 0.13;
+
+function drawRafterBreak(top: Point, pitch: number, depth: number): Shape {
+  const bottom = { x: top.x + depth * sinDegrees(pitch), y: top.y - depth * cosDegrees(pitch) };
+  return drawBreakLine(top, bottom, ZIGZAG_DEPTHS * depth);
 }
 
 /** The top of the plate is y = 0, and the outside of the wall x = 0. */
@@ -147,7 +138,7 @@ function drawProfile(detail: RafterDetail): Drawing {
           isClosed: true,
           points: outlineProfile(rafter, ({ x, z }) => ({ x, y: z })),
         },
-        ...breakRuns.map((x) => drawBreakLine(getTop(x - plumbCutRun / 2), pitch, depth)),
+        ...breakRuns.map((x) => drawRafterBreak(getTop(x - plumbCutRun / 2), pitch, depth)),
       ],
       annotations: [
         ...(isTailWhole ? createDimension(tailKey, [getTop(-overhang), getTop(0)], 'aligned') : []),
