@@ -89,6 +89,8 @@ export const outputDefSchema = z.strictObject({
   hint: z.string().optional(),
   /** The solver leaves it out for some inputs, and its row is then hidden. */
   isOptional: z.boolean().default(false),
+  /** Its row and its step are hidden in imperial units. */
+  isMetricOnly: z.boolean().default(false),
   /** The row is always shown in this unit, whatever the settings. Its value stays inches or degrees. */
   displayUnit: displayUnitSchema.optional(),
   hawkindaleCode: z.string().optional(),

@@ -35,6 +35,13 @@ export function describeFormula(variant: VariantDef, output: OutputDef): string 
   });
 }
 
+export function isShownInUnits(
+  { isMetricOnly }: OutputDef,
+  { unitSystem }: DisplaySettings,
+): boolean {
+  return !isMetricOnly || unitSystem === 'metric';
+}
+
 function describeRow(
   variant: VariantDef,
   output: OutputDef,
@@ -64,7 +71,7 @@ export function describeResults(
       title,
       rows: outputs.flatMap((output) => {
         const value = calculation.values[output.key];
-        return value === undefined
+        return value === undefined || !isShownInUnits(output, settings)
           ? []
           : describeRow(definition, applyCase(output, calculation), value, settings);
       }),

@@ -4,7 +4,7 @@ import type { DisplaySettings } from '../../../models/Settings';
 import { formatQuantity } from '../../units';
 import { listPlaceholderKeys, replacePlaceholders } from '../engine/placeholders';
 import { getVariant } from '../lookup';
-import { describeFormula } from './describeResults';
+import { describeFormula, isShownInUnits } from './describeResults';
 import { formatOutput } from './formatInUnit';
 import { applyCase, findQuantityDef, findValue, getTerm } from './quantities';
 
@@ -58,7 +58,7 @@ function getStepLabel(output: OutputDef, outputs: OutputDef[]): string {
 export function describeSteps(calculation: Calculation, settings: DisplaySettings): Step[] {
   const { definition } = getVariant(calculation.request);
   const outputs = definition.outputs
-    .filter(({ key }) => key in calculation.values)
+    .filter((output) => output.key in calculation.values && isShownInUnits(output, settings))
     .map((output) => applyCase(output, calculation));
   return sortByDependency(outputs).map((output) => ({
     key: output.key,

@@ -46,6 +46,15 @@ test('shows a dash and the reason for a result that is not finite', () => {
   });
 });
 
+test.each([
+  ['imperialFraction', false],
+  ['metric', true],
+] as const)('in %s, has a row for the metric sheet: %s', (unitSystem, isExpected) => {
+  const groups = describeResults(hipRoof, { ...DEFAULT_SETTINGS, unitSystem });
+  const keys = groups.flatMap(({ rows }) => rows.map(({ key }) => key));
+  expect(keys.includes('metricSheathingOffset')).toBe(isExpected);
+});
+
 test('summarizes the dimensions of a roof', () => {
   const { rows } = summarizeInputs(hipRoof, DEFAULT_SETTINGS);
   expect(rows.map(({ text }) => text)).toEqual(['6/12', `12' 0"`, `36' 0"`]);
