@@ -18,7 +18,7 @@ function annotatePlan(inputs: BayHipInputs, { planes, values }: BayHipSolution):
   const leftPeak = { x: -values.ledgerLength / 2, y: projection };
   const rightPeak = { x: values.ledgerLength / 2, y: projection };
   const eaveCorner = intersectPlanes(left.eave, front.eave, front.surface);
-  const hip = [front.from, leftPeak];
+  const hip = [front.to, rightPeak];
   const wallRafter = [right.to, rightPeak];
   const jackStep = Math.min(projection, rafterSpacing * tanDegrees(values.planAngle));
   return [
@@ -42,7 +42,7 @@ function annotatePlan(inputs: BayHipInputs, { planes, values }: BayHipSolution):
     {
       type: 'callout',
       key: 'jackDifference',
-      points: [leftPeak, { x: leftPeak.x, y: projection - jackStep }],
+      points: [rightPeak, { x: rightPeak.x, y: projection - jackStep }],
     },
     { type: 'callout', key: 'ledgerCutLength', points: [leftPeak, rightPeak] },
     { type: 'callout', key: 'hipPlanLength', points: hip },

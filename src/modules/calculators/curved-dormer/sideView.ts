@@ -78,7 +78,7 @@ function drawRoofs(inputs: DormerInputs, { dormer }: DormerSolution): Drawing {
         to: valleyTop,
         side: 'bottom',
       }),
-      { type: 'dimension', key: 'crownLength', from: crown, to: valleyTop, side: 'aligned' },
+      { type: 'callout', key: 'crownLength', points: [crown, valleyTop] },
       { type: 'callout', key: 'crownSlopeDistance', points: [FACE_FOOT, valleyTop] },
       makePermanent(createHeightDimension('rise', [wallHeight, faceHeight])),
     ],

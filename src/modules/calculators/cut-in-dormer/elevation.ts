@@ -16,6 +16,9 @@ const FRONT_KEYS = {
   tailLength: 'tailLength',
 };
 
+/** These are drawn under the main roof, where its own dimensions would cross them. */
+const SLOPE_KEYS = ['faceDistance', 'valleyFootDistance', 'valleyPeakDistance'];
+
 function drawFront(inputs: DormerInputs, dormer: DormerSolution, selectedKey: string): Drawing {
   const { roofPlane } = dormer.site.right;
   const { commonCutLength } = dormer.values;
@@ -49,6 +52,7 @@ function drawSide(
   const underRidge = { x: mainRun, y: mainWall.y };
   const isSpanSelected = selectedKey === 'span';
   const isPermanent = selectedKey === undefined;
+  const isMainRoofLabeled = !SLOPE_KEYS.some((key) => key === selectedKey);
 
   return mergeDrawings(
     {
@@ -67,9 +71,9 @@ function drawSide(
           to: mainRidge,
           isPermanent,
         },
-        ...createDimension('mainRun', [mainWall, underRidge], 'bottom', true),
+        ...createDimension('mainRun', [mainWall, underRidge], 'bottom', isMainRoofLabeled),
         ...(isSpanSelected ? createDimension('span', [mainWall, farWall], 'bottom') : []),
-        ...createDimension('mainRidgeHeight', [underRidge, mainRidge], 'right', true),
+        ...createDimension('mainRidgeHeight', [underRidge, mainRidge], 'right', isMainRoofLabeled),
         ...createDimension('dormerRidgeHeight', [mainWall, facePeak], 'left', isPermanent),
         ...createDimension('dormerRidgeLength', [facePeak, valleyPeak], 'aligned'),
         ...createDimension('setback', [mainWall, faceFoot], 'bottom'),

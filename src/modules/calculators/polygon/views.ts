@@ -28,7 +28,6 @@ function annotateHip(
     },
     { type: 'callout', key: 'hipCutLength', points: [heel, CENTER] },
     { type: 'callout', key: 'hipTailLength', points: [eaveCorner, heel] },
-    { type: 'callout', key: 'cornerRadius', points: [front.to, CENTER] },
     { type: 'callout', key: 'hipPlanLength', points: [front.to, CENTER] },
     { type: 'angle', key: 'planAngle', vertex: heel, from: front.to, to: CENTER },
   ];
@@ -50,6 +49,7 @@ function drawPolygonPlan(
   const wallMiddle = { x: 0, y: -run };
   const nextWallMiddle = getPolarPoint(run, 360 / sideCount - 90);
   const walls = listPolygonCorners(sideCount, run);
+  const rightCorner = walls.reduce((best, corner) => (corner.x > best.x ? corner : best));
   const sides: Shape = { role: 'beam', isClosed: true, points: walls, keys: ['sideCount'] };
   return mergeDrawings(plan, {
     shapes: [
@@ -63,6 +63,7 @@ function drawPolygonPlan(
       ...createDimension('overhang', [{ x: to.x, y: -run - overhang }, to], 'right'),
       ...createDimension('rafterSpacing', [wallMiddle, { x: rafterSpacing, y: -run }], 'bottom'),
       { type: 'angle', key: 'cornerAngle', vertex: to, from, to: nextWallMiddle },
+      { type: 'callout', key: 'cornerRadius', points: [rightCorner, CENTER] },
       ...annotateHip(inputs, solution, selectedKey),
     ],
   });

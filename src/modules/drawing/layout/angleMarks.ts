@@ -52,9 +52,10 @@ export function buildAngleMark(angle: AngleMark, context: MarkContext): Mark {
     ),
   );
   // A narrow angle has room for its label only where its rays have spread.
-  const alongBisector = (Math.abs(sweep) < NARROW_RADIANS ? [3, 5] : []).map((heightCount) =>
-    position(anchor, getRay(0.5), heightCount * content.height),
-  );
+  const alongBisector = (Math.abs(sweep) < NARROW_RADIANS ? [3, 5] : [])
+    .map((heightCount) => heightCount * content.height)
+    .filter((gap) => radius + gap + content.width < rayLength)
+    .map((gap) => position(anchor, getRay(0.5), gap));
   return {
     paths: [
       { role: 'extension', polylines: rayEnds.map((end) => ({ points: [vertex, end] })) },

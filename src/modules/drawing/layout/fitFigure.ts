@@ -92,7 +92,9 @@ export function fitFigure(
     permanentFit = fitAnnotations(problem, permanent, MINIMUM_MARGINS);
   }
 
-  const optional = annotations.filter((annotation) => !isPermanent(annotation));
+  const optional = annotations.filter(
+    (annotation) => !annotation.isPermanent && hasText(annotation),
+  );
   const visible = annotations.filter((item) => isPermanent(item) || isSelected(item));
   const margins = reserveMargins(problem, permanentFit, optional);
   const isUnchanged = margins === permanentFit.margins && visible.length === permanent.length;
