@@ -2,14 +2,7 @@ import type { Callout, Caption } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
 import { createBox, measureLabel, positionPast } from './marks';
 import type { LabelPosition, Mark, MarkContext } from './marks';
-import {
-  getBounds,
-  getBoxExtent,
-  getCenter,
-  getDirection,
-  getDistance,
-  offsetPoint,
-} from './screenGeometry';
+import { getBoxExtent, getDirection, getDistance, offsetPoint } from './screenGeometry';
 
 /** The most of a callout's line that its own pill may hide. */
 const MAX_HIDDEN_FRACTION = 0.45;
@@ -84,13 +77,9 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
       CALLOUT_GAP,
     );
   });
-  // A pill on a curve would hide its crown. The inside is tried first, since stations are numbered outside.
+  // A pill on a curve would hide its crown.
   const isCurve = points.length >= MIN_CURVE_POINT_COUNT;
-  const center = getCenter(getBounds(points));
-  const isRightInside =
-    isCurve && getDistance(onRight.center, center) < getDistance(onLeft.center, center);
   const fitsOnLine = !isCurve && hiddenLength <= length * MAX_HIDDEN_FRACTION;
-  const [nearSide, farSide] = isRightInside ? [onRight, onLeft] : [onLeft, onRight];
   return {
     paths: [
       {
@@ -104,7 +93,7 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
       avoidsLines: !fitsOnLine,
       positions: fitsOnLine
         ? [positionUpright(middle), ...offCenter, onLeft, onRight]
-        : [nearSide, farSide, ...(isCurve ? [] : pastEnds)],
+        : [onLeft, onRight, ...(isCurve ? [] : pastEnds)],
     },
     extent: [],
   };
