@@ -32,7 +32,7 @@ export const FEATURED_ENTRY_IDS: Record<string, string[]> = {
   ],
   polygon: [
     '18897c54e6', // Polygon roof multipliers and developed drawing
-    '194efb3798', // Tangents and plate mitres for polygon roofs
+    '194efb3798', // Tangents and plate miters for polygon roofs
     '7832447f11', // Side cut for polygon jack rafters
   ],
   'round-tower': [
