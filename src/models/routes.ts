@@ -12,7 +12,7 @@ export type ProjectsStackParamList = {
 export type TabParamList = {
   Home: undefined;
   Projects: NavigatorScreenParams<ProjectsStackParamList> | undefined;
-  Knowledge: { calculatorId: string } | undefined;
+  Knowledge: undefined;
   Settings: undefined;
 };
 

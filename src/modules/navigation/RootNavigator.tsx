@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { RootStackParamList } from '../../models/routes';
 import { CalculatorScreen, CutCardScreen } from '../calculation';
 import { DrawingViewerScreen } from '../canvas';
-import { KnowledgeScreen } from '../knowledge';
+import { CalculatorKnowledgeScreen } from '../knowledge';
 import { STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
@@ -16,7 +16,7 @@ export function RootNavigator() {
       <Stack.Screen name="Calculator" component={CalculatorScreen} />
       <Stack.Screen name="CutCard" component={CutCardScreen} />
       <Stack.Screen name="DrawingViewer" component={DrawingViewerScreen} />
-      <Stack.Screen name="CalculatorKnowledge" component={KnowledgeScreen} />
+      <Stack.Screen name="CalculatorKnowledge" component={CalculatorKnowledgeScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,12 +16,13 @@ import { NoResults } from './NoResults';
 import { ResultList, type ResultListRef } from './ResultList';
 
 interface KnowledgeBrowserProps {
-  initialCalculatorId: string | undefined;
-  bottomInset: number;
+  initialCalculatorId?: string;
+  /** The safe area to keep clear where no tab bar is below the list. */
+  bottomInset?: number;
 }
 
 /** The search field, the filters and their results. */
-export function KnowledgeBrowser({ initialCalculatorId, bottomInset }: KnowledgeBrowserProps) {
+export function KnowledgeBrowser({ initialCalculatorId, bottomInset = 0 }: KnowledgeBrowserProps) {
   const { showToast } = useToast();
   const listRef = useRef<ResultListRef>(null);
   const [query, setQuery] = useState('');
@@ -38,6 +40,7 @@ export function KnowledgeBrowser({ initialCalculatorId, bottomInset }: Knowledge
     [isWaitingForIndex, filter, bookmarkedIds, matches],
   );
 
+  useScrollToTop(listRef);
   useAnnouncement(matches && (sections.at(-1)?.title ?? 'No matches'));
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
