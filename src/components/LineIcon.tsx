@@ -1,12 +1,10 @@
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { type ColorName, RADIUS } from '../constants/theme';
-import { createStylesHook } from '../hooks/createStylesHook';
+import type { ColorName } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
+import { Tile } from './Tile';
 
 const BOX_SIZE = 48;
-const TILE_SIZE = 52;
 const TILE_ICON_SIZE = 42;
 
 interface LineIconProps {
@@ -41,21 +39,9 @@ export function LineIcon({
 
 /** A line icon on the rounded square that leads a list row. */
 export function LineIconTile({ path }: Pick<LineIconProps, 'path'>) {
-  const styles = useStyles();
   return (
-    <View style={styles.tile}>
+    <Tile>
       <LineIcon path={path} size={TILE_ICON_SIZE} />
-    </View>
+    </Tile>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.canvas,
-  },
-}));

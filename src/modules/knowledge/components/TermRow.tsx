@@ -1,16 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
 
 import { ListRow } from '../../../components/ListRow';
-import { RADIUS } from '../../../constants/theme';
-import { createStylesHook } from '../../../hooks/createStylesHook';
+import { Tile } from '../../../components/Tile';
 import { useIsLargeText } from '../../../hooks/useFontScale';
 import { useTheme } from '../../../hooks/useTheme';
 import type { GlossaryTerm } from '../../../models/GlossaryTerm';
 import { HighlightedText } from './HighlightedText';
 import { TermDrawing } from './TermDrawing';
 
-const TILE_SIZE = 52;
+const THUMBNAIL_WIDTH = 48;
 
 interface TermRowProps {
   term: GlossaryTerm;
@@ -19,7 +17,6 @@ interface TermRowProps {
 }
 
 export function TermRow({ term, tokens, onPress }: TermRowProps) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const firstSentence = term.definition.slice(0, term.definition.indexOf('.') + 1);
@@ -29,9 +26,9 @@ export function TermRow({ term, tokens, onPress }: TermRowProps) {
       accessibilityLabel={`${term.name}, glossary term`}
       leading={
         !isLargeText && (
-          <View style={styles.tile}>
-            <TermDrawing drawing={term.drawing} width={TILE_SIZE - 4} strokeWidth={0.8} />
-          </View>
+          <Tile>
+            <TermDrawing drawing={term.drawing} width={THUMBNAIL_WIDTH} strokeWidth={0.8} />
+          </Tile>
         )
       }
       title={<HighlightedText text={term.name} tokens={tokens} />}
@@ -41,14 +38,3 @@ export function TermRow({ term, tokens, onPress }: TermRowProps) {
     />
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.canvas,
-  },
-}));
