@@ -38,6 +38,8 @@ interface FrameCanvasProps {
   camera?: Camera;
   magnification?: Magnification;
   isMoving?: boolean;
+  /** Draws the frame alone, as an illustration on the screen's background. */
+  isTransparent?: boolean;
 }
 
 export function FrameCanvas({
@@ -49,6 +51,7 @@ export function FrameCanvas({
   camera,
   magnification = NO_MAGNIFICATION,
   isMoving = false,
+  isTransparent = false,
 }: FrameCanvasProps) {
   const { colors } = useTheme();
   const { size, onLayout } = useMeasuredSize();
@@ -101,6 +104,7 @@ export function FrameCanvas({
           size={size}
           height={height}
           description={description}
+          isTransparent={isTransparent}
           onLayout={onLayout}
         />
       </View>

@@ -13,6 +13,8 @@ interface PictureCanvasProps extends Pick<ViewProps, 'onLayout'> {
   /** Without it, the canvas fills its parent. */
   height: number | undefined;
   description: string;
+  /** Leaves out the canvas color and the dot grid. */
+  isTransparent?: boolean;
 }
 
 /** Shows a recorded picture over the dot grid, as one image for screen readers. */
@@ -21,6 +23,7 @@ export function PictureCanvas({
   size,
   height,
   description,
+  isTransparent = false,
   onLayout,
 }: PictureCanvasProps) {
   const { colors } = useTheme();
@@ -34,10 +37,13 @@ export function PictureCanvas({
       role="img"
       aria-label={toSpokenText(description)}
       onLayout={onLayout}
-      style={[height === undefined ? styles.fill : { height }, { backgroundColor: colors.canvas }]}
+      style={[
+        height === undefined ? styles.fill : { height },
+        !isTransparent && { backgroundColor: colors.canvas },
+      ]}
     >
       <Canvas style={styles.canvas}>
-        <Picture picture={dotGrid} />
+        {!isTransparent && <Picture picture={dotGrid} />}
         <Picture picture={picture} />
       </Canvas>
     </View>

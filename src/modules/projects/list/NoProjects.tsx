@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { NO_PROJECTS_MESSAGE } from '../../../constants/projectMessages';
-import { RADIUS } from '../../../constants/theme';
-import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { CalculationRequest } from '../../../models/Calculation';
 import type { Solid } from '../../../models/Geometry';
@@ -24,7 +22,6 @@ function buildIllustration(): Solid[] {
 }
 
 export function NoProjects() {
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const solids = useMemo(() => buildIllustration(), []);
   return (
@@ -32,7 +29,7 @@ export function NoProjects() {
       <EmptyState
         illustration={
           <View style={styles.illustration}>
-            <FrameCanvas solids={solids} description="The frame of a hip roof" />
+            <FrameCanvas solids={solids} description="The frame of a hip roof" isTransparent />
           </View>
         }
         message={NO_PROJECTS_MESSAGE}
@@ -45,14 +42,6 @@ export function NoProjects() {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  illustration: {
-    width: '100%',
-    maxWidth: 420,
-    aspectRatio: 3 / 2,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
-  },
-}));
+const styles = StyleSheet.create({
+  illustration: { width: '100%', maxWidth: 420, aspectRatio: 3 / 2 },
+});
