@@ -1,5 +1,6 @@
 import type { Theme } from '../../src/constants/theme';
 import { createDocumentsStandIn, type DocumentMode } from './documents';
+import { createFontScaleStandIn } from './fontScale';
 import { createLinkOpenerStandIn, type LinkMode } from './linkOpener';
 
 export interface StandInOptions {
@@ -9,7 +10,7 @@ export interface StandInOptions {
 }
 
 /** Stand-ins for the services that need a phone. Each records what it was asked to do. */
-export function createStandIns({ links, documents, fontScale = 1 }: StandInOptions) {
+export function createStandIns({ links, documents, fontScale }: StandInOptions) {
   const haptics = {
     events: [] as ('tap' | 'error')[],
     playTap: () => void haptics.events.push('tap'),
@@ -39,7 +40,7 @@ export function createStandIns({ links, documents, fontScale = 1 }: StandInOptio
     keepAwake,
     systemUi,
     clipboard,
-    fontScale: { getValue: () => fontScale, subscribe: () => () => undefined },
+    fontScale: createFontScaleStandIn(fontScale),
   };
 }
 
