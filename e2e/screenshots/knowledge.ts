@@ -22,6 +22,14 @@ defineScene('knowledge-browse', {}, (page) => openTab(page, 'Knowledge'));
 defineScene('knowledge-search', {}, async (page) => {
   await searchKnowledge(page, 'backing');
   await press(page, 'Save Backing or dropping an octagon hip');
+  await page.getByRole('button', { name: /from Saved$/ }).waitFor();
+});
+
+defineScene('knowledge-search-loading', {}, async (page) => {
+  // The index is built between timers, so it stays unfinished while the clock is paused.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await searchKnowledge(page, 'backing');
+  await page.getByText('Getting search ready').waitFor();
 });
 
 defineScene('knowledge-partial-match', {}, async (page) => {
@@ -44,6 +52,8 @@ defineScene('knowledge-calculator-menu', {}, (page) =>
   openFilter(page, 'Calculator: Any calculator'),
 );
 
+defineScene('knowledge-kind-menu', {}, (page) => openFilter(page, 'Kind: Techniques and drawings'));
+
 defineScene('knowledge-filtered', {}, async (page) => {
   await openFilter(page, 'Calculator: Any calculator');
   await press(page, 'Octagon roof', 'radio');
@@ -54,6 +64,7 @@ defineScene('knowledge-filtered', {}, async (page) => {
 defineScene('knowledge-saved', {}, async (page) => {
   await openFilter(page, `Save ${FIRST_TITLE}`);
   await press(page, 'Saved');
+  await page.getByRole('heading', { name: '1 entry' }).waitFor();
 });
 
 defineScene('knowledge-saved-empty', {}, async (page) => {

@@ -13,6 +13,11 @@ async function openProjects(page: Page): Promise<void> {
   await page.getByText('Opening your projects').waitFor({ state: 'hidden' });
 }
 
+async function showImportReport(page: Page, contents: string): Promise<void> {
+  await importBackup(page, contents);
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
+}
+
 defineScene('projects-empty', {}, openProjects);
 defineScene('projects-loading', { storage: 'pending' }, (page) => openTab(page, 'Projects'));
 defineScene('projects-error', { storage: 'all' }, openProjects);
@@ -25,6 +30,27 @@ defineScene('projects-create', SAMPLE, async (page) => {
   await fillFields(page, {
     'Project name': 'Hillside house, east wing, dormers, porch roofs and the pool pavilion',
   });
+});
+
+defineScene('projects-menu', SAMPLE, async (page) => {
+  await openProjects(page);
+  await press(page, /^Options for Lake house/);
+});
+
+defineScene('projects-rename-blank', SAMPLE, async (page) => {
+  await openProjects(page);
+  await chooseAction(page, 'Garage', 'Rename');
+  await expect(getField(page, 'Project name')).toBeFocused();
+  await fillFields(page, { 'Project name': '' });
+  await press(page, 'Save');
+});
+
+defineScene('projects-discard', SAMPLE, async (page) => {
+  await openProjects(page);
+  await press(page, 'New project');
+  await expect(getField(page, 'Project name')).toBeFocused();
+  await fillFields(page, { 'Project name': 'Barn' });
+  await press(page, 'Close');
 });
 
 defineScene('projects-confirm-deletion', SAMPLE, async (page) => {
@@ -50,6 +76,7 @@ defineScene('projects-record-menu', SAMPLE, async (page) => {
 defineScene('projects-note', SAMPLE, async (page) => {
   await openProject(page, 'Lake house');
   await press(page, /^Note:/);
+  await expect(getField(page, 'Note')).toBeFocused();
 });
 
 defineScene('projects-undo', SAMPLE, async (page) => {
@@ -82,7 +109,7 @@ defineScene('projects-save-update', SAMPLE, async (page) => {
 });
 
 defineScene('projects-backup-imported', {}, (page) =>
-  importBackup(page, JSON.stringify(backupVersion1)),
+  showImportReport(page, JSON.stringify(backupVersion1)),
 );
 
-defineScene('projects-backup-refused', {}, (page) => importBackup(page, 'Rafter,Length'));
+defineScene('projects-backup-refused', {}, (page) => showImportReport(page, 'Rafter,Length'));
