@@ -7,6 +7,9 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** The title shares its line with up to three buttons. */
+const MAX_TITLE_SCALE = 1.4;
+
 interface BackHeaderProps {
   title: string;
   actions?: ReactNode;
@@ -24,7 +27,13 @@ export function BackHeader({ title, actions }: BackHeaderProps) {
         size={28}
         onPress={() => navigation.goBack()}
       />
-      <AppText variant="title" role="heading" numberOfLines={2} style={styles.title}>
+      <AppText
+        variant="title"
+        role="heading"
+        numberOfLines={2}
+        maxScale={MAX_TITLE_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {actions}
@@ -40,5 +49,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.sm,
   },
-  title: { flex: 1, marginRight: SPACING.xs },
+  title: { flex: 1, marginRight: SPACING.xs, marginVertical: SPACING.xs },
 });

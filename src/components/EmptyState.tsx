@@ -3,10 +3,14 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { createStylesHook } from '../hooks/createStylesHook';
+import { useFontScale } from '../hooks/useFontScale';
 import { useTheme } from '../hooks/useTheme';
 import type { Icon } from '../models/Icon';
 import { AppText } from './AppText';
 import { Button } from './Button';
+
+/** At the default text size. */
+const MAX_TEXT_WIDTH = 288;
 
 interface EmptyStateProps {
   message: string;
@@ -27,6 +31,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   return (
     <View style={styles.state}>
       {illustration}
@@ -35,7 +40,7 @@ export function EmptyState({
           <StateIcon size={32} color={colors.timber} />
         </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         {title !== undefined && (
           <AppText variant="title" role="heading" align="center">
             {title}
@@ -55,18 +60,18 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xl,
+    gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xxl,
+    paddingVertical: SPACING.xl,
   },
   badge: {
-    width: 72,
-    height: 72,
+    width: 64,
+    height: 64,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.sheet,
+    borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  text: { width: '100%', maxWidth: 320, gap: SPACING.sm },
-  button: { minWidth: 220 },
+  text: { width: '100%', gap: SPACING.sm },
+  button: { minWidth: 220, marginTop: SPACING.sm, paddingHorizontal: SPACING.xl },
 }));

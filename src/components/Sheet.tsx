@@ -165,7 +165,7 @@ const useStyles = createStylesHook((colors) => ({
   // A second tap must not repeat an action while the sheet slides away.
   closing: { pointerEvents: 'none' },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: SPACING.xs },
   body: { gap: SPACING.lg },
   hidden: { display: 'none' },
 }));

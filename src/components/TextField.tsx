@@ -7,6 +7,7 @@ import { createStylesHook } from '../hooks/createStylesHook';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAutoFocus } from '../hooks/useAutoFocus';
 import { SheetContext } from '../hooks/useDiscardGuard';
+import { useIsLargeText } from '../hooks/useFontScale';
 import { useTextInputProps } from '../hooks/useTextInputProps';
 import { AppText } from './AppText';
 
@@ -32,6 +33,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const inputProps = useTextInputProps('body');
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const Input = useContext(SheetContext) ? BottomSheetTextInput : TextInput;
   const setInputRef = useAutoFocus(autoFocus);
@@ -68,6 +70,7 @@ export function TextField({
           inputProps.style,
           styles.input,
           textInputProps.multiline && styles.multiline,
+          textInputProps.multiline && isLargeText && styles.tall,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
@@ -94,6 +97,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   multiline: { minHeight: 120, maxHeight: 200, textAlignVertical: 'top' },
+  tall: { minHeight: 200 },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
 }));

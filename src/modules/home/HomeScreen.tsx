@@ -12,6 +12,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { FAMILIES } from '../../models/CalculatorDef';
 import { findCalculator, listCalculators } from '../calculators';
@@ -19,6 +20,8 @@ import { CalculatorRow } from './CalculatorRow';
 import { PinnedSection } from './PinnedSection';
 import { searchCalculators } from './searchCalculators';
 import { useFavorites } from './useFavorites';
+
+const NO_MATCH_TITLE = 'No calculator found';
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
@@ -32,6 +35,7 @@ export function HomeScreen() {
     family,
     calculators: matches.filter((calculator) => calculator.family === family),
   })).filter(({ calculators }) => calculators.length > 0);
+  useAnnouncement(matches.length === 0 ? NO_MATCH_TITLE : undefined);
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -80,7 +84,7 @@ export function HomeScreen() {
         {matches.length === 0 && (
           <EmptyState
             icon={SearchX}
-            title="No calculator found"
+            title={NO_MATCH_TITLE}
             message="Try a roof or a part of one, such as hip, dormer or gazebo."
             action={{ label: 'Show all calculators', onPress: () => changeQuery('') }}
           />

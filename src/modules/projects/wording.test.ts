@@ -27,7 +27,7 @@ test.each([
 test.each([
   ['yesterday', new Date(2027, 5, 14, 23)],
   ['Jan\u00A08', new Date(2027, 0, 8)],
-  ['Dec\u00A031, 2026', new Date(2026, 11, 31)],
+  ['Dec\u00A031,\u00A02026', new Date(2026, 11, 31)],
 ])('words an earlier date as "%s"', (expected, updatedAt) => {
   expect(describeAt(updatedAt, 2)).toBe(`2 calculations · updated ${expected}`);
 });

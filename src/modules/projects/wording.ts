@@ -12,9 +12,9 @@ export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** The month and day are joined by a no-break space. */
+/** The parts are joined by no-break spaces. */
 export function formatDate(timestamp: string): string {
-  return format(timestamp, isThisYear(timestamp) ? 'MMM\u00A0d' : 'MMM\u00A0d, yyyy');
+  return format(timestamp, isThisYear(timestamp) ? 'MMM\u00A0d' : 'MMM\u00A0d,\u00A0yyyy');
 }
 
 export function formatRelativeDate(timestamp: string): string {

@@ -50,7 +50,7 @@ export function BladeSpeedRow({ speed, onChange }: BladeSpeedRowProps) {
           value={speed}
           onValueChange={(value) => onChange(Math.round(value))}
           minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.textMuted}
+          maximumTrackTintColor={colors.border}
           thumbTintColor={colors.accent}
           style={styles.slider}
         />

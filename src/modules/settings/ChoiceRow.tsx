@@ -26,9 +26,14 @@ export function ChoiceRow<Value extends string | number>({
       <View style={styles.heading}>
         <AppText variant="label">{title}</AppText>
         {example !== undefined && (
-          <FigureText variant="figureSmall" color="dimension" align="right">
-            {example}
-          </FigureText>
+          <View style={styles.example}>
+            <AppText variant="caption" color="textMuted" aria-label="For example">
+              e.g.
+            </AppText>
+            <FigureText variant="figureSmall" color="dimension" align="right">
+              {example}
+            </FigureText>
+          </View>
         )}
       </View>
       <SegmentedControl label={title} isOnCard {...controlProps} />
@@ -50,4 +55,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  example: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

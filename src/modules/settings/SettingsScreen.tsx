@@ -1,3 +1,7 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
 import { LargeHeader } from '../../components/LargeHeader';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -13,6 +17,8 @@ import { MeasurementsSection } from './MeasurementsSection';
 export function SettingsScreen() {
   const { settings, updateSettings } = useSettings();
   const { showToast } = useToast();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   function changeSettings(changes: Partial<Settings>) {
     updateSettings(changes).catch(() => showToast({ message: SAVE_FAILED_MESSAGE }));
@@ -21,7 +27,7 @@ export function SettingsScreen() {
   return (
     <Screen>
       <LargeHeader title="Settings" />
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         <MeasurementsSection settings={settings} onChange={changeSettings} />
         <DisplaySection settings={settings} onChange={changeSettings} />
         <BackupSection />

@@ -54,6 +54,7 @@ export function EntryRow({
       action={
         <IconButton
           icon={Star}
+          size={22}
           label={isBookmarked ? `Remove ${entry.title} from Saved` : `Save ${entry.title}`}
           isFilled={isBookmarked}
           onPress={() => onBookmarkChange(entry.id, !isBookmarked)}

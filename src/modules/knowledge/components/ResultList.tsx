@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { SPACING } from '../../../constants/theme';
@@ -17,6 +17,9 @@ import { TermRow } from './TermRow';
 import { TermSheet } from './TermSheet';
 
 export type ResultListRef = FlashListRef<ListItem>;
+
+/** Of the window. Centers the empty state below the filters, and above the keyboard. */
+const EMPTY_STATE_HEIGHT_RATIO = 0.42;
 
 interface ResultListProps {
   ref: Ref<ResultListRef>;
@@ -39,6 +42,7 @@ export function ResultList({
   onBookmarkChange,
   onCalculatorPress,
 }: ResultListProps) {
+  const { height } = useWindowDimensions();
   const items = useMemo(() => flattenSections(sections), [sections]);
   const menu = useSheetSubject<KnowledgeEntry>();
   const definition = useSheetSubject<GlossaryTerm>();
@@ -71,7 +75,9 @@ export function ResultList({
         getItemType={({ row }) => row.type}
         renderItem={({ item }) => <SectionCell item={item}>{renderRow(item.row)}</SectionCell>}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={
+          <View style={{ minHeight: height * EMPTY_STATE_HEIGHT_RATIO }}>{emptyState}</View>
+        }
         ListFooterComponent={items.some(({ row }) => row.type === 'entry') ? LinkNote : null}
         contentContainerStyle={{ paddingBottom: SPACING.xl + bottomInset }}
         // New results start at the top instead of following a row that was in view.

@@ -85,8 +85,8 @@ export function BackupSection() {
         ))}
       </Card>
       <AppText variant="caption" color="textMuted" style={styles.footnote}>
-        Your projects are stored on this phone. Export a backup to keep a copy or to move them to
-        another phone.
+        Your projects are stored on this device. Export a backup to keep a copy or to move them to
+        another device.
       </AppText>
       <Sheet isOpen={isReportOpen} title={report?.title ?? ''} onClose={closeReport}>
         <AppText color="textMuted">{report?.message}</AppText>

@@ -1,17 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
 import { SPACING } from '../../../constants/theme';
-import { useIsLargeText } from '../../../hooks/useFontScale';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { ProblemText } from '../ProblemText';
 import type { RecordDescription } from './describeRecord';
 
 const PROBLEM_TITLES = { invalid: 'Check the inputs', unsupported: "Can't be opened" };
 
+/** In a narrower window, at the default text size, a long result would split an input from its label. */
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
+
 /** A record's main inputs and headline result, or the reason that it has no result. */
 export function RecordSummary({ description }: { description: RecordDescription }) {
-  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const isSideBySide = width / useFontScale() >= MIN_SIDE_BY_SIDE_WIDTH;
 
   if (description.status !== 'ok') {
     return (
@@ -23,10 +27,10 @@ export function RecordSummary({ description }: { description: RecordDescription 
 
   const { inputs, headline } = description;
   return (
-    <View style={[styles.summary, !isLargeText && styles.row]}>
-      <View style={[styles.inputs, !isLargeText && styles.fill]}>
+    <View style={[styles.summary, isSideBySide && styles.row]}>
+      <View style={[styles.inputs, isSideBySide && styles.fill]}>
         {inputs.map(({ key, label, text }) => (
-          <View key={key} style={styles.input}>
+          <View key={key} style={styles.pair}>
             <AppText variant="secondary" color="textMuted">
               {label}
             </AppText>
@@ -35,8 +39,8 @@ export function RecordSummary({ description }: { description: RecordDescription 
         ))}
       </View>
       {headline && (
-        <View style={!isLargeText && styles.headline}>
-          <FigureText align={isLargeText ? 'left' : 'right'}>{headline.text}</FigureText>
+        <View style={isSideBySide ? styles.headline : styles.pair}>
+          <FigureText align={isSideBySide ? 'right' : 'left'}>{headline.text}</FigureText>
           <AppText variant="caption" color="textMuted">
             {headline.label}
           </AppText>
@@ -51,7 +55,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   inputs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  input: {
+  pair: {
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
