@@ -1,3 +1,4 @@
+import { FRAME_VIEW } from '../../constants/frameView';
 import type { Calculation } from '../../models/Calculation';
 import type { Drawing, Figure } from '../../models/Drawing';
 import type { Solid } from '../../models/Geometry';
@@ -28,9 +29,16 @@ function listResultViews(reference: VariantReference): DrawingView[] {
   return getVariant(reference).solver.views.filter((view) => !view.isGuideOnly);
 }
 
-/** The tabs under the results' drawing. The first is the default. */
+/** The flat drawings of the results. The first is the default. */
 export function listViews(reference: VariantReference): ViewTab[] {
   return listResultViews(reference).map(({ id, label }) => ({ id, label }));
+}
+
+/** The flat drawings, then the 3-D frame if there is one. It does not build the frame's solids. */
+export function listViewTabs({ request, solution }: Calculation): ViewTab[] {
+  const isEmptyRoof = solution.members?.length === 0;
+  const hasFrame = getVariant(request).solver.buildSolids !== undefined && !isEmptyRoof;
+  return [...listViews(request), ...(hasFrame ? [FRAME_VIEW] : [])];
 }
 
 /** The view to show for a selected key: the current one, unless only another shows that key. */

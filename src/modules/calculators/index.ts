@@ -15,6 +15,7 @@ export {
   findViewId,
   listTemplates,
   listViews,
+  listViewTabs,
 } from './figures';
 export { buildGuideFigure } from './guideFigure';
 export { findCalculator, findVariant, getVariant, listCalculators } from './lookup';

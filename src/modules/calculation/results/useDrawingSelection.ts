@@ -2,17 +2,17 @@ import { useMemo, useState } from 'react';
 
 import { FRAME_VIEW } from '../../../constants/frameView';
 import type { Calculation } from '../../../models/Calculation';
-import { buildSolids, findViewId, listViews } from '../../calculators';
+import { buildSolids, findViewId, listViewTabs } from '../../calculators';
 
 export type DrawingSelection = ReturnType<typeof useDrawingSelection>;
 
 /** The selected result, piece or station, and the view that shows it. */
 export function useDrawingSelection(calculation: Calculation) {
-  const solids = useMemo(() => buildSolids(calculation), [calculation]);
-  const frameViews = solids.length > 0 ? [FRAME_VIEW] : [];
-  const views = [...listViews(calculation.request), ...frameViews];
+  const views = listViewTabs(calculation);
   const [viewId, selectView] = useState(views[0]?.id);
   const [selectedKey, setSelectedKey] = useState<string>();
+  const isFrame = viewId === FRAME_VIEW.id;
+  const solids = useMemo(() => (isFrame ? buildSolids(calculation) : []), [isFrame, calculation]);
 
   function toggleSelection(key: string) {
     if (key === selectedKey) {
@@ -20,11 +20,12 @@ export function useDrawingSelection(calculation: Calculation) {
       return;
     }
     setSelectedKey(key);
-    const isShownInFrame = viewId === FRAME_VIEW.id && solids.some(({ mark }) => mark === key);
+    const isShownInFrame = solids.some(({ mark }) => mark === key);
     if (viewId !== undefined && !isShownInFrame) selectView(findViewId(calculation, key, viewId));
   }
 
   return {
+    /** Empty unless the 3-D view is showing, since they cost more than the calculation itself. */
     solids,
     views,
     /** Undefined for a calculator that has no drawing. */

@@ -10,7 +10,7 @@ import { FRAME_VIEW } from '../../../constants/frameView';
 import { SPACING } from '../../../constants/theme';
 import { useSettings } from '../../../hooks/useSettings';
 import type { Calculation } from '../../../models/Calculation';
-import { buildFigure, buildSolids, getVariant, listViews } from '../../calculators';
+import { buildFigure, buildSolids, getVariant, listViewTabs } from '../../calculators';
 import { FigureCanvas } from '../FigureCanvas';
 import { FrameCanvas } from '../FrameCanvas';
 import { InteractiveViewport } from './InteractiveViewport';
@@ -34,10 +34,10 @@ export function DrawingViewer({ calculation, initialViewId, initialKey }: Drawin
   const [requestedViewId, setRequestedViewId] = useState(initialViewId);
   const [selectedKey, setSelectedKey] = useState(initialKey);
 
-  const solids = useMemo(() => buildSolids(calculation), [calculation]);
-  const views = [...listViews(request), ...(solids.length > 0 ? [FRAME_VIEW] : [])];
+  const views = listViewTabs(calculation);
   const viewId = (views.find(({ id }) => id === requestedViewId) ?? views[0] ?? FRAME_VIEW).id;
   const isFrame = viewId === FRAME_VIEW.id;
+  const solids = useMemo(() => (isFrame ? buildSolids(calculation) : []), [isFrame, calculation]);
   const figure = useMemo(
     () => (isFrame ? undefined : buildFigure(calculation, viewId, settings, selectedKey)),
     [isFrame, calculation, viewId, settings, selectedKey],
