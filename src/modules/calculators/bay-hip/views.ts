@@ -12,7 +12,11 @@ import type { BayHipInputs, BayHipSolution } from './solver';
 /** How far the house wall is drawn past each eave, as a share of the roof's width. */
 const HOUSE_WALL_MARGIN = 0.03;
 
-function annotatePlan(inputs: BayHipInputs, { planes, values }: BayHipSolution): Annotation[] {
+function annotatePlan(
+  inputs: BayHipInputs,
+  { planes, values }: BayHipSolution,
+  selectedKey: string | undefined,
+): Annotation[] {
   const { projection, overhang, rafterSpacing } = inputs;
   const { left, front, right } = planes;
   const leftPeak = { x: -values.ledgerLength / 2, y: projection };
@@ -20,7 +24,13 @@ function annotatePlan(inputs: BayHipInputs, { planes, values }: BayHipSolution):
   const eaveCorner = intersectPlanes(left.eave, front.eave, front.surface);
   const hip = [front.to, rightPeak];
   const wallRafter = [right.to, rightPeak];
-  const jackStep = Math.min(projection, rafterSpacing * tanDegrees(values.planAngle));
+  const jackStep = rafterSpacing * tanDegrees(values.planAngle);
+  const jackStepEnd = { x: rightPeak.x, y: projection - jackStep };
+  // The step can pass the eave, where it would shrink the drawing even while hidden.
+  const jackStepMarks: Annotation[] =
+    selectedKey === 'jackDifference'
+      ? [{ type: 'callout', key: selectedKey, points: [rightPeak, jackStepEnd] }]
+      : [];
   return [
     ...createDimension('frontWidth', [front.from, front.to], 'bottom', true),
     ...createDimension('projection', [front.to, right.to], 'right', true),
@@ -39,11 +49,7 @@ function annotatePlan(inputs: BayHipInputs, { planes, values }: BayHipSolution):
     { type: 'angle', key: 'cornerAngle', vertex: front.to, from: front.from, to: right.to },
     { type: 'angle', key: 'planAngle', vertex: front.from, from: front.to, to: leftPeak },
     { type: 'callout', key: 'sideWallLength', points: [left.from, left.to] },
-    {
-      type: 'callout',
-      key: 'jackDifference',
-      points: [rightPeak, { x: rightPeak.x, y: projection - jackStep }],
-    },
+    ...jackStepMarks,
     { type: 'callout', key: 'ledgerCutLength', points: [leftPeak, rightPeak] },
     { type: 'callout', key: 'hipPlanLength', points: hip },
     { type: 'callout', key: 'hipLength', points: hip },
@@ -75,7 +81,7 @@ function drawPlan(
   return mergeDrawings(plan, {
     shapes: [{ role: 'wall', points: [-houseX, houseX].map((x) => ({ x, y })) }],
     annotations: [
-      ...annotatePlan(inputs, solution),
+      ...annotatePlan(inputs, solution, selectedKey),
       {
         type: 'caption',
         key: 'house',

@@ -17,9 +17,14 @@ function annotateHip(
   const heel = front.from;
   const eaveScale = (run + overhang) / run;
   const eaveCorner = { x: heel.x * eaveScale, y: heel.y * eaveScale };
-  const jackStep = Math.min(run, rafterSpacing * tanDegrees(values.planAngle));
+  const jackStep = rafterSpacing * tanDegrees(values.planAngle);
+  // The step can pass the eave, where it would shrink the drawing even while hidden.
+  const jackStepMarks: Annotation[] =
+    selectedKey === 'jackDifference'
+      ? [{ type: 'callout', key: selectedKey, points: [CENTER, { x: 0, y: -jackStep }] }]
+      : [];
   return [
-    { type: 'callout', key: 'jackDifference', points: [CENTER, { x: 0, y: -jackStep }] },
+    ...jackStepMarks,
     {
       type: 'callout',
       key: 'hipLength',

@@ -6,7 +6,14 @@ import type {
   LayoutLabel,
   PathRole,
 } from '../../../models/FigureLayout';
-import { formatPathData, HALO_WIDTH, LABEL_COLORS, PATH_STYLES, PILL_RADIUS } from '../../drawing';
+import {
+  formatPathData,
+  HALO_WIDTH,
+  LABEL_COLORS,
+  PATH_STYLES,
+  PILL_RADIUS,
+  splitTextRuns,
+} from '../../drawing';
 import { createFillPaint, createStrokePaint } from './paints';
 
 function createPathPaints(role: PathRole, palette: DrawingPalette): SkPaint[] {
@@ -30,8 +37,18 @@ function drawLabel(
   const font = Skia.Font(typeface, label.fontSize);
   // Hinted advances would differ from the widths that the layout measured.
   font.setLinearMetrics(true);
-  const drawText = (paint: SkPaint) =>
-    canvas.drawText(text, -label.textWidth / 2, label.baselineOffset, paint, font);
+  const runs = splitTextRuns(text, label.fontSize);
+  const drawText = (paint: SkPaint) => {
+    for (const run of runs) {
+      canvas.drawText(
+        run.text,
+        run.offset - label.textWidth / 2,
+        label.baselineOffset,
+        paint,
+        font,
+      );
+    }
+  };
 
   canvas.save();
   canvas.translate(center.x, center.y);

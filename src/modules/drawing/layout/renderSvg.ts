@@ -14,6 +14,7 @@ import {
   formatPathData,
   roundCoordinate,
 } from './paintStyles';
+import { getFeetMarkGap } from './textMetrics';
 
 const FONT_FAMILY = "'Barlow Semi Condensed', 'Roboto Condensed', 'Arial Narrow', sans-serif";
 
@@ -40,6 +41,12 @@ function renderPath({ role, polylines }: LayoutPath, palette: DrawingPalette): s
   });
 }
 
+function formatGlyphShifts({ text, fontSize }: LayoutLabel): string | undefined {
+  if (!text.includes("'")) return undefined;
+  const gap = roundCoordinate(getFeetMarkGap(fontSize));
+  return Array.from(text, (character) => (character === "'" ? gap : 0)).join(' ');
+}
+
 function renderLabel(label: LayoutLabel, palette: DrawingPalette): string {
   const { center, rotation, width, height } = label;
   const pill = renderElement('rect', {
@@ -55,6 +62,7 @@ function renderLabel(label: LayoutLabel, palette: DrawingPalette): string {
     {
       x: -label.textWidth / 2,
       y: label.baselineOffset,
+      dx: formatGlyphShifts(label),
       'font-size': label.fontSize,
       // A printer may substitute a wider font, which must not overflow the measured box.
       textLength: label.textWidth,

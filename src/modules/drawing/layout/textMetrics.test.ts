@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import CanvasKitInit, { type Font } from 'canvaskit-wasm';
 
-import { ADVANCE_WIDTHS, measureText, widenFeetGap } from './textMetrics';
+import { ADVANCE_WIDTHS, measureText, splitTextRuns, widenFeetGap } from './textMetrics';
 
 const FONT_PATH =
   'node_modules/@expo-google-fonts/barlow-semi-condensed/600SemiBold/BarlowSemiCondensed_600SemiBold.ttf';
@@ -28,6 +28,17 @@ test('measures text as the bundled font does', () => {
   expect(CHARACTERS.map((character) => measureText(character, 1000))).toEqual(
     CHARACTERS.map(measureInFont),
   );
+});
+
+test('starts a feet mark clear of the digit before it', () => {
+  const [, markRun] = splitTextRuns(`11' 10"`, 14);
+  expect(markRun.offset).toBeGreaterThan(measureText('11', 14));
+});
+
+test('ends the last run at the measured width', () => {
+  const text = `11' 10"`;
+  const [, lastRun] = splitTextRuns(text, 14);
+  expect(lastRun.offset + measureText(lastRun.text, 14)).toBeCloseTo(measureText(text, 14));
 });
 
 test('doubles the space between feet and inches only', () => {

@@ -21,10 +21,40 @@ const FALLBACK_ADVANCE_WIDTH = 1000;
 /** The height of digits and capitals, as a fraction of the font size. */
 export const CAP_HEIGHT = 0.7;
 
-export function measureText(text: string, fontSize: number): number {
+/** The font sets a feet mark so close to a 1 or a 7 that they merge. In thousandths of the font size. */
+const FEET_MARK_GAP = 70;
+const BEFORE_FEET_MARK = /(?=')/;
+
+interface TextRun {
+  text: string;
+  /** From the start of the whole text to the start of this run. */
+  offset: number;
+}
+
+function measureRun(text: string, fontSize: number): number {
   let width = 0;
   for (const character of text) width += ADVANCE_WIDTHS[character] ?? FALLBACK_ADVANCE_WIDTH;
   return (width * fontSize) / 1000;
+}
+
+export function getFeetMarkGap(fontSize: number): number {
+  return (FEET_MARK_GAP * fontSize) / 1000;
+}
+
+/** Splits `text` before each feet mark, and spaces the runs apart. */
+export function splitTextRuns(text: string, fontSize: number): TextRun[] {
+  let nextOffset = 0;
+  return text.split(BEFORE_FEET_MARK).map((run) => {
+    const offset = nextOffset;
+    nextOffset += measureRun(run, fontSize) + getFeetMarkGap(fontSize);
+    return { text: run, offset };
+  });
+}
+
+/** The width of `text`, with the gaps of `splitTextRuns`. */
+export function measureText(text: string, fontSize: number): number {
+  const gapCount = text.split(BEFORE_FEET_MARK).length - 1;
+  return measureRun(text, fontSize) + gapCount * getFeetMarkGap(fontSize);
 }
 
 /** The font's space is so narrow that `11' 1"` would read as `11'1"`, so it is doubled there. */
