@@ -98,7 +98,15 @@ export function fitFigure(
   const visible = annotations.filter((item) => isPermanent(item) || isSelected(item));
   const margins = reserveMargins(problem, permanentFit, optional);
   const isUnchanged = margins === permanentFit.margins && visible.length === permanent.length;
-  const fit = isUnchanged ? permanentFit : fitAnnotations(problem, visible, margins);
+  let fit = isUnchanged ? permanentFit : fitAnnotations(problem, visible, margins);
+  // In a small viewport, the other dimensions give their lanes to the selected one.
+  if (
+    fit.transform.scale < bareScale * PREFERRED_SCALE_RATIO &&
+    visible.length > permanent.length
+  ) {
+    const essential = visible.filter((item) => item.type !== 'dimension' || isSelected(item));
+    fit = fitAnnotations(problem, essential, MINIMUM_MARGINS);
+  }
   if (fit.transform.scale >= bareScale * MINIMUM_SCALE_RATIO) return fit;
   problem.fontSize = Math.min(problem.fontSize, FONT_SIZE);
   return fitAnnotations(problem, annotations.filter(isSelected), MINIMUM_MARGINS);

@@ -148,6 +148,12 @@ describe('selection', () => {
     expect(labels.map(({ key }) => key)).toEqual(['hipCutLength']);
   });
 
+  test('leaves out the other dimensions when a selected one would crowd a low viewport', () => {
+    const figure = createWallFigure(432, 288, annotations, 'run');
+    const { labels } = layoutFigure(figure, { width: 288, height: 100 });
+    expect(labels.map(({ key }) => key)).toEqual(['run']);
+  });
+
   test('keeps the drawing still when a hidden dimension is selected', () => {
     expect(getPolylines(layoutPlan(annotations, 'run'), 'wall')).toEqual(
       getPolylines(layoutPlan(annotations), 'wall'),

@@ -2,10 +2,17 @@ import type { Callout, Caption } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
 import { createBox, measureLabel, positionPast } from './marks';
 import type { LabelPosition, Mark, MarkContext } from './marks';
-import { getBoxExtent, getDirection, getDistance, offsetPoint } from './screenGeometry';
+import {
+  getBoxExtent,
+  getCenter,
+  getDirection,
+  getDistance,
+  offsetPoint,
+  projectOnAxis,
+} from './screenGeometry';
 
 /** The most of a callout's line that its own pill may hide. */
-const MAX_HIDDEN_FRACTION = 0.45;
+const MAX_HIDDEN_FRACTION = 0.6;
 const MIN_CURVE_POINT_COUNT = 5;
 const CALLOUT_GAP = 5;
 const CALLOUT_EXTRA_HEIGHT = 4;
@@ -68,15 +75,16 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
   const offCenter = [0.35, 0.65].map((fraction) =>
     positionUpright(interpolatePolyline(points, length * fraction).point),
   );
-  const pastEnds = [1, -1].map((sign) => {
-    const end = offsetPoint(middle, direction, (sign * length) / 2);
-    return positionPast(
-      content,
-      end,
-      { x: sign * direction.x, y: sign * direction.y },
-      CALLOUT_GAP,
-    );
-  });
+  // Past its inner end, a label would seem to belong to the member that the line meets there.
+  const isHeadingOut =
+    projectOnAxis(middle, direction) > projectOnAxis(getCenter(context.bounds), direction);
+  const outward = isHeadingOut ? direction : { x: -direction.x, y: -direction.y };
+  const pastEnd = positionPast(
+    content,
+    offsetPoint(middle, outward, length / 2),
+    outward,
+    CALLOUT_GAP,
+  );
   // A pill on a curve would hide its crown.
   const isCurve = points.length >= MIN_CURVE_POINT_COUNT;
   const fitsOnLine = !isCurve && hiddenLength <= length * MAX_HIDDEN_FRACTION;
@@ -93,7 +101,7 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
       avoidsLines: !fitsOnLine,
       positions: fitsOnLine
         ? [positionUpright(middle), ...offCenter, onLeft, onRight]
-        : [onLeft, onRight, ...(isCurve ? [] : pastEnds)],
+        : [onLeft, onRight, ...(isCurve ? [] : [pastEnd])],
     },
     extent: [],
   };
