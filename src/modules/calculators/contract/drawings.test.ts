@@ -6,7 +6,16 @@ import {
   listVariantCases,
 } from '../../../../dev/testing/calculatorCases';
 import { DEFAULT_SETTINGS } from '../../../models/Settings';
-import { buildFigure, buildGuideFigure, calculate, findViewId, getVariant, listViews } from '..';
+import {
+  buildFigure,
+  buildGuideFigure,
+  buildSolids,
+  calculate,
+  findViewId,
+  getVariant,
+  listViewTabs,
+  listViews,
+} from '..';
 import { drawView, hasKey } from '../figures';
 import { findKeyedQuantity } from '../wording/describeAnnotation';
 
@@ -70,6 +79,12 @@ describe.each(listVariantCases())('$name', (variantCase) => {
       return hasKey(buildFigure(calculation, viewId, DEFAULT_SETTINGS, key).drawing, key);
     };
     expect(Object.keys(calculation.values).filter((key) => !isHighlighted(key))).toEqual([]);
+  });
+
+  test('offers the 3-D view only when it has solids', () => {
+    const calculation = calculateValid(exampleRequest);
+    const hasFrameTab = listViewTabs(calculation).some(({ id }) => id === '3d');
+    expect(hasFrameTab).toBe(buildSolids(calculation).length > 0);
   });
 
   test('draws shapes in every view', () => {
