@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ProseText } from '../../components/ProseText';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useTheme } from '../../hooks/useTheme';
@@ -21,9 +21,9 @@ export function NoticeBanner({ level, text }: { level: Notice['level']; text: st
       style={[styles.banner, isWarning && styles.warning]}
     >
       <LevelIcon size={20} color={isWarning ? colors.accentText : colors.dimension} />
-      <AppText variant="secondary" style={styles.text}>
+      <ProseText variant="secondary" style={styles.text}>
         {text}
-      </AppText>
+      </ProseText>
     </View>
   );
 }

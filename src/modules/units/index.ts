@@ -12,5 +12,6 @@ export { formatQuantity } from './formatQuantity';
 export { parseAngle, parsePitch } from './parseAngle';
 export { parseLength } from './parseLength';
 export { parseNumber } from './parseNumber';
+export { preventLineBreaks } from './preventLineBreaks';
 export { toSpokenText } from './toSpokenText';
 export { getUnitFamily } from './unitFamily';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { FigureText } from '../../../components/FigureText';
+import { ProseText } from '../../../components/ProseText';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { WALL_RELIEF_NOTE } from '../../../constants/framing';
 import { RADIUS, SPACING } from '../../../constants/theme';
@@ -63,9 +64,9 @@ export function CutCard({ calculation, entry }: { calculation: Calculation; entr
       </AppText>
       <FigureText variant="figureHero">{piece.lengthText}</FigureText>
       {detailLines.map((line) => (
-        <AppText key={line} variant="secondary" color="textMuted" aria-label={toSpokenText(line)}>
+        <ProseText key={line} variant="secondary" color="textMuted">
           {line}
-        </AppText>
+        </ProseText>
       ))}
       <View style={styles.drawing}>
         <FigureCanvas

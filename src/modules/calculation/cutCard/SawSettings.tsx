@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
+import { ProseText } from '../../../components/ProseText';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { type ColorName, RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
@@ -24,9 +25,9 @@ function SettingTile({ label, text }: { label: string; text: string }) {
 function SawNote({ text, color }: { text: string; color: ColorName }) {
   const styles = useStyles();
   return (
-    <AppText variant="caption" color={color} aria-label={toSpokenText(text)} style={styles.note}>
+    <ProseText variant="caption" color={color} style={styles.note}>
       {text}
-    </AppText>
+    </ProseText>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { ProseText } from '../../../components/ProseText';
 import { SPACING } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useServices } from '../../../hooks/useServices';
@@ -35,14 +35,13 @@ export function FieldFooter({ store, fieldKey, isCompact }: FieldFooterProps) {
   const text = field?.message?.text ?? (field && isCompact ? describeCompactField(field) : '');
   if (text === '') return null;
   return (
-    <AppText
+    <ProseText
       variant={field?.message ? 'secondary' : 'caption'}
       color={error === undefined ? 'textMuted' : 'error'}
-      aria-label={toSpokenText(text)}
       style={styles.footer}
     >
       {text}
-    </AppText>
+    </ProseText>
   );
 }
 

@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { ProseText } from '../../../components/ProseText';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
@@ -26,9 +27,9 @@ export function LumberToggle({ store }: { store: FormStore }) {
     >
       <View style={styles.text}>
         <AppText variant="heading">{TITLE}</AppText>
-        <AppText variant="caption" color="textMuted">
+        <ProseText variant="caption" color="textMuted">
           {summary}
-        </AppText>
+        </ProseText>
       </View>
       <Chevron size={22} color={colors.text} />
     </Touchable>

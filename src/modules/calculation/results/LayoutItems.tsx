@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
+import { ProseText } from '../../../components/ProseText';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useFontScale } from '../../../hooks/useFontScale';
@@ -19,9 +20,9 @@ export function LayoutTitle({ title, note }: { title: string; note: string }) {
     <CardRow position={{ isFirst: true, isLast: false }}>
       <View accessible aria-label={toSpokenText(`${title}. ${note}`)} style={styles.title}>
         <AppText variant="label">{title}</AppText>
-        <AppText variant="caption" color="textMuted">
+        <ProseText variant="caption" color="textMuted">
           {note}
-        </AppText>
+        </ProseText>
       </View>
     </CardRow>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
+import { ProseText } from '../../../components/ProseText';
 import { SPACING } from '../../../constants/theme';
 import type { OrderRow } from '../../calculators';
 import { toSpokenText } from '../../units';
@@ -26,9 +27,9 @@ export function OrderItem({ order, position }: { order: OrderRow; position: Card
             </AppText>
           ))}
           {warning !== undefined && (
-            <AppText variant="caption" color="accentText">
+            <ProseText variant="caption" color="accentText">
               {warning}
-            </AppText>
+            </ProseText>
           )}
         </View>
         <FigureText align="right">{`× ${count}`}</FigureText>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
+import { ProseText } from '../../../components/ProseText';
 import { Touchable } from '../../../components/Touchable';
 import { SPACING } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useFontScale';
@@ -71,9 +72,9 @@ export function ResultItem({ result, position, isSelected, onPress }: ResultItem
         </View>
         {!isFormulaShort && formula}
         {bevelNote !== undefined && (
-          <AppText variant="caption" color="accentText">
+          <ProseText variant="caption" color="accentText">
             {bevelNote}
-          </AppText>
+          </ProseText>
         )}
       </Touchable>
     </CardRow>

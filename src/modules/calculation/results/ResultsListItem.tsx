@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { ProseText } from '../../../components/ProseText';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { RelatedEntries } from '../../knowledge';
@@ -30,9 +30,9 @@ export function ResultsListItem(props: ResultsListItemProps) {
         <>
           <SectionHeader title={item.title} />
           {item.note !== undefined && (
-            <AppText variant="secondary" color="textMuted" style={styles.note}>
+            <ProseText variant="secondary" color="textMuted" style={styles.note}>
               {item.note}
-            </AppText>
+            </ProseText>
           )}
         </>
       );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
 import { MarkBadge } from '../../../components/MarkBadge';
+import { ProseText } from '../../../components/ProseText';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
@@ -42,9 +43,9 @@ export function StepItem({ number, step, isSelected, onPress }: StepItemProps) {
           {formula}
         </AppText>
         {workedFormula !== undefined && workedFormula !== text && (
-          <AppText variant="secondary" color="dimension">
-            = {workedFormula}
-          </AppText>
+          <ProseText variant="secondary" color="dimension">
+            {`= ${workedFormula}`}
+          </ProseText>
         )}
         <FigureText color={isSelected ? 'accentText' : 'text'}>{`= ${text}`}</FigureText>
       </View>

@@ -1,0 +1,12 @@
+const NO_BREAK_SPACE = '\u00A0';
+/** Invisible. It stands in for the non-breaking hyphen, which Barlow lacks. */
+const WORD_JOINER = '\u2060';
+
+/** Joins the parts of each length and angle in displayed text, so that no line ends inside one. */
+export function preventLineBreaks(text: string): string {
+  return text
+    .replace(/(\d') (?=[\d/-]+")/g, `$1${NO_BREAK_SPACE}`)
+    .replace(/(\d°) (?=\d+')/g, `$1${NO_BREAK_SPACE}`)
+    .replace(/(\d) (?=(mm|cm|m)\b)/g, `$1${NO_BREAK_SPACE}`)
+    .replace(/(\d-)(?=\d+\/\d)/g, `$1${WORD_JOINER}`);
+}
