@@ -1,7 +1,9 @@
 import { TextInput, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
+import { ProseText } from '../../../components/ProseText';
 import { MAX_ENTRY_LENGTH } from '../../../constants/arithmetic';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
@@ -14,6 +16,9 @@ import { speakExpression } from './speakExpression';
 
 /** The keypad leaves little height, and these figures start large. */
 const MAX_TEXT_SCALE = 1.25;
+
+/** On a shorter screen the readout takes one line, which leaves room for a line of the tape. */
+const MIN_HEIGHT_FOR_FULL_READOUT = 640;
 
 /** The width of a digit in the figures' font. */
 const CHARACTER_WIDTH_EMS = 0.54;
@@ -29,6 +34,7 @@ export function Display({ state, readout, onAction }: DisplayProps) {
   const styles = useStyles();
   const { settings } = useSettings();
   const inputProps = useTextInputProps('figure', MAX_TEXT_SCALE);
+  const isCompact = useSafeAreaFrame().height < MIN_HEIGHT_FOR_FULL_READOUT;
   const { unitSystem } = settings;
   const tokenTexts = formatTokens(state.tokens, settings);
   // The field moves to a line of its own only once its text needs the room.
@@ -70,7 +76,7 @@ export function Display({ state, readout, onAction }: DisplayProps) {
           style={[inputProps.style, styles.entry, { flexBasis: entryWidth }]}
         />
       </View>
-      <View testID="readout" style={styles.readout}>
+      <View testID="readout" style={isCompact ? styles.compactReadout : styles.readout}>
         {readout.status === 'error' && (
           <AppText role="alert" variant="secondaryStrong" color="error" maxScale={MAX_TEXT_SCALE}>
             {readout.message}
@@ -79,22 +85,22 @@ export function Display({ state, readout, onAction }: DisplayProps) {
         {readout.status === 'result' && (
           <>
             <FigureText
-              variant="figureLarge"
+              variant={isCompact ? 'figure' : 'figureLarge'}
               color="accentText"
               align="right"
               style={styles.result}
             >
               {readout.text}
             </FigureText>
-            <AppText
-              variant="secondary"
+            <ProseText
+              variant={isCompact ? 'caption' : 'secondary'}
               color="textMuted"
               align="right"
               maxScale={MAX_TEXT_SCALE}
               aria-label={speakExpression(readout.otherForms)}
             >
               {readout.otherForms}
-            </AppText>
+            </ProseText>
           </>
         )}
       </View>
@@ -121,5 +127,13 @@ const useStyles = createStylesHook((colors) => ({
   token: { flexShrink: 1, paddingVertical: SPACING.xs },
   entry: { flexGrow: 1, minWidth: 0, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
   readout: { minHeight: 60, justifyContent: 'center' },
+  compactReadout: {
+    minHeight: 30,
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   result: { alignSelf: 'flex-end' },
 }));

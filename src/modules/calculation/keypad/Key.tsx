@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
-  shortcut: { flexGrow: 1, height: MIN_TOUCH_SIZE },
+  shortcut: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
 });

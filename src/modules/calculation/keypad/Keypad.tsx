@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useToast } from '../../../hooks/useToast';
 import { Key } from './Key';
@@ -12,7 +12,7 @@ const KEY_MARGIN = 3;
 const MAX_KEYPAD_WIDTH = 520;
 
 interface KeypadProps<Command> {
-  /** The slim row above the keys. */
+  /** The slim row above the keys. A narrow screen leaves out the last ones, which can be typed. */
   shortcuts: KeyDef<Command>[];
   rows: KeyDef<Command>[][];
   onCommand: (command: Command) => void;
@@ -28,6 +28,7 @@ function countColumns(row: KeyDef<unknown>[]): number {
 export function Keypad<Command>({ shortcuts, rows, onCommand, primaryKey }: KeypadProps<Command>) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const maxShortcutCount = Math.floor(useSafeAreaFrame().width / MIN_TOUCH_SIZE);
   const columnWidth = 100 / Math.max(...rows.map(countColumns));
   const { setToastOffset } = useToast();
   useEffect(() => () => setToastOffset(0), [setToastOffset]);
@@ -44,8 +45,8 @@ export function Keypad<Command>({ shortcuts, rows, onCommand, primaryKey }: Keyp
       style={[styles.panel, { paddingBottom: Math.max(bottom, SPACING.xs) }]}
     >
       <View style={styles.keys}>
-        <View style={[styles.row, styles.shortcuts]}>
-          {shortcuts.map((keyDef) => (
+        <View style={styles.shortcuts}>
+          {shortcuts.slice(0, maxShortcutCount).map((keyDef) => (
             <Key key={keyDef.label} keyDef={keyDef} onCommand={onCommand} />
           ))}
         </View>
@@ -76,9 +77,9 @@ const useStyles = createStylesHook((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  keys: { width: '100%', maxWidth: MAX_KEYPAD_WIDTH, paddingHorizontal: SPACING.xs + 1 },
-  row: { flexDirection: 'row' },
-  shortcuts: { minHeight: SPACING.xs + 1 },
+  keys: { width: '100%', maxWidth: MAX_KEYPAD_WIDTH },
+  row: { flexDirection: 'row', paddingHorizontal: SPACING.xs + 1 },
+  shortcuts: { flexDirection: 'row', minHeight: SPACING.xs + 1 },
   cell: { padding: KEY_MARGIN },
   primaryCell: { flex: 1 },
 }));
