@@ -24,6 +24,8 @@ const quantityFields = {
 export const inputDefSchema = z.strictObject({
   ...quantityFields,
   kind: quantityKindSchema.exclude(['area']),
+  /** Replaces the label in the summary above the results, where a line holds several inputs. */
+  shortLabel: z.string().optional(),
   /** Where it is measured: "outside of wall to center of ridge". */
   hint: z.string().optional(),
   required: z.boolean().default(false),

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
+import { ProseText } from '../../../components/ProseText';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useSettings } from '../../../hooks/useSettings';
@@ -26,19 +27,19 @@ export function InputSummary({ calculation, onEdit }: InputSummaryProps) {
     <View style={styles.summary}>
       <View accessible aria-label={toSpokenText(spokenInputs.join(', '))} style={styles.inputs}>
         <View style={styles.rows}>
-          {summary.rows.map(({ key, label, text }) => (
+          {summary.rows.map(({ key, shortLabel, text }) => (
             <View key={key} style={styles.row}>
               <AppText variant="secondary" color="textMuted">
-                {label}
+                {shortLabel}
               </AppText>
               <FigureText variant="figureSmall">{text}</FigureText>
             </View>
           ))}
         </View>
         {detail !== '' && (
-          <AppText variant="caption" color="textMuted">
+          <ProseText variant="caption" color="textMuted">
             {detail}
-          </AppText>
+          </ProseText>
         )}
       </View>
       <Touchable aria-label="Edit" onPress={onEdit} style={styles.edit}>

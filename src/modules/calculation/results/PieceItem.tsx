@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
 import { MarkBadge } from '../../../components/MarkBadge';
+import { ProseText } from '../../../components/ProseText';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useFontScale';
@@ -36,34 +37,34 @@ export function PieceItem({ piece, position, isSelected, onPress, onOpenCutCard 
         accessibilityHint="Marks it in the drawing. Hold to copy."
         onPress={onPress}
         onLongPress={() => copyValue(lengthText)}
-        style={[styles.body, !isStacked && styles.columns]}
+        style={styles.body}
       >
-        <View style={[styles.columns, !isStacked && styles.grown]}>
-          <MarkBadge mark={mark} />
-          <View style={styles.grown}>
-            <AppText variant="label">{name}</AppText>
-            <View style={styles.details}>
-              <AppText variant="caption" color="textMuted">
-                {quantity}
-              </AppText>
-              <AppText variant="captionStrong" color="textMuted">
-                {size}
-              </AppText>
-            </View>
-          </View>
-        </View>
-        <View style={!isStacked && styles.value}>
-          <FigureText
-            color={isSelected ? 'accentText' : 'text'}
-            align={isStacked ? 'left' : 'right'}
-          >
-            {lengthText}
-          </FigureText>
-          {tapeText !== undefined && (
-            <AppText variant="caption" color="textMuted">
-              {tapeText}
+        <MarkBadge mark={mark} />
+        <View style={styles.grown}>
+          <View style={!isStacked && styles.line}>
+            <AppText variant="label" style={!isStacked && styles.grown}>
+              {name}
             </AppText>
-          )}
+            <FigureText
+              color={isSelected ? 'accentText' : 'text'}
+              align={isStacked ? 'left' : 'right'}
+              style={!isStacked && styles.value}
+            >
+              {lengthText}
+            </FigureText>
+          </View>
+          <View style={isStacked ? styles.stackedDetails : styles.line}>
+            <ProseText
+              variant="caption"
+              color="textMuted"
+              style={!isStacked && styles.grown}
+            >{`${quantity} · ${size}`}</ProseText>
+            {tapeText !== undefined && (
+              <AppText variant="caption" color="textMuted">
+                {tapeText}
+              </AppText>
+            )}
+          </View>
         </View>
       </Touchable>
       {isSelected && (
@@ -83,11 +84,18 @@ export function PieceItem({ piece, position, isSelected, onPress, onOpenCutCard 
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.sm },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  body: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: ROW_PADDING,
+    paddingVertical: SPACING.sm,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // Keeps the tape length next to the length that it repeats.
+  stackedDetails: { flexDirection: 'column-reverse' },
   grown: { flex: 1 },
-  value: { maxWidth: '48%', alignItems: 'flex-end' },
+  value: { maxWidth: '58%' },
   cutCardLink: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

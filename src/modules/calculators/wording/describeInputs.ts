@@ -7,6 +7,7 @@ import { getVariant } from '../lookup';
 export interface InputRow {
   key: string;
   label: string;
+  shortLabel: string;
   text: string;
   kind: InputDef['kind'];
   section: InputDef['section'];
@@ -24,14 +25,14 @@ const SEPARATOR = ' · ';
 /** Each input that a record of this calculation stores. */
 export function describeInputs(calculation: Calculation, settings: DisplaySettings): InputRow[] {
   return getVariant(calculation.request).definition.inputs.flatMap((input) => {
-    const { key, label, kind, section } = input;
+    const { key, label, shortLabel = label, kind, section } = input;
     const value = calculation.resolvedInputs[key];
     if (value === undefined) return [];
     const isTapeInches = kind === 'length' && (section === 'lumber' || key === 'overhang');
     const text = isTapeInches
       ? formatInches(value, settings)
       : formatQuantity(kind, value, settings);
-    return { key, label, text, kind, section };
+    return { key, label, shortLabel, text, kind, section };
   });
 }
 
