@@ -61,6 +61,11 @@ async function flushPromises(): Promise<void> {
   await act(() => Promise.resolve());
 }
 
+/** A FlashList sets state one frame after its first layout, which must happen inside `act`. */
+export async function waitForListLoad(): Promise<void> {
+  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+}
+
 /** Waits for the control, presses it, and lets the work that it starts settle. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
