@@ -1,5 +1,4 @@
 import { TextInput, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
@@ -13,12 +12,10 @@ import { formatTokens } from '../../calculators';
 import type { ArithmeticAction, ArithmeticState } from './arithmeticReducer';
 import type { Readout } from './describeReadout';
 import { speakExpression } from './speakExpression';
+import { useIsShortScreen } from './useIsShortScreen';
 
 /** The keypad leaves little height, and these figures start large. */
 const MAX_TEXT_SCALE = 1.25;
-
-/** On a shorter screen the readout takes one line, which leaves room for a line of the tape. */
-const MIN_HEIGHT_FOR_FULL_READOUT = 640;
 
 /** The width of a digit in the figures' font. */
 const CHARACTER_WIDTH_EMS = 0.54;
@@ -34,7 +31,7 @@ export function Display({ state, readout, onAction }: DisplayProps) {
   const styles = useStyles();
   const { settings } = useSettings();
   const inputProps = useTextInputProps('figure', MAX_TEXT_SCALE);
-  const isCompact = useSafeAreaFrame().height < MIN_HEIGHT_FOR_FULL_READOUT;
+  const isCompact = useIsShortScreen();
   const { unitSystem } = settings;
   const tokenTexts = formatTokens(state.tokens, settings);
   // The field moves to a line of its own only once its text needs the room.
@@ -45,7 +42,7 @@ export function Display({ state, readout, onAction }: DisplayProps) {
       <View style={styles.expression}>
         {/* One element for each token, so that a line never breaks inside a length. */}
         {tokenTexts.map((text, index) => (
-          <AppText
+          <ProseText
             key={index}
             variant="figure"
             maxScale={MAX_TEXT_SCALE}
@@ -53,7 +50,7 @@ export function Display({ state, readout, onAction }: DisplayProps) {
             style={styles.token}
           >
             {text}
-          </AppText>
+          </ProseText>
         ))}
         <TextInput
           {...inputProps}

@@ -1,9 +1,12 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
 import { FigureText } from '../../../components/FigureText';
+import { ProseText } from '../../../components/ProseText';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
@@ -12,6 +15,9 @@ import { useSettings } from '../../../hooks/useSettings';
 import { formatOperand, formatTokens } from '../../calculators';
 import type { ArithmeticAction, TapeLine } from './arithmeticReducer';
 import { speakExpression } from './speakExpression';
+import { useIsShortScreen } from './useIsShortScreen';
+
+const EMPTY_MESSAGE = 'Answers stay here. Tap one to reuse it.';
 
 interface TapeProps {
   lines: TapeLine[];
@@ -23,11 +29,13 @@ export const Tape = memo(function Tape({ lines, onAction }: TapeProps) {
   const styles = useStyles();
   const { settings } = useSettings();
   const isLargeText = useIsLargeText();
+  const hasRoomForIcon = !useIsShortScreen() && !isLargeText;
   if (lines.length === 0) {
+    if (hasRoomForIcon) return <EmptyState icon={ReceiptText} message={EMPTY_MESSAGE} />;
     return (
       <View style={styles.empty}>
         <AppText variant="secondary" color="textMuted" align="center" maxScale={1.4}>
-          Answers stay here. Tap one to reuse it.
+          {EMPTY_MESSAGE}
         </AppText>
       </View>
     );
@@ -47,9 +55,9 @@ export const Tape = memo(function Tape({ lines, onAction }: TapeProps) {
           >
             <View aria-hidden style={[styles.expression, !isLargeText && styles.inlineExpression]}>
               {tokenTexts.map((text, index) => (
-                <AppText key={index} variant="secondary" color="textMuted">
+                <ProseText key={index} variant="secondary" color="textMuted">
                   {text}
-                </AppText>
+                </ProseText>
               ))}
             </View>
             <FigureText align="right" style={isLargeText ? styles.stackedResult : styles.result}>
