@@ -10,9 +10,11 @@ import { FormKeypad } from './FormKeypad';
 import type { FormStore } from './formStore';
 import { GuideDrawing } from './GuideDrawing';
 import { useDraftIdleTimer } from './useDraftIdleTimer';
+import { useFormView } from './useFormView';
 
-/** The header, the keypad and about four fields. The guide takes what they leave. */
-const RESERVED_HEIGHT = 598;
+/** The header, the keypad and the lumber line. The guide takes what they and the fields leave. */
+const RESERVED_HEIGHT = 394;
+const FIELD_ROW_HEIGHT = 68;
 const VARIANT_SELECTOR_HEIGHT = 58;
 const MIN_GUIDE_HEIGHT = 112;
 /** A share of the screen's height. */
@@ -31,6 +33,7 @@ interface CalculatorFormProps {
 
 export function CalculatorForm({ store, hasVariants, warning, onCalculate }: CalculatorFormProps) {
   useDraftIdleTimer(store);
+  const rowCount = useFormView(store, (view) => view.mainRows.length);
   const isWide = useIsWideLayout();
   const { top, bottom } = useSafeAreaInsets();
   const selectorHeight = hasVariants ? VARIANT_SELECTOR_HEIGHT : 0;
@@ -39,7 +42,7 @@ export function CalculatorForm({ store, hasVariants, warning, onCalculate }: Cal
   const isGuideFixed = isWide || safeHeight >= MIN_HEIGHT_FOR_FIXED_GUIDE[textSize];
   const height = Math.min(
     safeHeight * MAX_GUIDE_HEIGHT_RATIO,
-    Math.max(MIN_GUIDE_HEIGHT, safeHeight - RESERVED_HEIGHT),
+    Math.max(MIN_GUIDE_HEIGHT, safeHeight - RESERVED_HEIGHT - rowCount * FIELD_ROW_HEIGHT),
   );
 
   const header = (
