@@ -52,8 +52,13 @@ export function InputSummary({ calculation, onEdit }: InputSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'flex-start', paddingBottom: SPACING.sm },
-  inputs: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: SPACING.xs },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: SPACING.xs,
+    paddingBottom: 6,
+  },
+  inputs: { flex: 1, gap: 2, paddingLeft: SPACING.xs },
   rows: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   row: {
     maxWidth: '100%',
@@ -66,7 +71,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'flex-end',
-    justifyContent: 'center',
+    paddingLeft: SPACING.sm,
     paddingRight: SPACING.xs,
   },
 });

@@ -41,7 +41,7 @@ export function OrderItem({ order, position }: { order: OrderRow; position: Card
 const styles = StyleSheet.create({
   body: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.md,
     paddingHorizontal: ROW_PADDING,
     paddingVertical: 10,

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
+import { SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import type { Calculation } from '../../../models/Calculation';
 import { ResultDrawing } from './ResultDrawing';
@@ -32,6 +33,8 @@ const useStyles = createStylesHook((colors) => ({
     top: 0,
     left: 0,
     right: 0,
+    // Keeps the drawing's labels clear of the close button.
+    paddingRight: SPACING.xxl,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,

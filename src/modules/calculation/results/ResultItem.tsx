@@ -65,7 +65,7 @@ export function ResultItem({ result, position, isSelected, onPress }: ResultItem
             </FigureText>
             {squarePair !== undefined && (
               <AppText variant="caption" color="textMuted">
-                {squarePair}
+                {`Square ${squarePair}`}
               </AppText>
             )}
           </View>

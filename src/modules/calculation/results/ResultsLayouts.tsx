@@ -46,16 +46,18 @@ export function StackedResults({ summary, tabBar, ...listProps }: ResultsLayoutP
     </>
   );
   return (
-    <View style={styles.stack}>
-      <ResultsList
-        {...listProps}
-        header={header}
-        width={Math.min(frame.width, MAX_CONTENT_WIDTH)}
-        coveredHeight={pinnedHeight}
-        onScroll={({ nativeEvent }) =>
-          setIsCardScrolledAway(nativeEvent.contentOffset.y > cardBottom - pinnedHeight)
-        }
-      />
+    <View style={styles.column}>
+      <View style={styles.stack}>
+        <ResultsList
+          {...listProps}
+          header={header}
+          width={Math.min(frame.width, MAX_CONTENT_WIDTH)}
+          coveredHeight={pinnedHeight}
+          onScroll={({ nativeEvent }) =>
+            setIsCardScrolledAway(nativeEvent.contentOffset.y > cardBottom - pinnedHeight)
+          }
+        />
+      </View>
       {isPinned && (
         <PinnedDrawing calculation={calculation} selection={selection} height={pinnedHeight} />
       )}

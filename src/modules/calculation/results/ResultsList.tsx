@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useSettings } from '../../../hooks/useSettings';
 import type { Calculation } from '../../../models/Calculation';
-import type { ResultsItem } from './listItem';
+import { findTableHeaderIndex, type ResultsItem } from './listItem';
 import { listItems, type ResultsTab } from './resultsItems';
 import { ResultsListItem } from './ResultsListItem';
 import { TABLE_MARGIN_WIDTH } from './TableItems';
@@ -35,7 +35,10 @@ export function ResultsList(props: ResultsListProps) {
     [calculation, tab, settings, cellsWidth],
   );
 
-  /** Clears the drawing above the row, and leaves room below for a piece's cut card link. */
+  /**
+   * Clears the drawing above the row, and leaves room below for a piece's cut card link. A station
+   * brings its column headings along, where both fit.
+   */
   function scrollIntoView(index: number) {
     const list = listRef.current;
     const layout = list?.getLayout(index);
@@ -44,7 +47,10 @@ export function ResultsList(props: ResultsListProps) {
     const linkHeight = items[index]?.type === 'piece' ? MIN_TOUCH_SIZE : 0;
     const minOffset = top + layout.height + linkHeight - list.getWindowSize().height;
     const currentOffset = list.getAbsoluteLastScrollOffset();
-    const offset = Math.min(top - coveredHeight, Math.max(currentOffset, minOffset));
+    const headerLayout = list.getLayout(findTableHeaderIndex(items, index) ?? index) ?? layout;
+    const headerOffset = list.getFirstItemOffset() + headerLayout.y - coveredHeight;
+    const preferredOffset = Math.max(minOffset, Math.min(currentOffset, headerOffset));
+    const offset = Math.min(top - coveredHeight, preferredOffset);
     if (offset !== currentOffset) list.scrollToOffset({ offset, animated: true });
   }
 

@@ -44,6 +44,13 @@ export function getPosition(index: number, rows: unknown[]): CardPosition {
   return { isFirst: index === 0, isLast: index === rows.length - 1 };
 }
 
+/** The index of the column headings above a station. Undefined for any other row. */
+export function findTableHeaderIndex(items: ResultsItem[], index: number): number | undefined {
+  let headerIndex = index;
+  while (items[headerIndex]?.type === 'station') headerIndex -= 1;
+  return items[headerIndex]?.type === 'tableHeader' ? headerIndex : undefined;
+}
+
 export function createHeading(title: string, note?: string): ResultsItem {
   return { type: 'heading', key: `heading.${title}`, title, note };
 }
