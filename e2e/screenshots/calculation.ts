@@ -63,6 +63,12 @@ defineScene('calculation-lumber', {}, async (page) => {
   await getField(page, 'Ridge depth').click();
 });
 
+defineScene('calculation-metric-lumber', { unitSystem: 'metric' }, async (page) => {
+  await press(page, HIP_ROOF);
+  await press(page, /^Lumber and spacing/);
+  await getField(page, 'Rafter depth').click();
+});
+
 defineScene('calculation-reset', {}, async (page) => {
   await press(page, HIP_ROOF);
   await fillFields(page, GARAGE);

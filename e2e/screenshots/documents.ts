@@ -15,6 +15,12 @@ for (const [name, mark] of [
   });
 }
 
+defineScene('cut-card-marks', { bladeSpeed: 0 }, async (page) => {
+  await calculate(page, 'Equal-pitch hip roof', HIP_ROOF);
+  await openCutCard(page, 'Hip', 'H');
+  await page.getByText('Framing square').scrollIntoViewIfNeeded();
+});
+
 defineScene('cut-card-steep-bevel', { bladeSpeed: 0, unitSystem: 'metric' }, async (page) => {
   await calculate(page, 'Octagon roof', { Pitch: '35', Run: '1800' });
   await openCutCard(page, 'Jack', 'J1');

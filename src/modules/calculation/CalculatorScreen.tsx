@@ -2,7 +2,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
-import { BackHeader } from '../../components/BackHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
@@ -12,6 +11,7 @@ import { INPUT_MESSAGES } from '../../constants/inputMessages';
 import type { RootStackParamList } from '../../models/routes';
 import { findCalculator, findVariant } from '../calculators';
 import { useRecord } from '../projects';
+import { CalculatorHeader } from './CalculatorHeader';
 import { CalculatorSession } from './CalculatorSession';
 import { useRememberedInputs } from './form/useRememberedInputs';
 
@@ -19,8 +19,8 @@ type CalculatorScreenProps = NativeStackScreenProps<RootStackParamList, 'Calcula
 
 function StatusScreen({ calculatorId, children }: { calculatorId: string; children: ReactNode }) {
   return (
-    <Screen>
-      <BackHeader title={findCalculator(calculatorId)?.name ?? 'Calculator'} />
+    <Screen isFullWidth>
+      <CalculatorHeader title={findCalculator(calculatorId)?.name ?? 'Calculator'} />
       <ScreenScrollView hasBottomInset>{children}</ScreenScrollView>
     </Screen>
   );

@@ -3,7 +3,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { FORM_MESSAGES } from '../../constants/formMessages';
@@ -11,6 +10,7 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { getVariant } from '../calculators';
 import { ArithmeticPanel } from './arithmetic/ArithmeticPanel';
 import { BladeTransition } from './BladeTransition';
+import { CalculatorHeader } from './CalculatorHeader';
 import { CalculatorForm } from './form/CalculatorForm';
 import { useFormView } from './form/useFormView';
 import { CalculatorResults } from './results/CalculatorResults';
@@ -72,7 +72,7 @@ export function CalculatorSession(options: SessionOptions) {
 
   return (
     <Screen isFullWidth>
-      <BackHeader
+      <CalculatorHeader
         title={calculator.name}
         actions={
           <>

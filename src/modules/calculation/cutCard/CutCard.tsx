@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -7,7 +8,7 @@ import { FigureText } from '../../../components/FigureText';
 import { ProseText } from '../../../components/ProseText';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { WALL_RELIEF_NOTE } from '../../../constants/framing';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../../hooks/useFontScale';
@@ -26,8 +27,9 @@ import { toSpokenText } from '../../units';
 import { MarkRow } from './MarkRow';
 import { SawSettings } from './SawSettings';
 
-const DRAWING_HEIGHT = 184;
-const LARGE_TEXT_DRAWING_HEIGHT = 240;
+const MIN_DRAWING_HEIGHT = { normalText: 184, largeText: 240 };
+/** A share of the content's width, so that the board still spans the card on a tablet. */
+const DRAWING_HEIGHT_RATIO = 0.42;
 
 function listNotes({ hand, leftCount, rightCount, needsWallRelief }: CutListEntry): string[] {
   const hasBothHands = leftCount > 0 && rightCount > 0;
@@ -42,7 +44,9 @@ function listNotes({ hand, leftCount, rightCount, needsWallRelief }: CutListEntr
 export function CutCard({ calculation, entry }: { calculation: Calculation; entry: CutListEntry }) {
   const styles = useStyles();
   const { settings } = useSettings();
-  const isLargeText = useIsLargeText();
+  const contentWidth = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
+  const minDrawingHeight = MIN_DRAWING_HEIGHT[useIsLargeText() ? 'largeText' : 'normalText'];
+  const drawingHeight = Math.max(minDrawingHeight, contentWidth * DRAWING_HEIGHT_RATIO);
   const figure = useMemo(() => buildPieceFigure(entry, settings), [entry, settings]);
   const piece = describePiece(entry, settings);
   const marks = describePieceMarks(entry, settings);
@@ -69,10 +73,7 @@ export function CutCard({ calculation, entry }: { calculation: Calculation; entr
         </ProseText>
       ))}
       <View style={styles.drawing}>
-        <FigureCanvas
-          figure={figure}
-          height={isLargeText ? LARGE_TEXT_DRAWING_HEIGHT : DRAWING_HEIGHT}
-        />
+        <FigureCanvas figure={figure} height={drawingHeight} />
       </View>
       {listNotes(entry).map((note) => (
         <AppText key={note} variant="caption" color="textMuted" style={styles.note}>
