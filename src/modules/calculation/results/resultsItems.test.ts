@@ -2,6 +2,7 @@ import { calculateValid } from '../../../../dev/testing/calculatorCases';
 import type { Calculation, Quantities } from '../../../models/Calculation';
 import { DEFAULT_SETTINGS } from '../../../models/Settings';
 import { buildLayoutRuns, listCalculators } from '../../calculators';
+import { findTableHeaderIndex } from './listItem';
 import { listItems, listTabs } from './resultsItems';
 
 /** On a 390-point phone. */
@@ -94,6 +95,16 @@ describe('a table of four columns', () => {
   test('repeats its header every ten rows', () => {
     const items = listItems(vault, 'tables', DEFAULT_SETTINGS, 400);
     expect(items[12]).toMatchObject({ type: 'tableHeader', key: 'header.groin.10' });
+  });
+
+  test('finds the nearest header above a station', () => {
+    const items = listItems(vault, 'tables', DEFAULT_SETTINGS, 400);
+    expect(findTableHeaderIndex(items, 15)).toBe(12);
+  });
+
+  test('has no header above a station whose cells carry their labels', () => {
+    const items = listItems(vault, 'tables', DEFAULT_SETTINGS, 232);
+    expect(findTableHeaderIndex(items, 15)).toBeUndefined();
   });
 
   test('wraps into two lines of two on a narrow phone', () => {
