@@ -34,7 +34,7 @@ export function DrawingViewer({ calculation, initialViewId, initialKey }: Drawin
   const [requestedViewId, setRequestedViewId] = useState(initialViewId);
   const [selectedKey, setSelectedKey] = useState(initialKey);
 
-  const views = listViewTabs(calculation);
+  const views = useMemo(() => listViewTabs(calculation), [calculation]);
   const viewId = (views.find(({ id }) => id === requestedViewId) ?? views[0] ?? FRAME_VIEW).id;
   const isFrame = viewId === FRAME_VIEW.id;
   const solids = useMemo(() => (isFrame ? buildSolids(calculation) : []), [isFrame, calculation]);

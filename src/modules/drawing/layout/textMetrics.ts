@@ -15,7 +15,7 @@ export const ADVANCE_WIDTHS: Record<string, number> = {
   '÷': 465, '·': 220, '’': 173, '“': 322, '”': 322, '…': 755, '±': 465, 'π': 592, '≈': 501,
 };
 
-/** At least as wide as any glyph, so that an unlisted character never overflows its label. */
+/** No glyph is wider than this, so that an unlisted character never overflows its label. */
 const FALLBACK_ADVANCE_WIDTH = 1000;
 
 /** The height of digits and capitals, as a fraction of the font size. */
