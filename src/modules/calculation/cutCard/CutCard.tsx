@@ -27,9 +27,9 @@ import { toSpokenText } from '../../units';
 import { MarkRow } from './MarkRow';
 import { SawSettings } from './SawSettings';
 
-const MIN_DRAWING_HEIGHT = { normalText: 184, largeText: 240 };
+const MIN_DRAWING_HEIGHT = { normalText: 200, largeText: 256 };
 /** A share of the content's width, so that the board still spans the card on a tablet. */
-const DRAWING_HEIGHT_RATIO = 0.42;
+const DRAWING_HEIGHT_RATIO = 0.48;
 
 function listNotes({ hand, leftCount, rightCount, needsWallRelief }: CutListEntry): string[] {
   const hasBothHands = leftCount > 0 && rightCount > 0;

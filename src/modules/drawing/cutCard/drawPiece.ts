@@ -5,7 +5,7 @@ import type { CutListEntry } from '../../../models/Member';
 import { type Shortening, shortenPiece } from './shortenPiece';
 
 /** In depths of the stock: the space between the face and the view of the top edge. */
-const VIEW_SPACING = 1.3;
+const VIEW_SPACING = 1.8;
 
 /** The draftsman's zigzag, which says that the piece is longer than it is drawn. */
 function drawBreak(x: number, top: number, bottom: number, size: number): Shape {
@@ -64,7 +64,7 @@ export function drawPiece(entry: CutListEntry): Drawing {
   const left = Math.min(...topEdge.map(({ x }) => x));
   const right = movePoint({ x: 0, y: 0 }).x;
   const underFace = -depth * 1.35;
-  const overEdge = edgeTop + depth * 0.3;
+  const overEdge = edgeTop + depth * 0.4;
 
   const captions = [createCaption('topEdge', { x: left + depth * 0.6, y: overEdge }, 'Top edge')];
   if (outlines.seatLine) {
