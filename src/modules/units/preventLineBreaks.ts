@@ -9,6 +9,6 @@ export function preventLineBreaks(text: string): string {
   return text
     .replace(/(\d') (?=[\d/-]+")/g, `$1${FEET_GAP}`)
     .replace(/(\d°) (?=\d+')/g, `$1${NO_BREAK_SPACE}`)
-    .replace(/(\d) (?=(mm|cm|m)\b)/g, `$1${NO_BREAK_SPACE}`)
+    .replace(/(\d) (?=(mm|cm|m)\b|\d+\/\d)/g, `$1${NO_BREAK_SPACE}`)
     .replace(/(\d-)(?=\d+\/\d)/g, `$1${WORD_JOINER}`);
 }

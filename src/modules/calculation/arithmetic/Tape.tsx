@@ -81,7 +81,7 @@ const useStyles = createStylesHook(() => ({
     paddingVertical: SPACING.sm,
   },
   stackedLine: { flexDirection: 'column', alignItems: 'stretch' },
-  expression: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  expression: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   inlineExpression: { flex: 1 },
   result: { maxWidth: '60%' },
   stackedResult: { alignSelf: 'flex-end' },

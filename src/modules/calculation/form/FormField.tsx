@@ -121,6 +121,7 @@ const useStyles = createStylesHook((colors) => ({
   invalid: { borderColor: colors.error },
   body: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', paddingRight: SPACING.xs },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  empty: { fontFamily: FONT_FAMILIES.regular },
-  input: { flex: 1, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  empty: { fontFamily: FONT_FAMILIES.regular, letterSpacing: 0 },
+  // An input cannot widen only its spaces, and feet must stand clear of inches.
+  input: { flex: 1, minWidth: 0, letterSpacing: 0.75, outlineWidth: 0, outlineStyle: 'solid' },
 }));

@@ -73,7 +73,7 @@ export function PieceItem({ piece, position, isSelected, onPress, onOpenCutCard 
           onPress={onOpenCutCard}
           style={[styles.cutCardLink, { borderTopColor: colors.border }]}
         >
-          <AppText variant="secondaryStrong" color="accentText" style={styles.grown}>
+          <AppText variant="secondaryStrong" color="accentText" maxScale={1.5} style={styles.grown}>
             Open cut card
           </AppText>
           <ChevronRight size={20} color={colors.accentText} />

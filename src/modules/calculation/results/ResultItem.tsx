@@ -28,7 +28,7 @@ export function ResultItem({ result, position, isSelected, onPress }: ResultItem
   const { label, text, hint, formulaNote, hawkindaleCode, squarePair, bevelNote } = result;
   const squareText = squarePair && `${squarePair} on the square`;
   const spokenParts = [label, toSpokenText(text), squareText, hint, bevelNote];
-  const isFormulaShort = formulaNote.length <= MAX_SHORT_FORMULA_LENGTH;
+  const isFormulaBesideValue = !isStacked && formulaNote.length <= MAX_SHORT_FORMULA_LENGTH;
   const formula = (
     <AppText variant="caption" color="textMuted">
       {formulaNote}
@@ -54,7 +54,7 @@ export function ResultItem({ result, position, isSelected, onPress }: ResultItem
               )}
             </AppText>
             {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
-            {isFormulaShort && formula}
+            {isFormulaBesideValue && formula}
           </View>
           <View style={!isStacked && styles.value}>
             <FigureText
@@ -70,7 +70,7 @@ export function ResultItem({ result, position, isSelected, onPress }: ResultItem
             )}
           </View>
         </View>
-        {!isFormulaShort && formula}
+        {!isFormulaBesideValue && formula}
         {bevelNote !== undefined && (
           <ProseText variant="caption" color="accentText">
             {bevelNote}

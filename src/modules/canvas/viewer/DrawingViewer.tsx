@@ -8,6 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { FRAME_VIEW } from '../../../constants/frameView';
 import { SPACING } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useFontScale';
 import { useSettings } from '../../../hooks/useSettings';
 import type { Calculation } from '../../../models/Calculation';
 import { buildFigure, buildSolids, getVariant, listViewTabs } from '../../calculators';
@@ -31,6 +32,7 @@ interface DrawingViewerProps {
 export function DrawingViewer({ calculation, initialViewId, initialKey }: DrawingViewerProps) {
   const { request, cutList } = calculation;
   const { settings } = useSettings();
+  const isLargeText = useIsLargeText();
   const [requestedViewId, setRequestedViewId] = useState(initialViewId);
   const [selectedKey, setSelectedKey] = useState(initialKey);
 
@@ -49,7 +51,7 @@ export function DrawingViewer({ calculation, initialViewId, initialKey }: Drawin
   const footer = (
     <BottomBar>
       <View style={styles.footer}>
-        <View style={styles.status}>
+        <View style={[styles.status, isLargeText && styles.largeStatus]}>
           {selectedEntry ? (
             <SelectedPiece request={request} entry={selectedEntry} />
           ) : (
@@ -101,4 +103,5 @@ const styles = StyleSheet.create({
   footer: { flex: 1, gap: SPACING.md },
   // As tall as a selected piece, so that selecting one does not resize the drawing.
   status: { minHeight: 52, justifyContent: 'center' },
+  largeStatus: { minHeight: 74 },
 });

@@ -39,17 +39,19 @@ export function SelectedPiece({ request, entry }: SelectedPieceProps) {
       style={styles.row}
     >
       <MarkBadge mark={mark} />
-      <View style={styles.name}>
-        <AppText variant="label" maxScale={MAX_TEXT_SCALE}>
-          {label}
-        </AppText>
+      <View style={styles.text}>
+        <View style={styles.line}>
+          <AppText variant="label" maxScale={MAX_TEXT_SCALE} style={styles.label}>
+            {label}
+          </AppText>
+          <FigureText color="accentText" align="right" style={styles.length}>
+            {lengthText}
+          </FigureText>
+        </View>
         <AppText variant="caption" color="textMuted" maxScale={MAX_TEXT_SCALE}>
           {LENGTH_BASIS_LABELS[lengthBasis]}
         </AppText>
       </View>
-      <FigureText color="accentText" align="right" style={styles.length}>
-        {lengthText}
-      </FigureText>
       <ChevronRight size={20} color={colors.textMuted} />
     </Touchable>
   );
@@ -57,6 +59,8 @@ export function SelectedPiece({ request, entry }: SelectedPieceProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 52 },
-  name: { flex: 1, marginLeft: SPACING.xs },
-  length: { maxWidth: '42%' },
+  text: { flex: 1, marginLeft: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
+  length: { maxWidth: '54%' },
 });
