@@ -35,6 +35,12 @@ test('shows a value past its limit at once', () => {
   ]);
 });
 
+test("keeps a field's error while digits are typed in another", () => {
+  const conflict = applyActions(VALID_FORM, focusField('buildingLength'), `20'`);
+  const state = applyActions(conflict, focusField('pitch'), '8');
+  expect(validateForm(state).messages.buildingLength?.tone).toBe('error');
+});
+
 test('shows a conflict between fields at once, with its limit', () => {
   const state = applyActions(VALID_FORM, focusField('buildingLength'), `20'`);
   expect(validateForm(state).messages.buildingLength?.text).toContain(`24' 0"`);

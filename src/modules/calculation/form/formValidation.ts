@@ -21,6 +21,18 @@ function validateDraft(state: FormState): InputError[] {
   return validateRequest(buildRequest(commitDraft(state)));
 }
 
+function hasErrorAt(errors: InputError[], inputKey: InputError['inputKey']): boolean {
+  return errors.some((error) => error.inputKey === inputKey);
+}
+
+/** The errors that the other fields had before the draft was started. */
+function listStandingErrors(state: FormState): InputError[] {
+  const otherFields = listFields(state).filter(({ key }) => key !== state.focusedKey);
+  return validateRequest(buildRequest(state)).filter(({ inputKey }) =>
+    otherFields.some((field) => takesInput(field, inputKey)),
+  );
+}
+
 /** On the way to `36'`, the draft `3` is too short. That is no error until the typing stops. */
 function dropTransientErrors(state: FormState, errors: InputError[]): InputError[] {
   const { draft } = state;
@@ -29,8 +41,11 @@ function dropTransientErrors(state: FormState, errors: InputError[]): InputError
   const laterErrors = MORE_DIGITS.map((digits) =>
     validateDraft({ ...state, draft: draft + digits }),
   );
-  return errors.filter(({ inputKey }) =>
-    laterErrors.every((later) => later.some((error) => error.inputKey === inputKey)),
+  const standingErrors = listStandingErrors(state);
+  return errors.filter(
+    ({ inputKey }) =>
+      hasErrorAt(standingErrors, inputKey) ||
+      laterErrors.every((later) => hasErrorAt(later, inputKey)),
   );
 }
 
