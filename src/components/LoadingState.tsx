@@ -8,7 +8,7 @@ export function LoadingState({ label }: { label: string }) {
   const { colors } = useTheme();
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.state}>
-      <ActivityIndicator size="large" color={colors.accent} />
+      <ActivityIndicator size="large" color={colors.accentText} />
       <AppText variant="secondary" color="textMuted" align="center">
         {label}
       </AppText>

@@ -23,20 +23,18 @@ export function ChoiceRow<Value extends string | number>({
 }: ChoiceRowProps<Value>) {
   return (
     <View style={styles.row}>
-      <View style={styles.heading}>
-        <AppText variant="label">{title}</AppText>
-        {example !== undefined && (
-          <View style={styles.example}>
-            <AppText variant="caption" color="textMuted" aria-label="For example">
-              e.g.
-            </AppText>
-            <FigureText variant="figureSmall" color="dimension" align="right">
-              {example}
-            </FigureText>
-          </View>
-        )}
-      </View>
+      <AppText variant="label">{title}</AppText>
       <SegmentedControl label={title} isOnCard {...controlProps} />
+      {example !== undefined && (
+        <View style={styles.example}>
+          <AppText variant="caption" color="textMuted">
+            Example
+          </AppText>
+          <FigureText variant="figureSmall" color="dimension">
+            {example}
+          </FigureText>
+        </View>
+      )}
       {note !== undefined && (
         <AppText variant="caption" color="textMuted">
           {note}
@@ -48,12 +46,5 @@ export function ChoiceRow<Value extends string | number>({
 
 const styles = StyleSheet.create({
   row: { gap: 10, padding: 14 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
-  example: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  example: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

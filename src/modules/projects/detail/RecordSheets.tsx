@@ -31,6 +31,7 @@ export function RecordSheets({ selection }: RecordSheetsProps) {
   const source = useMemo(() => record && { title: record.name, records: [record] }, [record]);
   if (!record || !source) return null;
 
+  const noteTitle = record.note === '' ? 'Add a note' : 'Edit note';
   const duplicateRecord = () => {
     runWrite((repo) => repo.duplicateRecord(record.id)).then(
       (copy) => showToast({ message: `“${copy.name}” added` }),
@@ -48,7 +49,7 @@ export function RecordSheets({ selection }: RecordSheetsProps) {
           { label: 'Cut sheet', icon: Share, onPress: () => openSheet('cutSheet', record) },
           { label: 'Rename', icon: Pencil, onPress: () => openSheet('rename', record) },
           {
-            label: record.note === '' ? 'Add a note' : 'Edit note',
+            label: noteTitle,
             icon: StickyNote,
             onPress: () => openSheet('note', record),
           },
@@ -73,7 +74,7 @@ export function RecordSheets({ selection }: RecordSheetsProps) {
       <TextEntrySheet
         isOpen={sheetName === 'note'}
         onClose={closeSheet}
-        title={record.name}
+        title={noteTitle}
         label="Note"
         placeholder="Stock, site conditions, reminders"
         submitLabel="Save note"
