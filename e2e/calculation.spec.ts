@@ -94,7 +94,7 @@ test('acceptance check 12: a Gothic radius under half the span', async ({ page, 
   await press(page, 'Next');
   await pressKeys(page, `4'`);
 
-  await expect(page.getByText(/at least .*5'\s0"/)).toBeVisible();
+  await expect(page.getByText(/at least .*5'\s+0"/)).toBeVisible();
   await expect(getCalculateKey(page)).toBeDisabled();
 });
 
