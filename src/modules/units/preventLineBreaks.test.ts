@@ -4,7 +4,7 @@ test.each([
   [`Enter at least 5' 0"`, `Enter at least 5'\u00A0\u00A00"`],
   [`a seat of 2-5/8" or less`, `a seat of 2-\u20605/8" or less`],
   [`11' 1-13/16" long`, `11'\u00A0\u00A01-\u206013/16" long`],
-  ['as in 6 3/16', 'as in 6\u00A03/16'],
+  ['as in 6 3/16', 'as in 6\u00A0\u00A03/16'],
   ['at 600 mm from 4.2 m stock', 'at 600\u00A0mm from 4.2\u00A0m stock'],
   [`tan(26° 34')`, `tan(26°\u00A034')`],
 ])('joins the measurement in %s', (text, expected) => {

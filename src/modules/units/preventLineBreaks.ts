@@ -1,14 +1,15 @@
 const NO_BREAK_SPACE = '\u00A0';
-/** One space is too narrow after the foot mark: `11' 1"` would read as `11'1"`. */
-const FEET_GAP = NO_BREAK_SPACE.repeat(2);
+/** With one space, `11' 1"` would read as `11'1"`, and `4 1/2` as `41/2`. */
+const WIDE_GAP = NO_BREAK_SPACE.repeat(2);
 /** Invisible. It stands in for the non-breaking hyphen, which Barlow lacks. */
 const WORD_JOINER = '\u2060';
 
 /** Joins the parts of each length and angle in displayed text, so that no line ends inside one. */
 export function preventLineBreaks(text: string): string {
   return text
-    .replace(/(\d') (?=[\d/-]+")/g, `$1${FEET_GAP}`)
+    .replace(/(\d') (?=[\d/-]+")/g, `$1${WIDE_GAP}`)
+    .replace(/(\d) (?=\d+\/\d)/g, `$1${WIDE_GAP}`)
     .replace(/(\d°) (?=\d+')/g, `$1${NO_BREAK_SPACE}`)
-    .replace(/(\d) (?=(mm|cm|m)\b|\d+\/\d)/g, `$1${NO_BREAK_SPACE}`)
+    .replace(/(\d) (?=(mm|cm|m)\b)/g, `$1${NO_BREAK_SPACE}`)
     .replace(/(\d-)(?=\d+\/\d)/g, `$1${WORD_JOINER}`);
 }

@@ -11,6 +11,7 @@ import { describeReadout, type Readout } from './describeReadout';
 import { Display } from './Display';
 import { speakExpression } from './speakExpression';
 import { Tape } from './Tape';
+import { useIsShortScreen } from './useIsShortScreen';
 
 function describeAnnouncement(readout: Readout): string | undefined {
   if (readout.status === 'blank') return undefined;
@@ -23,6 +24,7 @@ export function ArithmeticPanel() {
   const { haptics } = useServices();
   const [state, dispatch] = useReducer(arithmeticReducer, INITIAL_STATE);
   const scrollViewRef = useRef<ScrollView>(null);
+  const isShortScreen = useIsShortScreen();
   const readout = describeReadout(state, settings);
   const isTyping = state.entry !== '' && !state.isRefused;
   const hasError = readout.status === 'error';
@@ -43,7 +45,7 @@ export function ArithmeticPanel() {
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={scrollToDisplay}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isShortScreen && styles.compactContent]}
       >
         <Tape lines={state.tape} onAction={dispatch} />
         <Display state={state} readout={readout} onAction={dispatch} />
@@ -65,4 +67,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
+  compactContent: { gap: SPACING.xs, paddingVertical: SPACING.xs },
 });

@@ -38,7 +38,13 @@ export function Display({ state, readout, onAction }: DisplayProps) {
   const entryWidth = (state.entry.length + 2) * CHARACTER_WIDTH_EMS * inputProps.style.fontSize;
   const example = unitSystem === 'metric' ? '2.4 m + 450' : `12' 6-3/8" + 44`;
   return (
-    <View style={[styles.display, readout.status === 'error' && styles.refused]}>
+    <View
+      style={[
+        styles.display,
+        isCompact && styles.compactDisplay,
+        readout.status === 'error' && styles.refused,
+      ]}
+    >
       <View style={styles.expression}>
         {/* One element for each token, so that a line never breaks inside a length. */}
         {tokenTexts.map((text, index) => (
@@ -114,6 +120,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
+  compactDisplay: { paddingBottom: SPACING.xs },
   refused: { borderColor: colors.error },
   expression: {
     flexDirection: 'row',
