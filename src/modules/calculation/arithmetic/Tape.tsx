@@ -82,7 +82,7 @@ const useStyles = createStylesHook(() => ({
   },
   stackedLine: { flexDirection: 'column', alignItems: 'stretch' },
   expression: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  inlineExpression: { flex: 1 },
+  inlineExpression: { flex: 1, columnGap: SPACING.xs },
   result: { maxWidth: '60%' },
   stackedResult: { alignSelf: 'flex-end' },
 }));

@@ -5,7 +5,7 @@ import type { CutListEntry } from '../../../models/Member';
 import { type Shortening, shortenPiece } from './shortenPiece';
 
 /** In depths of the stock: the space between the face and the view of the top edge. */
-const VIEW_SPACING = 1.8;
+const VIEW_SPACING = 2.1;
 
 /** The draftsman's zigzag, which says that the piece is longer than it is drawn. */
 function drawBreak(x: number, top: number, bottom: number, size: number): Shape {
@@ -63,8 +63,8 @@ export function drawPiece(entry: CutListEntry): Drawing {
   const topEdge = outlines.topEdge.map(({ x, y }) => movePoint({ x, y: edgeTop - thickness + y }));
   const left = Math.min(...topEdge.map(({ x }) => x));
   const right = movePoint({ x: 0, y: 0 }).x;
-  const underFace = -depth * 1.35;
-  const overEdge = edgeTop + depth * 0.4;
+  const underFace = -depth * 1.52;
+  const overEdge = edgeTop + depth * 0.52;
 
   const captions = [createCaption('topEdge', { x: left + depth * 0.6, y: overEdge }, 'Top edge')];
   if (outlines.seatLine) {
