@@ -114,7 +114,7 @@ describe('a dormer whose ridge reaches the main ridge', () => {
     describeMessage(getVariant(request).definition, error, DEFAULT_SETTINGS),
   );
 
-  test('is refused in the words of the specification', () => {
+  test('is refused with its exact message', () => {
     expect(texts[0]).toBe('Dormer ridge exceeds main ridge.');
   });
 
