@@ -83,7 +83,7 @@ test('acceptance check 7: without undo, the project is gone', async ({ page, ope
 
   await openApp();
   await openTab(page, 'Projects');
-  await expect(page.getByText('Gazebo')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Gazebo,/ })).toBeVisible();
   await expect(page.getByText('Garage')).toBeHidden();
   expect(await listRecordNames(page)).not.toContain('Main roof');
 });
