@@ -29,10 +29,10 @@ export function RecordSummary({ description }: { description: RecordDescription 
   return (
     <View style={[styles.summary, isSideBySide && styles.row]}>
       <View style={[styles.inputs, isSideBySide && styles.fill]}>
-        {inputs.map(({ key, label, text }) => (
+        {inputs.map(({ key, shortLabel, text }) => (
           <View key={key} style={styles.pair}>
             <AppText variant="secondary" color="textMuted">
-              {label}
+              {shortLabel}
             </AppText>
             <FigureText variant="figureSmall">{text}</FigureText>
           </View>
