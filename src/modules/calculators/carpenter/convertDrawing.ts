@@ -1,31 +1,12 @@
 import { MILLIMETERS_PER_INCH } from '../../../constants/units';
 import type { Drawing, Shape } from '../../../models/Drawing';
 import { cosDegrees, sinDegrees } from '../../geometry';
+import { LENGTH_KEYS, PITCH_KEYS } from './convertKeys';
 
 export interface ConvertInputs {
   length?: number;
   pitch?: number;
 }
-
-const LENGTH_KEYS = [
-  'feetAndInches',
-  'inches',
-  'decimalInches',
-  'decimalFeet',
-  'yards',
-  'millimeters',
-  'centimeters',
-  'meters',
-];
-const PITCH_KEYS = [
-  'pitch',
-  'risePer12',
-  'risePer1000',
-  'degrees',
-  'degreesAndMinutes',
-  'percent',
-  'slopeFactor',
-];
 
 /** The graduations of each edge of the rule, finest first, in inches. */
 const IMPERIAL_STEPS = [1 / 16, 1 / 4, 1, 12, 120, 1200];
@@ -76,7 +57,7 @@ function drawSlope(pitch: number, slopeLength: number): Drawing {
     shapes: [
       { role: 'surface', points: [foot, corner, peak], isClosed: true },
       { role: 'guide', points: [foot, corner, peak] },
-      { role: 'beam', points: [foot, peak], keys: PITCH_KEYS },
+      { role: 'beam', points: [foot, peak], keys: [...PITCH_KEYS, 'pitch', 'slopeFactor'] },
     ],
     annotations: [
       { type: 'angle', key: 'pitch', vertex: foot, from: corner, to: peak, isPermanent: true },

@@ -1,19 +1,7 @@
 import type { Solver } from '../../../models/Solver';
 import { cosDegrees } from '../../geometry';
 import { type ConvertInputs, drawConversion } from './convertDrawing';
-
-/** Every row holds the same inches or degrees. Its `displayUnit` does the converting. */
-const LENGTH_KEYS = [
-  'feetAndInches',
-  'inches',
-  'decimalInches',
-  'decimalFeet',
-  'yards',
-  'millimeters',
-  'centimeters',
-  'meters',
-];
-const PITCH_KEYS = ['risePer12', 'risePer1000', 'degrees', 'degreesAndMinutes', 'percent'];
+import { LENGTH_KEYS, PITCH_KEYS } from './convertKeys';
 
 function repeatValue(keys: string[], value: number | undefined) {
   return Object.fromEntries(keys.map((key) => [key, value]));
