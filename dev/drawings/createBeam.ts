@@ -1,6 +1,6 @@
 import type { Solid, Vector3 } from '../../src/models/Geometry';
 import {
-  crossProduct,
+  getCrossProduct,
   movePoint,
   normalizeVector,
   subtractVectors,
@@ -9,8 +9,8 @@ import {
 /** A square prism from `start` to `end`, which must not be plumb. */
 export function createBeam(start: Vector3, end: Vector3, width: number, mark?: string): Solid {
   const axis = normalizeVector(subtractVectors(end, start));
-  const across = normalizeVector(crossProduct({ x: 0, y: 0, z: 1 }, axis));
-  const up = crossProduct(axis, across);
+  const across = normalizeVector(getCrossProduct({ x: 0, y: 0, z: 1 }, axis));
+  const up = getCrossProduct(axis, across);
   const corners = [
     [-0.5, -0.5],
     [0.5, -0.5],

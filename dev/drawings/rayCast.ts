@@ -8,8 +8,8 @@ import {
   projectFaces,
 } from '../../src/modules/drawing';
 import {
-  crossProduct,
-  dotProduct,
+  getCrossProduct,
+  getDotProduct,
   movePoint,
   scaleVector,
   subtractVectors,
@@ -37,15 +37,15 @@ function triangulateSolid({ faces, vertices }: Solid): Triangle[] {
 function intersectTriangle(origin: Vector3, direction: Vector3, [a, b, c]: Triangle): number {
   const firstEdge = subtractVectors(b, a);
   const secondEdge = subtractVectors(c, a);
-  const p = crossProduct(direction, secondEdge);
-  const determinant = dotProduct(firstEdge, p);
+  const p = getCrossProduct(direction, secondEdge);
+  const determinant = getDotProduct(firstEdge, p);
   if (Math.abs(determinant) < 1e-9) return -Infinity;
   const offset = subtractVectors(origin, a);
-  const q = crossProduct(offset, firstEdge);
-  const u = dotProduct(offset, p) / determinant;
-  const v = dotProduct(direction, q) / determinant;
+  const q = getCrossProduct(offset, firstEdge);
+  const u = getDotProduct(offset, p) / determinant;
+  const v = getDotProduct(direction, q) / determinant;
   const isHit = u >= -1e-6 && v >= -1e-6 && u + v <= 1 + 1e-6;
-  return isHit ? dotProduct(secondEdge, q) / determinant : -Infinity;
+  return isHit ? getDotProduct(secondEdge, q) / determinant : -Infinity;
 }
 
 function getInteriorPoint(vertices: Vector3[], sampleIndex: number): Vector3 {
@@ -89,7 +89,7 @@ export function listOrderFaults(frame: Solid[], camera: Camera, raysPerSolid: nu
         ),
       );
       const nearestDepth = Math.max(...depths);
-      const screenPoint = projector.project(origin);
+      const screenPoint = projector.projectPoint(origin);
       const paintedIndex = Number(frontToBack.find((face) => isCovering(face, screenPoint))?.mark);
       const isCorrect = (depths[paintedIndex] ?? -Infinity) >= nearestDepth - DEPTH_TOLERANCE;
       return isCorrect ? [] : `solid ${paintedIndex} hides solid ${depths.indexOf(nearestDepth)}`;

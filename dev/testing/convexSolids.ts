@@ -1,8 +1,8 @@
 import type { Plane, Solid, Vector3 } from '../../src/models/Geometry';
 import {
   addVectors,
-  crossProduct,
-  dotProduct,
+  getCrossProduct,
+  getDotProduct,
   getMagnitude,
   movePoint,
   normalizeVector,
@@ -39,7 +39,7 @@ function listEdges(corners: Vector3[]): [Vector3, Vector3][] {
 function getAreaVector(corners: Vector3[]): Vector3 {
   const [first = { x: 0, y: 0, z: 0 }] = corners;
   return listEdges(corners)
-    .map(([from, to]) => crossProduct(subtractVectors(from, first), subtractVectors(to, first)))
+    .map(([from, to]) => getCrossProduct(subtractVectors(from, first), subtractVectors(to, first)))
     .reduce(addVectors, { x: 0, y: 0, z: 0 });
 }
 
@@ -48,7 +48,7 @@ export function getArea(corners: Vector3[]): number {
 }
 
 export function getExtent(vertices: Vector3[], axis: Vector3): [number, number] {
-  const distances = vertices.map((vertex) => dotProduct(vertex, axis));
+  const distances = vertices.map((vertex) => getDotProduct(vertex, axis));
   return [Math.min(...distances), Math.max(...distances)];
 }
 
@@ -104,14 +104,14 @@ export function areOverlapping(
   const secondDirections = listEdgeDirections(second);
   return !listEdgeDirections(first).some((direction) =>
     secondDirections
-      .map((other) => crossProduct(direction, other))
+      .map((other) => getCrossProduct(direction, other))
       .some((axis) => getMagnitude(axis) > 1e-6 && isSeparating(normalizeVector(axis))),
   );
 }
 
-function keepBehind(corners: Vector3[], { normal, offset }: Plane): Vector3[] {
+function clipCorners(corners: Vector3[], { normal, offset }: Plane): Vector3[] {
   return listEdges(corners).flatMap(([from, to]) => {
-    const [start, end] = [dotProduct(from, normal) - offset, dotProduct(to, normal) - offset];
+    const [start, end] = [getDotProduct(from, normal) - offset, getDotProduct(to, normal) - offset];
     const crossing = movePoint(from, subtractVectors(to, from), start / (start - end));
     return [...(start <= 0 ? [from] : []), ...(start * end < 0 ? [crossing] : [])];
   });
@@ -121,7 +121,7 @@ function keepBehind(corners: Vector3[], { normal, offset }: Plane): Vector3[] {
 export function isTouching(face: SolidFace, solid: ConvexSolid, tolerance: number): boolean {
   const pushed = face.corners.map((corner) => movePoint(corner, face.normal, tolerance));
   const isBeside = solid.faces.some(({ normal, offset }) =>
-    pushed.every((corner) => dotProduct(corner, normal) > offset),
+    pushed.every((corner) => getDotProduct(corner, normal) > offset),
   );
-  return !isBeside && getArea(solid.faces.reduce(keepBehind, pushed)) > 0;
+  return !isBeside && getArea(solid.faces.reduce(clipCorners, pushed)) > 0;
 }

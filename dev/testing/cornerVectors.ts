@@ -9,8 +9,8 @@ import {
   atan2Degrees,
   atanDegrees,
   cosDegrees,
-  crossProduct,
-  dotProduct,
+  getCrossProduct,
+  getDotProduct,
   normalizeVector,
   scaleVector,
   sinDegrees,
@@ -42,15 +42,15 @@ function createLevelVector(bearing: number): Vector3 {
   return { x: cosDegrees(bearing), y: sinDegrees(bearing), z: 0 };
 }
 
-function pointToward(vector: Vector3, reference: Vector3): Vector3 {
-  return normalizeVector(scaleVector(vector, dotProduct(vector, reference) < 0 ? -1 : 1));
+function orientVector(vector: Vector3, reference: Vector3): Vector3 {
+  return normalizeVector(scaleVector(vector, getDotProduct(vector, reference) < 0 ? -1 : 1));
 }
 
 function createRoof(pitch: number, eaveBearing: number, inwardBearing: number): RoofVectors {
   const eave = createLevelVector(eaveBearing);
   const inward = createLevelVector(inwardBearing);
   const rafter = { ...scaleVector(inward, cosDegrees(pitch)), z: sinDegrees(pitch) };
-  return { eave, inward, rafter, normal: pointToward(crossProduct(eave, rafter), UP) };
+  return { eave, inward, rafter, normal: orientVector(getCrossProduct(eave, rafter), UP) };
 }
 
 /** Two roof planes over walls that leave the origin along the x axis and at `cornerAngle` to it. */
@@ -63,9 +63,9 @@ export function createCornerRoofs(firstPitch: number, secondPitch: number, corne
 
 /** The axes of a timber with plumb sides that lies where `roof` meets another plane. */
 export function createHipAxes(roof: RoofVectors, otherNormal: Vector3) {
-  const length = pointToward(crossProduct(roof.normal, otherNormal), UP);
-  const side = pointToward(crossProduct(length, UP), roof.eave);
-  return { length, side, top: pointToward(crossProduct(side, length), UP) };
+  const length = orientVector(getCrossProduct(roof.normal, otherNormal), UP);
+  const side = orientVector(getCrossProduct(length, UP), roof.eave);
+  return { length, side, top: orientVector(getCrossProduct(side, length), UP) };
 }
 
 /**
@@ -73,13 +73,13 @@ export function createHipAxes(roof: RoofVectors, otherNormal: Vector3) {
  * from `reference`, positive toward `toward`.
  */
 export function measureTrace(planeNormal: Vector3, reference: Vector3, toward: Vector3): number {
-  const trace = crossProduct(planeNormal, crossProduct(reference, toward));
-  return atanDegrees(dotProduct(trace, toward) / dotProduct(trace, reference));
+  const trace = getCrossProduct(planeNormal, getCrossProduct(reference, toward));
+  return atanDegrees(getDotProduct(trace, toward) / getDotProduct(trace, reference));
 }
 
 /** The tilt from square of a blade in the cutting plane, with the saw riding on the given face. */
 export function measureBevel(planeNormal: Vector3, faceNormal: Vector3): number {
-  return asinDegrees(dotProduct(planeNormal, faceNormal));
+  return asinDegrees(getDotProduct(planeNormal, faceNormal));
 }
 
 export function reverseVector(vector: Vector3): Vector3 {
@@ -95,7 +95,7 @@ export function measureCornerAngles(roof: RoofVectors, otherNormal: Vector3) {
   // The angle between two plumb planes, past 90° once the hip leans past square.
   const measurePlumbBevel = (first: Vector3, second: Vector3) => 90 - measureBevel(first, second);
   return {
-    planAngle: atan2Degrees(dotProduct(hip.length, inward), dotProduct(hip.length, eave)),
+    planAngle: atan2Degrees(getDotProduct(hip.length, inward), getDotProduct(hip.length, eave)),
     hipPlumbAngle: measureTrace(hipRun, down, reverseVector(hip.length)),
     hipLevelAngle: measureTrace(UP, down, hip.length),
     backingAngle: measureTrace(normal, hip.side, down),
@@ -105,7 +105,10 @@ export function measureCornerAngles(roof: RoofVectors, otherNormal: Vector3) {
     commonLevelAngle: measureTrace(UP, normal, reverseVector(rafter)),
     jackSideCutAngle: measureTrace(hip.side, rafter, eave),
     jackSawBevelAngle: measurePlumbBevel(hip.side, reverseVector(inward)),
-    sheathingAngle: atan2Degrees(dotProduct(hip.length, rafter), dotProduct(hip.length, eave)),
+    sheathingAngle: atan2Degrees(
+      getDotProduct(hip.length, rafter),
+      getDotProduct(hip.length, eave),
+    ),
   };
 }
 

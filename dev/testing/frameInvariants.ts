@@ -2,7 +2,7 @@ import type { Frame } from '../../src/models/Frame';
 import type { Plane, Vector3 } from '../../src/models/Geometry';
 import type { Member, MemberKind } from '../../src/models/Member';
 import { buildFrameSolids } from '../../src/modules/framing';
-import { addVectors, dotProduct } from '../../src/modules/geometry/vectors';
+import { addVectors, getDotProduct } from '../../src/modules/geometry/vectors';
 import {
   areOverlapping,
   type ConvexSolid,
@@ -43,20 +43,20 @@ function listContextSolids({ context }: Frame): ConvexSolid[] {
 }
 
 function isInPlane(points: Vector3[], { normal, offset }: Plane): boolean {
-  return points.every((point) => Math.abs(dotProduct(point, normal) - offset) <= TOLERANCE);
+  return points.every((point) => Math.abs(getDotProduct(point, normal) - offset) <= TOLERANCE);
 }
 
 function listFacesIn({ parts }: Piece, plane: Plane): SolidFace[] {
   return parts
     .flatMap(({ faces }) => faces)
     .filter(
-      (face) => dotProduct(face.normal, plane.normal) > 0.999 && isInPlane(face.corners, plane),
+      (face) => getDotProduct(face.normal, plane.normal) > 0.999 && isInPlane(face.corners, plane),
     );
 }
 
 function listTopCorners(piece: Piece): Vector3[] {
   const { up, origin } = piece.member;
-  const top = { normal: up, offset: dotProduct(up, origin) };
+  const top = { normal: up, offset: getDotProduct(up, origin) };
   return listFacesIn(piece, top).flatMap(({ corners }) => corners);
 }
 
@@ -129,7 +129,7 @@ export function findEdgesOffPlane(frame: Frame): string[] {
     const { kind, origin, axis, across, thickness } = piece.member;
     const corners = listTopCorners(piece);
     const edges = [thickness / 2, -thickness / 2].map((sideOffset) => {
-      const face = { normal: across, offset: dotProduct(across, origin) + sideOffset };
+      const face = { normal: across, offset: getDotProduct(across, origin) + sideOffset };
       return corners.filter((corner) => isInPlane([corner], face));
     });
     if (corners.length === 0) return false;
@@ -173,7 +173,7 @@ export function findMismeasuredMembers(frame: Frame): string[] {
       // Lengthwise cuts can remove the top edge, and a relief the corner that sets the blank.
       cutLength: edgeCuts
         ? 0
-        : entry.cutLength - (topEnd - (birdsmouth ? dotProduct(origin, axis) : topStart)),
+        : entry.cutLength - (topEnd - (birdsmouth ? getDotProduct(origin, axis) : topStart)),
       overallLength: edgeCuts ? 0 : entry.overallLength - (topEnd - topStart),
       blankLength: (relief ?? edgeCuts) ? 0 : entry.blankLength - (end - start),
       stockLength: Math.max(0, end - start - entry.stockLength),

@@ -12,7 +12,7 @@ export interface DrawingView<Inputs = object, Solved = Solution> {
   /** The view only explains the form's inputs, and has no tab among the results. */
   isGuideOnly?: boolean;
   /** Most views ignore `selectedKey`. An angle calculator draws a different stick for each angle. */
-  draw(inputs: Inputs, solution: Solved, selectedKey: string | undefined): Drawing;
+  buildDrawing(inputs: Inputs, solution: Solved, selectedKey: string | undefined): Drawing;
 }
 
 /**
@@ -26,8 +26,8 @@ export interface Solver<Given = object, Inputs = Given, Solved extends Solution 
    */
   resolveInputs?(given: Given, unitSystem: UnitSystem): Inputs;
   /** Refuses inputs that are impossible together. It runs on each key press, so it builds no frame. */
-  validate?(inputs: Inputs): InputError[];
-  solve(inputs: Inputs, unitSystem: UnitSystem): Solved;
+  validateInputs?(inputs: Inputs): InputError[];
+  calculateSolution(inputs: Inputs, unitSystem: UnitSystem): Solved;
   /** The first is shown by default and printed on the cut sheet. */
   views: DrawingView<Inputs, Solved>[];
   /** Curves that can be printed at full size. */

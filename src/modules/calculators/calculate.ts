@@ -24,7 +24,7 @@ export function validateRequest(request: CalculationRequest): InputError[] {
   if (!variant) return [{ inputKey: '', code: 'unknownCalculator', parameters: {} }];
   const fieldErrors = validateFields(variant.definition.inputs, request.inputs);
   if (fieldErrors.length > 0) return fieldErrors;
-  return variant.solver.validate?.(resolveCompleteInputs(request)) ?? [];
+  return variant.solver.validateInputs?.(resolveCompleteInputs(request)) ?? [];
 }
 
 export function calculate(request: CalculationRequest): CalculationResult {
@@ -33,7 +33,7 @@ export function calculate(request: CalculationRequest): CalculationResult {
 
   const { definition, solver } = getVariant(request);
   const completeInputs = resolveCompleteInputs(request);
-  const solution = solver.solve(completeInputs, request.unitSystem);
+  const solution = solver.calculateSolution(completeInputs, request.unitSystem);
   return {
     status: 'ok',
     request,

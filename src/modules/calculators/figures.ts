@@ -15,7 +15,7 @@ interface ViewTab {
 }
 
 export function drawView(calculation: Calculation, view: DrawingView, selectedKey?: string) {
-  return view.draw(calculation.completeInputs, calculation.solution, selectedKey);
+  return view.buildDrawing(calculation.completeInputs, calculation.solution, selectedKey);
 }
 
 export function hasKey({ shapes, annotations }: Drawing, key: string): boolean {

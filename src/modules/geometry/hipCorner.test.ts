@@ -9,7 +9,7 @@ import {
 } from '../../../dev/testing/cornerVectors';
 import { toPitch } from '../../../dev/testing/roofArbitraries';
 import { calculateJackDifference, placeHipStock, solveHipCorner } from './hipCorner';
-import { dotProduct, scaleVector } from './vectors';
+import { getDotProduct, scaleVector } from './vectors';
 
 const SIDE_ANGLE_KEYS = [
   'planAngle',
@@ -55,9 +55,9 @@ test('steps the jacks by what the hip climbs over one spacing', () => {
   checkCorners((corner, { first, second }) => {
     fc.pre(isUpright(corner));
     const { length } = createHipAxes(first, second.normal);
-    const hipStep = scaleVector(length, 16 / dotProduct(length, first.eave));
+    const hipStep = scaleVector(length, 16 / getDotProduct(length, first.eave));
     expect(calculateJackDifference(corner.main, 16)).toBeCloseTo(
-      dotProduct(hipStep, first.rafter),
+      getDotProduct(hipStep, first.rafter),
       5,
     );
   });

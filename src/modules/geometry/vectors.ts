@@ -21,16 +21,16 @@ export function movePoint(point: Vector3, direction: Vector3, distance: number):
   };
 }
 
-export function dotProduct(a: Vector3, b: Vector3): number {
+export function getDotProduct(a: Vector3, b: Vector3): number {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
 
-export function crossProduct(a: Vector3, b: Vector3): Vector3 {
+export function getCrossProduct(a: Vector3, b: Vector3): Vector3 {
   return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
 }
 
 export function getMagnitude(vector: Vector3): number {
-  return Math.sqrt(dotProduct(vector, vector));
+  return Math.sqrt(getDotProduct(vector, vector));
 }
 
 export function normalizeVector(vector: Vector3): Vector3 {

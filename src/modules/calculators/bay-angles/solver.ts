@@ -10,7 +10,7 @@ type BayAnglesGiven = Omit<BayAnglesInputs, 'sidePitch'> & { sidePitch?: number 
 
 export const solver: Solver<BayAnglesGiven, BayAnglesInputs, CornerSolution> = {
   resolveInputs: (given) => ({ ...given, sidePitch: given.sidePitch ?? given.pitch }),
-  solve({ pitch, sidePitch, wallAngle }) {
+  calculateSolution({ pitch, sidePitch, wallAngle }) {
     const corner = solveHipCorner(pitch, sidePitch, 180 - wallAngle);
     const { main: front, adjacent: side, ...hipAngles } = corner;
     const houseWallAngles = getHouseWallAngles(corner, wallAngle);

@@ -16,7 +16,7 @@ export const planView: DrawingView<BayAnglesInputs, CornerSolution> = {
   label: 'Plan',
   description:
     'The bay from above. Its sides meet the house at {wallAngle}, and each hip runs {frontPlanAngle} from the front wall.',
-  draw: ({ wallAngle }, { corner }) => drawBayPlan(wallAngle, corner.main.planAngle),
+  buildDrawing: ({ wallAngle }, { corner }) => drawBayPlan(wallAngle, corner.main.planAngle),
 };
 
 export const stickView = createStickView({

@@ -12,15 +12,15 @@ import {
   type BayHipInputs,
   type BayHipSolution,
   resolveInputs,
-  solve,
-  validate,
+  calculateSolution,
+  validateInputs,
 } from './solver';
 import { views } from './views';
 
 const solver: Solver<BayHipGiven, BayHipInputs, BayHipSolution> = {
   resolveInputs,
-  validate,
-  solve,
+  validateInputs,
+  calculateSolution,
   views,
   buildSolids: (_inputs, roof) => buildFrameSolids(roof),
   buildLayoutRuns: (_inputs, roof) => listBayLayoutRuns(roof),

@@ -24,7 +24,7 @@ export interface BayHipGiven extends GivenRoofLumber {
 }
 
 export type BayHipInputs = ReturnType<typeof resolveInputs>;
-export type BayHipSolution = ReturnType<typeof solve>;
+export type BayHipSolution = ReturnType<typeof calculateSolution>;
 
 export function resolveInputs(given: BayHipGiven, unitSystem: UnitSystem) {
   const depths = calculateBayDepths(given);
@@ -37,7 +37,7 @@ export function resolveInputs(given: BayHipGiven, unitSystem: UnitSystem) {
   };
 }
 
-export function validate(inputs: BayHipInputs): InputError[] {
+export function validateInputs(inputs: BayHipInputs): InputError[] {
   const minimum = 2 * calculateHipSetback(inputs);
   const widthErrors =
     inputs.frontWidth < minimum - LENGTH_TOLERANCE
@@ -46,7 +46,7 @@ export function validate(inputs: BayHipInputs): InputError[] {
   return [...widthErrors, ...validateSeat(inputs, [inputs.pitch])];
 }
 
-export function solve(inputs: BayHipInputs, unitSystem: UnitSystem) {
+export function calculateSolution(inputs: BayHipInputs, unitSystem: UnitSystem) {
   const { pitch, frontWidth, projection, wallAngle } = inputs;
   const corner = solveHipCorner(pitch, pitch, 180 - wallAngle);
   // The hip bears on the house wall, and its bevel there is `hipHouseBevelAngle`.

@@ -118,13 +118,13 @@ export const views: DrawingView<BayHipInputs, BayHipSolution>[] = [
     label: 'Plan',
     description:
       'The bay from above: {frontWidth} across the front, and {projection} out from the house.',
-    draw: drawPlan,
+    buildDrawing: drawPlan,
   },
   {
     id: 'elevation',
     label: 'Elevation',
     description: 'The bay from the side. It rises {rise} to the house over {projection}.',
-    draw: drawElevation,
+    buildDrawing: drawElevation,
   },
   createDetailView(
     (inputs: BayHipInputs) => ({

@@ -8,11 +8,11 @@ function repeatValue(keys: string[], value: number | undefined) {
 }
 
 export const convertSolver: Solver<ConvertInputs> = {
-  validate: ({ length, pitch }) =>
+  validateInputs: ({ length, pitch }) =>
     length === undefined && pitch === undefined
       ? [{ inputKey: 'length', code: 'nothingToConvert', parameters: {} }]
       : [],
-  solve: ({ length, pitch }) => ({
+  calculateSolution: ({ length, pitch }) => ({
     values: {
       ...repeatValue(LENGTH_KEYS, length),
       ...repeatValue(PITCH_KEYS, pitch),
@@ -24,7 +24,7 @@ export const convertSolver: Solver<ConvertInputs> = {
       id: 'scale',
       label: 'Scale',
       description: 'What you entered, to scale: a length on a rule, or a pitch as a slope.',
-      draw: drawConversion,
+      buildDrawing: drawConversion,
     },
   ],
 };

@@ -7,7 +7,7 @@ export const carpenter = defineCalculator({
   definition,
   solvers: {
     // Arithmetic has no form to solve: its panel evaluates expressions.
-    arithmetic: { solve: () => ({ values: {} }), views: [] },
+    arithmetic: { calculateSolution: () => ({ values: {} }), views: [] },
     convert: convertSolver,
     triangle: triangleSolver,
   },

@@ -20,7 +20,7 @@ function listGivenKeys(inputs: TriangleInputs): string[] {
   return INPUT_KEYS.filter((key) => inputs[key] !== undefined);
 }
 
-function validate(inputs: TriangleInputs): InputError[] {
+function validateInputs(inputs: TriangleInputs): InputError[] {
   const givenKeys = listGivenKeys(inputs);
   if (givenKeys.length < 2) {
     const inputKey = inputs.rise === undefined ? 'rise' : 'run';
@@ -53,7 +53,7 @@ function solveLegs({ rise, run, diagonal = NaN, pitch }: TriangleInputs) {
   return { rise: diagonal * sinDegrees(pitch), run: diagonal * cosDegrees(pitch) };
 }
 
-function solve(inputs: TriangleInputs): TriangleSolution {
+function calculateSolution(inputs: TriangleInputs): TriangleSolution {
   const { rise, run } = solveLegs(inputs);
   const pitch = inputs.pitch ?? atan2Degrees(rise, run);
   const diagonal = inputs.diagonal ?? Math.hypot(rise, run);
@@ -61,22 +61,22 @@ function solve(inputs: TriangleInputs): TriangleSolution {
 }
 
 export const triangleSolver: Solver<TriangleInputs, TriangleInputs, TriangleSolution> = {
-  validate,
-  solve,
+  validateInputs,
+  calculateSolution,
   views: [
     {
       id: 'guide',
       label: 'Guide',
       description: 'A right triangle.',
       isGuideOnly: true,
-      draw: (_inputs, { values }) => drawTriangle(values, values, undefined),
+      buildDrawing: (_inputs, { values }) => drawTriangle(values, values, undefined),
     },
     {
       id: 'triangle',
       label: 'Triangle',
       description:
         'A right triangle with a rise of {rise}, a run of {run} and a diagonal of {diagonal}.',
-      draw(inputs, { values }, selectedKey) {
+      buildDrawing(inputs, { values }, selectedKey) {
         const { shapes, annotations } = drawTriangle(inputs, values, selectedKey);
         const caption = createGivenCaption(listGivenKeys(inputs), values);
         return { shapes, annotations: [...annotations, caption] };

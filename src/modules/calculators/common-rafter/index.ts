@@ -10,14 +10,14 @@ import {
   type CommonRafterInputs,
   type CommonRafterSolution,
   resolveInputs,
-  solve,
+  calculateSolution,
 } from './solver';
 import { views } from './views';
 
 const solver: Solver<CommonRafterGiven, CommonRafterInputs, CommonRafterSolution> = {
   resolveInputs,
-  validate: (inputs) => validateSeat(inputs, [inputs.pitch]),
-  solve,
+  validateInputs: (inputs) => validateSeat(inputs, [inputs.pitch]),
+  calculateSolution,
   views,
   buildSolids: (_inputs, roof) => buildFrameSolids(roof),
   buildLayoutRuns: (_inputs, roof) => listGableLayoutRuns(roof),

@@ -17,7 +17,7 @@ export interface CommonRafterGiven extends GivenRafterLumber {
 }
 
 export type CommonRafterInputs = ReturnType<typeof resolveInputs>;
-export type CommonRafterSolution = ReturnType<typeof solve>;
+export type CommonRafterSolution = ReturnType<typeof calculateSolution>;
 
 export function resolveInputs(given: CommonRafterGiven, unitSystem: UnitSystem) {
   const minimumDepth = calculateSupportDepth(given.rafterDepth, given.pitch);
@@ -29,7 +29,7 @@ export function resolveInputs(given: CommonRafterGiven, unitSystem: UnitSystem) 
   };
 }
 
-export function solve(inputs: CommonRafterInputs, unitSystem: UnitSystem) {
+export function calculateSolution(inputs: CommonRafterInputs, unitSystem: UnitSystem) {
   const { pitch, span, overhang, buildingLength } = inputs;
   const roof = frameGableRoof(inputs, unitSystem);
   return {

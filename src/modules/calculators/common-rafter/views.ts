@@ -59,13 +59,13 @@ export const views: DrawingView<CommonRafterInputs, CommonRafterSolution>[] = [
     id: 'elevation',
     label: 'Elevation',
     description: 'A pair of common rafters, rising {rise} over a run of {run}.',
-    draw: drawElevation,
+    buildDrawing: drawElevation,
   },
   {
     id: 'plan',
     label: 'Plan',
     description: 'The gable roof from above, with a run of {run}.',
-    draw: drawPlan,
+    buildDrawing: drawPlan,
   },
   createDetailView((inputs: CommonRafterInputs) => ({
     pitch: inputs.pitch,

@@ -13,7 +13,7 @@ export const cornerPlanView: DrawingView<object, CornerSolution> = {
   label: 'Plan',
   description:
     'The corner from above. The hip runs {mainPlanAngle} from the main wall and {adjacentPlanAngle} from the adjacent wall.',
-  draw: (_inputs, { corner }, selectedKey) =>
+  buildDrawing: (_inputs, { corner }, selectedKey) =>
     drawCornerPlan({
       first: {
         wallName: STICK_CAPTIONS.mainWall,

@@ -41,7 +41,7 @@ export function createStickView({ sides, drawers }: StickViewOptions = {}): Draw
     label: 'On the stick',
     description:
       'The selected angle, on the face it is marked on, with the line it is measured from.',
-    draw(inputs, solution, selectedKey) {
+    buildDrawing(inputs, solution, selectedKey) {
       const values = pickQuantities(solution.values);
       const solved = candidates.filter(({ key }) => key in values);
       const selected = solved.find(({ key }) => key === selectedKey) ?? solved[0];

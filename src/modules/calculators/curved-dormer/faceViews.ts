@@ -68,7 +68,7 @@ export function createFaceView({ annotateFace, locateArcEnds }: FaceMarks): Dorm
     label: 'Face',
     description:
       'The dormer’s face, {width} wide with a rise of {rise}, and numbered stations out from its center line.',
-    draw(_inputs, { dormer, values, tables }, selectedKey) {
+    buildDrawing(_inputs, { dormer, values, tables }, selectedKey) {
       const annotations = [
         ...annotateArch(dormer),
         ...annotateFace(dormer),
@@ -97,7 +97,7 @@ export const valleyView: DormerView = {
   label: 'Valley',
   description:
     'The valley laid out flat on the main roof, {width} wide and reaching {crownSlopeDistance} up the slope.',
-  draw({ mainPitch }, { dormer, values, tables }, selectedKey) {
+  buildDrawing({ mainPitch }, { dormer, values, tables }, selectedKey) {
     const { halfWidth } = dormer.arch;
     const ribLines = decimateItems(tables.ribs, MAX_DRAWN_RIB_COUNT).map((rib): Shape => {
       const y = rib.distance / cosDegrees(mainPitch);

@@ -36,7 +36,7 @@ function measureSurfaceError(calculatorId: string, inputs: Inputs, { x, y, z }: 
   return measureDistance({ x, y: height }, center) - radius;
 }
 
-function solve(calculatorId: string, inputs: Partial<Inputs>): DormerSolution {
+function solveTestDormer(calculatorId: string, inputs: Partial<Inputs>): DormerSolution {
   return calculateValid(createRequest(calculatorId, inputs)).solution as DormerSolution;
 }
 
@@ -65,7 +65,7 @@ describe.each([
   function checkErrors(listErrors: (inputs: Inputs, solution: DormerSolution) => number[]) {
     fc.assert(
       fc.property(inputsArbitrary, (inputs) => {
-        const errors = listErrors(inputs, solve(calculatorId, inputs));
+        const errors = listErrors(inputs, solveTestDormer(calculatorId, inputs));
         expect(findLargestError(errors)).toBeLessThan(1e-6);
       }),
     );
@@ -113,7 +113,7 @@ describe.each([
   test('the valley table runs exactly from the crown to the side', () => {
     fc.assert(
       fc.property(inputsArbitrary, (inputs) => {
-        const { valley } = solve(calculatorId, inputs).tables;
+        const { valley } = solveTestDormer(calculatorId, inputs).tables;
         expect([valley[0], ...valley.slice(inputs.stepCount)]).toMatchObject([
           { x: 0, height: inputs.wallHeight + inputs.rise },
           { x: inputs.width / 2, height: inputs.wallHeight },
@@ -128,12 +128,12 @@ test('a level half-round dormer in a 12/12 roof has an elliptical valley', () =>
     x: 24 * Math.cos(radians),
     y: 24 * Math.SQRT2 * Math.sin(radians),
   });
-  const { values } = solve('barrel-dormer', { width: 48, rise: 24, mainPitch: 45 });
+  const { values } = solveTestDormer('barrel-dormer', { width: 48, rise: 24, mainPitch: 45 });
   expect(values.valleyLength).toBeCloseTo(measureFinePolyline(getPoint, [0, Math.PI]), 5);
 });
 
 test('ribs step back by the spacing and down by the closing rate', () => {
-  const { ribs } = solve('eyebrow-dormer', {
+  const { ribs } = solveTestDormer('eyebrow-dormer', {
     width: 96,
     rise: 20,
     mainPitch: atanDegrees(0.5),
@@ -147,6 +147,6 @@ test('ribs step back by the spacing and down by the closing rate', () => {
 
 test('no rib stands at the very top of the valley', () => {
   // A 6/12 pitch, rounded down as a person might type it, leaves a rib 0.004" high at 48".
-  const { values } = solve('barrel-dormer', { width: 72, rise: 24, mainPitch: 26.56 });
+  const { values } = solveTestDormer('barrel-dormer', { width: 72, rise: 24, mainPitch: 26.56 });
   expect(values.ribCount).toBe(3);
 });

@@ -26,14 +26,14 @@ const TEMPLATES: DormerView[] = [
     label: 'Half face',
     description:
       'Half of a face {width} wide. Flip it over the center line, and raise the base line {ribDrop} for each rib.',
-    draw: (_inputs, { dormer }) => drawTemplate(dormer.faceCurve),
+    buildDrawing: (_inputs, { dormer }) => drawTemplate(dormer.faceCurve),
   },
   {
     id: 'valley',
     label: 'Half valley',
     description:
       'Half of the valley, reaching {crownSlopeDistance} up the main roof. Lay the base line along the face.',
-    draw: (_inputs, { dormer }) => drawTemplate(dormer.valleyCurve),
+    buildDrawing: (_inputs, { dormer }) => drawTemplate(dormer.valleyCurve),
   },
 ];
 
@@ -41,8 +41,8 @@ export function createDormerSolver(
   shape: DormerShape,
 ): Solver<DormerInputs, DormerInputs, DormerSolution> {
   return {
-    validate: validateDormer,
-    solve(inputs) {
+    validateInputs: validateDormer,
+    calculateSolution(inputs) {
       const dormer = createDormer(inputs, shape.createArch(inputs.width / 2, inputs.rise));
       return solveDormer(inputs, dormer, shape.calculateFaceValues(dormer));
     },

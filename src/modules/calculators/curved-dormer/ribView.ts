@@ -59,7 +59,7 @@ export const ribView: DormerView = {
   id: 'ribs',
   label: 'Ribs',
   description: 'The {ribCount} ribs on one base line, each {ribDrop} lower than the one before.',
-  draw(_inputs, solution, selectedKey) {
+  buildDrawing(_inputs, solution, selectedKey) {
     const { dormer, values, tables } = solution;
     const { faceHeight } = dormer;
     const { halfWidth } = dormer.arch;

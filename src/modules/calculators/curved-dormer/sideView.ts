@@ -102,7 +102,7 @@ export const sideView: DormerView = {
   label: 'Side',
   description:
     'The dormer from the side, running {crownPlanDepth} back into a {mainPitch} roof on {ribCount} ribs.',
-  draw(inputs, solution, selectedKey) {
+  buildDrawing(inputs, solution, selectedKey) {
     const { ribs } = solution.tables;
     const ribLines = decimateItems(ribs, MAX_DRAWN_RIB_COUNT).map((rib): Shape => ({
       role: 'rafter',

@@ -8,7 +8,7 @@ import {
   cosDegrees,
   createPlane,
   createRectangle,
-  crossProduct,
+  getCrossProduct,
   movePoint,
   scaleVector,
   sinDegrees,
@@ -38,7 +38,7 @@ function getUpSlope(pitch: number): Vector3 {
 
 /** The cut that keeps what is above a slope of `pitch`, which crosses the face at `height`. */
 function createSlopeCut(pitch: number, height: number): Plane {
-  return createPlane(scaleVector(VERTICAL, height), crossProduct(getUpSlope(pitch), ACROSS));
+  return createPlane(scaleVector(VERTICAL, height), getCrossProduct(getUpSlope(pitch), ACROSS));
 }
 
 function buildRibs(inputs: DormerInputs, solution: DormerSolution, thickness: number): Solid[] {
@@ -75,7 +75,7 @@ function buildWalls({ mainPitch }: DormerInputs, dormer: Dormer): Solid[] {
 function buildMainRoof({ mainPitch }: DormerInputs, dormer: Dormer, thickness: number): Solid[] {
   const { arch, valleyCurve, crownSlopeDistance } = dormer;
   const yAxis = getUpSlope(mainPitch);
-  const downward = crossProduct(yAxis, ACROSS);
+  const downward = getCrossProduct(yAxis, ACROSS);
   const layer = { xAxis: ACROSS, yAxis, thickness: thickness / 2 };
   const boardCenter = movePoint(ORIGIN, downward, layer.thickness / 2);
 

@@ -16,10 +16,10 @@ import {
   type DormerInputs,
   type JackSupport,
   resolveInputs,
-  validate,
+  validateInputs,
 } from './inputs';
 import { drawPlan } from './plan';
-import { type DormerSolution, listLayoutRuns, solve } from './solver';
+import { type DormerSolution, listLayoutRuns, calculateSolution } from './solver';
 import { drawValleySection } from './valleySection';
 
 const stickView = createStickView({
@@ -42,21 +42,21 @@ function createSolver(support: JackSupport): Solver<DormerGiven, DormerInputs, D
   });
   return {
     resolveInputs: (given, unitSystem) => resolveInputs(support, given, unitSystem),
-    validate,
-    solve: (inputs, unitSystem) => solve(support, inputs, unitSystem),
+    validateInputs,
+    calculateSolution: (inputs, unitSystem) => calculateSolution(support, inputs, unitSystem),
     views: [
       {
         id: 'plan',
         label: 'Plan',
         description: 'The dormer from above, {dormerWidth} wide, with valleys {valleyLength} long.',
-        draw: drawPlan,
+        buildDrawing: drawPlan,
       },
       {
         id: 'elevation',
         label: 'Elevation',
         description:
           'The dormer on the main roof. Its ridge is {dormerRidgeHeight} high, and the main ridge {mainRidgeHeight}.',
-        draw: drawElevation,
+        buildDrawing: drawElevation,
       },
       createDetailView(getDetail, stickView),
     ],

@@ -71,7 +71,7 @@ export function calculateHeights(inputs: DormerInputs) {
   };
 }
 
-export function validate(inputs: DormerInputs): InputError[] {
+export function validateInputs(inputs: DormerInputs): InputError[] {
   const seatErrors = validateSeat(inputs, [inputs.dormerPitch]);
   const { dormerRidgeHeight, mainRidgeHeight } = calculateHeights(inputs);
   if (seatErrors.length > 0 || dormerRidgeHeight < mainRidgeHeight - LENGTH_TOLERANCE)

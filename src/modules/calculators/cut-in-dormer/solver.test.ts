@@ -9,7 +9,13 @@ import {
   toPitch,
 } from '../../../../dev/testing/roofArbitraries';
 import { DEFAULT_SETTINGS } from '../../../models/Settings';
-import { asinDegrees, cosDegrees, dotProduct, getSignedDistance, sinDegrees } from '../../geometry';
+import {
+  asinDegrees,
+  cosDegrees,
+  getDotProduct,
+  getSignedDistance,
+  sinDegrees,
+} from '../../geometry';
 import { buildLayoutRuns, calculate, describeMessage, getVariant } from '..';
 
 // The ridge is 30" + 4" + 24" = 58" above the main roof at the face, and meets it 87" back.
@@ -102,7 +108,7 @@ describe('the results', () => {
 
   test('bevel the sleeper into the plane of the dormer', () => {
     checkDormers('sleeper', ({ values }, _inputs, { main, right }) => {
-      const tilt = asinDegrees(dotProduct(main.surface.normal, right.roofPlane.surface.normal));
+      const tilt = asinDegrees(getDotProduct(main.surface.normal, right.roofPlane.surface.normal));
       expect(values.sleeperBevelAngle).toBeCloseTo(tilt, 6);
     });
   });

@@ -12,9 +12,13 @@ import {
 } from './inputs';
 import { measureValleyLine } from './supports';
 
-export type DormerSolution = ReturnType<typeof solve>;
+export type DormerSolution = ReturnType<typeof calculateSolution>;
 
-export function solve(support: JackSupport, inputs: DormerInputs, unitSystem: UnitSystem) {
+export function calculateSolution(
+  support: JackSupport,
+  inputs: DormerInputs,
+  unitSystem: UnitSystem,
+) {
   const { mainPitch, dormerPitch, dormerWidth, seatLength, heightAbovePlate } = inputs;
   const { hipPlumbAngle, main, adjacent: dormer } = solveHipCorner(mainPitch, dormerPitch, 90);
   const frame = frameDormer(support, inputs, unitSystem);

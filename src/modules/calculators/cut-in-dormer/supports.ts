@@ -4,7 +4,7 @@ import type { LumberSize, Member, Stock } from '../../../models/Member';
 import { getRoofPoint, placeStock } from '../../framing';
 import {
   createPlumbPlane,
-  crossProduct,
+  getCrossProduct,
   flipPlane,
   getMagnitude,
   movePoint,
@@ -62,7 +62,7 @@ export function placeSleeper(
   const stock = placeStock({
     from: movePoint(valleyFoot, normal, thickness / 2),
     to: movePoint(site.peak, normal, thickness / 2),
-    up: scaleVector(crossProduct(subtractVectors(site.peak, valleyFoot), normal), sign),
+    up: scaleVector(getCrossProduct(subtractVectors(site.peak, valleyFoot), normal), sign),
     thickness,
     depth,
     foot: [roofPlane.eave, createCrossPlane(start, -1)],

@@ -7,7 +7,7 @@ import { type EllipseInputs, type EllipseSolution, solveEllipse } from './solver
 import { ELLIPSE_TEMPLATES, ELLIPSE_VIEWS } from './views';
 
 const solver: Solver<EllipseInputs, EllipseInputs, EllipseSolution> = {
-  solve: solveEllipse,
+  calculateSolution: solveEllipse,
   views: ELLIPSE_VIEWS,
   templates: ELLIPSE_TEMPLATES,
   buildSolids: buildEllipseSolids,

@@ -52,7 +52,7 @@ const ordinatesView: EllipseView = {
   label: 'Ordinates',
   description:
     'A quarter of an ellipse, {semiAxisA} by {semiAxisB}, with numbered stations out from its center.',
-  draw({ semiAxisA, semiAxisB }, { arch, values, tables }, selectedKey) {
+  buildDrawing({ semiAxisA, semiAxisB }, { arch, values, tables }, selectedKey) {
     const curve = traceCurve(arch.getPoint);
     const quadrant: Drawing = {
       shapes: [
@@ -83,7 +83,7 @@ const stringView: EllipseView = {
   label: 'String',
   description:
     'The whole ellipse, drawn with a string {stringLength} long between two pins {focusDistance} from the center.',
-  draw(inputs, solution) {
+  buildDrawing(inputs, solution) {
     const { focusDistance } = solution.values;
     const focus = orientPoint(inputs, focusDistance, 0);
     const oppositeFocus = orientPoint(inputs, -focusDistance, 0);
@@ -104,7 +104,7 @@ const trammelView: EllipseView = {
   label: 'Trammel',
   description:
     'The whole ellipse, drawn with a stick marked {trammelShortMark} and {trammelLongMark} from the pencil.',
-  draw(inputs, solution) {
+  buildDrawing(inputs, solution) {
     const markSpacing = solution.values.trammelLongMark - solution.values.trammelShortMark;
     const pencil = locatePencil(inputs, solution);
     const nearMark = orientPoint(inputs, markSpacing * cosDegrees(TRAMMEL_ANGLE), 0);
@@ -131,6 +131,6 @@ export const ELLIPSE_TEMPLATES: EllipseView[] = [
     id: 'ellipse',
     label: 'Quarter ellipse',
     description: 'A quarter of the ellipse, {semiAxisA} by {semiAxisB}. Flip it over each axis.',
-    draw: (_inputs, { arch }) => drawTemplate(arch.getPoint),
+    buildDrawing: (_inputs, { arch }) => drawTemplate(arch.getPoint),
   },
 ];

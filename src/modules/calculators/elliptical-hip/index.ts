@@ -16,7 +16,7 @@ import {
 import { PROFILE_TEMPLATES, PROFILE_VIEWS } from './profileViews';
 
 const plan: Solver<PlanInputs, PlanInputs, PlanSolution> = {
-  solve: solvePlan,
+  calculateSolution: solvePlan,
   views: PLAN_VIEWS,
   templates: PLAN_TEMPLATES,
   buildSolids: buildPlanSolids,
@@ -24,7 +24,7 @@ const plan: Solver<PlanInputs, PlanInputs, PlanSolution> = {
 
 const profile: Solver<GivenProfileInputs, ProfileInputs, ProfileSolution> = {
   resolveInputs: resolveProfileInputs,
-  solve: solveProfile,
+  calculateSolution: solveProfile,
   views: PROFILE_VIEWS,
   templates: PROFILE_TEMPLATES,
   buildSolids: buildProfileSolids,

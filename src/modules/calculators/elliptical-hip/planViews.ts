@@ -25,7 +25,7 @@ const planView: PlanView = {
   label: 'Plan',
   description:
     'An oval plate, {semiAxisA} by {semiAxisB} from its center, with {rafterCount} numbered rafters running to the peak.',
-  draw({ semiAxisA, semiAxisB }, { plate, tables }, selectedKey) {
+  buildDrawing({ semiAxisA, semiAxisB }, { plate, tables }, selectedKey) {
     const outline = traceOval(plate);
     const feet = tables.hip.map(({ x, y }) => ({ x, y }));
     const rafters = feet.map((foot, rowIndex): Shape => ({
@@ -67,7 +67,7 @@ const rafterView: PlanView = {
   label: 'True lengths',
   description:
     'Every rafter at its true slope, rising {rise}: {lineLengthA} long on axis a and {lineLengthB} on axis b.',
-  draw({ semiAxisA, semiAxisB, rise }, { tables }, selectedKey) {
+  buildDrawing({ semiAxisA, semiAxisB, rise }, { tables }, selectedKey) {
     const peak = { x: 0, y: rise };
     const footA = { x: semiAxisA, y: 0 };
     const footB = { x: -semiAxisB, y: 0 };
@@ -118,6 +118,6 @@ export const PLAN_TEMPLATES: PlanView[] = [
     label: 'Quarter plate',
     description:
       'A quarter of the plate’s outside edge, {semiAxisA} by {semiAxisB}. Flip it over each axis.',
-    draw: (_inputs, { plate }) => drawTemplate(plate.getPoint),
+    buildDrawing: (_inputs, { plate }) => drawTemplate(plate.getPoint),
   },
 ];

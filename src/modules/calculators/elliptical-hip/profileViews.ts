@@ -55,7 +55,7 @@ const hipView: ProfileView = {
   id: 'hip',
   label: 'Hip',
   description: 'The curved hip from the side, {hipPlanLength} long in plan and rising {rise}.',
-  draw(_inputs, { arches, values, tables }, selectedKey) {
+  buildDrawing(_inputs, { arches, values, tables }, selectedKey) {
     const keys = { baseKey: 'hipPlanLength', arcLengthKey: 'hipArcLength', xColumn: 'x' } as const;
     return mergeDrawings(drawRafter(arches.hip, keys, tables.hip, selectedKey), {
       shapes: [],
@@ -68,7 +68,7 @@ const commonView: ProfileView = {
   id: 'common',
   label: 'Common',
   description: 'The main side’s common from the side, with a run of {run} and a rise of {rise}.',
-  draw(_inputs, { arches, tables }, selectedKey) {
+  buildDrawing(_inputs, { arches, tables }, selectedKey) {
     const keys = { baseKey: 'run', arcLengthKey: 'commonArcLength', xColumn: 'commonX' } as const;
     return drawRafter(arches.common, keys, tables.hip, selectedKey);
   },
@@ -78,7 +78,7 @@ const adjacentView: ProfileView = {
   id: 'adjacent',
   label: 'Adjacent',
   description: 'The adjacent common from the side, with a run of {adjacentRun}.',
-  draw(_inputs, { arches, tables }, selectedKey) {
+  buildDrawing(_inputs, { arches, tables }, selectedKey) {
     const keys = {
       baseKey: 'adjacentRun',
       arcLengthKey: 'adjacentArcLength',
@@ -93,7 +93,7 @@ const planView: ProfileView = {
   id: 'plan',
   label: 'Plan',
   description: 'The corner from above: runs of {run} and {adjacentRun}, with the hip between them.',
-  draw({ run, adjacentRun }, { tables }, selectedKey) {
+  buildDrawing({ run, adjacentRun }, { tables }, selectedKey) {
     const top = { x: adjacentRun, y: run };
     const mainFoot = { x: adjacentRun, y: 0 };
     const adjacentFoot = { x: 0, y: run };
@@ -133,18 +133,18 @@ export const PROFILE_TEMPLATES: ProfileView[] = [
     id: 'hip',
     label: 'Hip',
     description: 'The hip’s top edge on its center line, {hipPlanLength} by {rise}.',
-    draw: (_inputs, { arches }) => drawTemplate(arches.hip.getPoint),
+    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.hip.getPoint),
   },
   {
     id: 'common',
     label: 'Common',
     description: 'The main common’s top edge, {run} by {rise}.',
-    draw: (_inputs, { arches }) => drawTemplate(arches.common.getPoint),
+    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.common.getPoint),
   },
   {
     id: 'adjacent',
     label: 'Adjacent common',
     description: 'The adjacent common’s top edge, {adjacentRun} by {rise}.',
-    draw: (_inputs, { arches }) => drawTemplate(arches.adjacent.getPoint),
+    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.adjacent.getPoint),
   },
 ];

@@ -67,7 +67,7 @@ function findFieldError(alternatives: InputDef[], given: Quantities): InputError
   return error && { inputKey: first.input.key, ...error };
 }
 
-/** Checks each field on its own. A solver's `validate` checks them against each other. */
+/** Checks each field on its own. A solver's `validateInputs` checks them against each other. */
 export function validateFields(inputs: InputDef[], given: Quantities): InputError[] {
   return inputs
     .filter((input) => input.alternativeTo === undefined)

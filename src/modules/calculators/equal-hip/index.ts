@@ -11,15 +11,15 @@ import {
   type EqualHipInputs,
   type EqualHipSolution,
   resolveInputs,
-  solve,
-  validate,
+  calculateSolution,
+  validateInputs,
 } from './solver';
 import { views } from './views';
 
 const solver: Solver<EqualHipGiven, EqualHipInputs, EqualHipSolution> = {
   resolveInputs,
-  validate,
-  solve,
+  validateInputs,
+  calculateSolution,
   views,
   buildSolids: (_inputs, roof) => buildFrameSolids(roof),
   buildLayoutRuns: (_inputs, roof) => listHipRoofLayoutRuns(roof),

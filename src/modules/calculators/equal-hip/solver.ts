@@ -17,7 +17,7 @@ export interface EqualHipGiven extends GivenRoofLumber {
 }
 
 export type EqualHipInputs = ReturnType<typeof resolveInputs>;
-export type EqualHipSolution = ReturnType<typeof solve>;
+export type EqualHipSolution = ReturnType<typeof calculateSolution>;
 
 const JACK_NAMING = { main: { markPrefix: 'J' }, adjacent: { markPrefix: 'J' } };
 
@@ -31,7 +31,7 @@ export function resolveInputs(given: EqualHipGiven, unitSystem: UnitSystem) {
   };
 }
 
-export function validate(inputs: EqualHipInputs): InputError[] {
+export function validateInputs(inputs: EqualHipInputs): InputError[] {
   const { buildingLength = Infinity, span: minimum } = inputs;
   const lengthErrors =
     buildingLength < minimum - LENGTH_TOLERANCE
@@ -45,7 +45,7 @@ export function toHipRoofDesign(inputs: EqualHipInputs) {
   return { ...inputs, mainPitch: pitch, adjacentPitch: pitch, mainRun: run, adjacentRun: run };
 }
 
-export function solve(inputs: EqualHipInputs, unitSystem: UnitSystem) {
+export function calculateSolution(inputs: EqualHipInputs, unitSystem: UnitSystem) {
   const { pitch, span, buildingLength, overhang } = inputs;
   const hipValues = getEqualHipValues(inputs, solveHipCorner(pitch, pitch, 90));
   const roof = frameHipRoof(toHipRoofDesign(inputs), {

@@ -22,7 +22,7 @@ export const views: DrawingView<EqualHipInputs, EqualHipSolution>[] = [
     id: 'plan',
     label: 'Plan',
     description: 'The hip roof from above, with a run of {run} and hips {hipLength} long.',
-    draw: (inputs, solution, selectedKey) =>
+    buildDrawing: (inputs, solution, selectedKey) =>
       drawHipRoofPlan(
         toHipRoofDesign(inputs),
         solution,
@@ -34,7 +34,7 @@ export const views: DrawingView<EqualHipInputs, EqualHipSolution>[] = [
     id: 'elevation',
     label: 'Elevation',
     description: 'The roof from its end. It rises {rise} over a run of {run}.',
-    draw: ({ run }, solution, selectedKey) =>
+    buildDrawing: ({ run }, solution, selectedKey) =>
       drawCommonRafterElevation(solution, solution.planes.front, run, selectedKey),
   },
   createDetailView(

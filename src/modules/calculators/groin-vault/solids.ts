@@ -7,7 +7,7 @@ import {
   buildRib,
   createPlane,
   createRectangle,
-  crossProduct,
+  getCrossProduct,
   normalizeVector,
   scaleVector,
   subtractVectors,
@@ -35,7 +35,7 @@ interface Cell {
 }
 
 function buildCell({ rib, outward, depth, mark }: Cell, thickness: number): Solid[] {
-  const xAxis = crossProduct(outward, VERTICAL);
+  const xAxis = getCrossProduct(outward, VERTICAL);
   const groinFaces = SIGNS.map((sign) => {
     const towardGroin = subtractVectors(
       scaleVector(xAxis, sign * depth),

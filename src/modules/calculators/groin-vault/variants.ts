@@ -21,11 +21,11 @@ function resolveCrossSpan<Given extends GivenVaultInputs>(given: Given): Given &
 
 export const barrel: VaultSolver<{ rise?: number }, { rise: number }> = {
   resolveInputs: (given) => ({ ...resolveCrossSpan(given), rise: given.rise ?? given.span / 2 }),
-  validate: ({ span, rise }) =>
+  validateInputs: ({ span, rise }) =>
     rise > span / 2 + LENGTH_TOLERANCE
       ? [{ inputKey: 'rise', code: 'riseOverHalfSpan', parameters: { maximum: span / 2 } }]
       : [],
-  solve(inputs) {
+  calculateSolution(inputs) {
     const rib = createSegmentalArch(inputs.span / 2, inputs.rise);
     return solveVault(inputs, rib, { arcRadius: rib.arcRadius });
   },
@@ -36,11 +36,11 @@ export const barrel: VaultSolver<{ rise?: number }, { rise: number }> = {
 
 export const gothic: VaultSolver<{ arcRadius: number }> = {
   resolveInputs: resolveCrossSpan,
-  validate: ({ span, arcRadius }) =>
+  validateInputs: ({ span, arcRadius }) =>
     arcRadius < span / 2 - LENGTH_TOLERANCE
       ? [{ inputKey: 'arcRadius', code: 'radiusUnderHalfSpan', parameters: { minimum: span / 2 } }]
       : [],
-  solve(inputs) {
+  calculateSolution(inputs) {
     const halfSpan = inputs.span / 2;
     const rib = createGothicArch(halfSpan, inputs.arcRadius);
     return solveVault(inputs, rib, { centerOffset: Math.max(0, inputs.arcRadius - halfSpan) });
@@ -52,7 +52,7 @@ export const gothic: VaultSolver<{ arcRadius: number }> = {
 
 export const parabolic: VaultSolver<{ rise: number }> = {
   resolveInputs: resolveCrossSpan,
-  solve(inputs) {
+  calculateSolution(inputs) {
     const rib = createParabolicArch(inputs.span / 2, inputs.rise);
     return solveVault(inputs, rib, { quarterHeight: rib.getHeight(inputs.span / 4) });
   },

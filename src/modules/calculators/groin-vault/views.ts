@@ -61,7 +61,7 @@ const groinView: VaultView = {
   label: 'Groin',
   description:
     'The groin from the side, {groinPlanLength} corner to corner and {crownHeight} high, with numbered stations.',
-  draw: (_inputs, solution, selectedKey) =>
+  buildDrawing: (_inputs, solution, selectedKey) =>
     drawElevation('groin', solution, selectedKey, [
       createCrownDimension(solution.arches.groin),
       createWidthDimension('stepLength', [0, solution.values.stepLength]),
@@ -72,7 +72,7 @@ const crossRibView: VaultView = {
   id: 'crossRib',
   label: 'Cross',
   description: 'The cross vault’s rib, {crossSpan} wide and {crownHeight} high.',
-  draw: (_inputs, solution, selectedKey) =>
+  buildDrawing: (_inputs, solution, selectedKey) =>
     drawElevation('crossRib', solution, selectedKey, [
       createCrownDimension(solution.arches.crossRib),
     ]),
@@ -82,7 +82,7 @@ const planView: VaultView = {
   id: 'plan',
   label: 'Plan',
   description: 'The vault from above, {span} by {crossSpan}, with a groin on each diagonal.',
-  draw({ span, crossSpan }, { tables }, selectedKey) {
+  buildDrawing({ span, crossSpan }, { tables }, selectedKey) {
     const ribFoot = { x: span, y: 0 };
     const farCorner = { x: span, y: crossSpan };
     const crossRibFoot = { x: 0, y: crossSpan };
@@ -120,7 +120,7 @@ export function createVaultViews<Inputs extends VaultInputs>(
     id: 'rib',
     label: 'Rib',
     description: 'The main vault’s rib, {span} wide and {crownHeight} high.',
-    draw: (inputs, solution, selectedKey) =>
+    buildDrawing: (inputs, solution, selectedKey) =>
       drawElevation('rib', solution, selectedKey, annotateRib(inputs, solution.arches.rib)),
   };
   return [groinView, ribView, crossRibView, planView];
@@ -131,18 +131,18 @@ export const VAULT_TEMPLATES: VaultView[] = [
     id: 'groin',
     label: 'Half groin',
     description: 'Half of a groin {groinPlanLength} long. Flip it over the center line.',
-    draw: (_inputs, { arches }) => drawTemplate(arches.groin.getPoint),
+    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.groin.getPoint),
   },
   {
     id: 'rib',
     label: 'Half rib',
     description: 'Half of the main rib, for a span of {span}. Flip it over the center line.',
-    draw: (_inputs, { arches }) => drawTemplate(arches.rib.getPoint),
+    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.rib.getPoint),
   },
   {
     id: 'crossRib',
     label: 'Half cross rib',
     description: 'Half of the cross rib, for a span of {crossSpan}. Flip it over the center line.',
-    draw: (_inputs, { arches }) => drawTemplate(arches.crossRib.getPoint),
+    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.crossRib.getPoint),
   },
 ];

@@ -9,7 +9,7 @@ import {
   measureCornerAngles,
   pitchArbitrary,
 } from '../../../../dev/testing/cornerVectors';
-import { atanDegrees, dotProduct, scaleVector } from '../../geometry';
+import { atanDegrees, getDotProduct, scaleVector } from '../../geometry';
 import { calculate } from '..';
 
 const REQUEST = { calculatorId: 'irregular-hip-angles', unitSystem: 'imperialFraction' } as const;
@@ -65,7 +65,7 @@ test('shifts and drops the hip so that both top edges lie in their roof planes',
           createHipAxes(roof, otherRoof.normal).side,
           hipThickness / 2 + shift,
         );
-        return dotProduct(roof.normal, { ...edge, z: -hipDrop });
+        return getDotProduct(roof.normal, { ...edge, z: -hipDrop });
       };
       expect(measureEdgeGap(first, second, shiftTowardMain)).toBeCloseTo(0, 6);
       expect(measureEdgeGap(second, first, -shiftTowardMain)).toBeCloseTo(0, 6);

@@ -27,7 +27,7 @@ function listShiftNotices(placement: HipStockPlacement | undefined): Notice[] {
   return [{ code, parameters: { hipShift, hipDrop }, level: 'info', scope: 'results' }];
 }
 
-function solve(inputs: IrregularHipAnglesInputs): IrregularHipAnglesSolution {
+function calculateSolution(inputs: IrregularHipAnglesInputs): IrregularHipAnglesSolution {
   const corner = solveHipCorner(inputs.mainPitch, inputs.adjacentPitch, inputs.cornerAngle);
   const { main, adjacent, ...hipAngles } = corner;
   const leaningNotices = listLeaningNotices({ main, adjacent });
@@ -53,14 +53,14 @@ const sectionView: DrawingView<IrregularHipAnglesInputs, IrregularHipAnglesSolut
   id: 'section',
   label: 'Hip section',
   description: 'The end of the hip, {hipThickness} thick, under the two roof planes.',
-  draw: (inputs, solution) =>
+  buildDrawing: (inputs, solution) =>
     solution.placement
       ? drawHipSection(solution.placement)
-      : stickView.draw(inputs, solution, 'mainBackingAngle'),
+      : stickView.buildDrawing(inputs, solution, 'mainBackingAngle'),
 };
 
 export const solver: Solver<
   IrregularHipAnglesInputs,
   IrregularHipAnglesInputs,
   IrregularHipAnglesSolution
-> = { solve, views: [cornerPlanView, stickView, sectionView] };
+> = { calculateSolution, views: [cornerPlanView, stickView, sectionView] };

@@ -7,14 +7,19 @@ import rafter from '../catalogs/rafter.json';
 import twoPitchCorner from '../catalogs/twoPitchCorner.json';
 import { defineCalculator } from '../engine/defineCalculator';
 import definition from './definition.json';
-import { type IrregularHipGiven, type IrregularHipInputs, resolveInputs, validate } from './inputs';
-import { type IrregularHipSolution, solve } from './solver';
+import {
+  type IrregularHipGiven,
+  type IrregularHipInputs,
+  resolveInputs,
+  validateInputs,
+} from './inputs';
+import { type IrregularHipSolution, calculateSolution } from './solver';
 import { views } from './views';
 
 const solver: Solver<IrregularHipGiven, IrregularHipInputs, IrregularHipSolution> = {
   resolveInputs,
-  validate,
-  solve,
+  validateInputs,
+  calculateSolution,
   views,
   buildSolids: (_inputs, roof) => buildFrameSolids(roof),
   buildLayoutRuns: (_inputs, roof) => listHipRoofLayoutRuns(roof),

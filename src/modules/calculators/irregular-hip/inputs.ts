@@ -45,7 +45,7 @@ function findPlanError(inputs: IrregularHipInputs): InputError | undefined {
     : undefined;
 }
 
-export function validate(inputs: IrregularHipInputs): InputError[] {
+export function validateInputs(inputs: IrregularHipInputs): InputError[] {
   const planError = findPlanError(inputs);
   const seatErrors = validateSeat(inputs, [inputs.mainPitch, inputs.adjacentPitch]);
   return planError ? [planError, ...seatErrors] : seatErrors;

@@ -16,7 +16,7 @@ import { prefixValues } from '../engine/sideKeys';
 import { calculateRidgeHeight } from '../roof/commonRafterValues';
 import type { IrregularHipInputs } from './inputs';
 
-export type IrregularHipSolution = ReturnType<typeof solve>;
+export type IrregularHipSolution = ReturnType<typeof calculateSolution>;
 
 type HipPosition = Record<
   'plateHeightDifference' | 'hipCornerOffset' | 'hipShift' | 'hipDrop',
@@ -66,7 +66,7 @@ function listPositionNotices(inputs: IrregularHipInputs, position: HipPosition):
   return codes.map((code) => ({ code, parameters: position, level: 'info', scope: 'results' }));
 }
 
-export function solve(inputs: IrregularHipInputs, unitSystem: UnitSystem) {
+export function calculateSolution(inputs: IrregularHipInputs, unitSystem: UnitSystem) {
   const { mainPitch, adjacentPitch, mainRun, adjacentRun, overhang, heightAbovePlate } = inputs;
   const corner = solveHipCorner(mainPitch, adjacentPitch, 90);
   const { hipPlumbAngle, hipLevelAngle, main, adjacent } = corner;

@@ -27,7 +27,7 @@ const PLAN_OPTIONS = {
   isHipLabeled: false,
 };
 
-const drawPlan: View['draw'] = (inputs, roof, selectedKey) => {
+const drawPlan: View['buildDrawing'] = (inputs, roof, selectedKey) => {
   const { mainRun, adjacentRun, span, rafterSpacing } = inputs;
   const isPermanent = selectedKey === undefined;
   const { front } = roof.planes;
@@ -94,7 +94,7 @@ function drawHipEndElevation(
 }
 
 /** Looks along the main wall, or along the end wall while something of that side is selected. */
-const drawElevation: View['draw'] = (inputs, roof, selectedKey) => {
+const drawElevation: View['buildDrawing'] = (inputs, roof, selectedKey) => {
   const isAdjacent = /^(adjacent|K$|A\d)/.test(selectedKey ?? '');
   const side = isAdjacent ? 'adjacent' : 'main';
   const roofPlane = isAdjacent ? roof.planes.left : roof.planes.front;
@@ -149,14 +149,14 @@ export const views: View[] = [
     label: 'Plan',
     description:
       'The roof from above: {mainPitch} along the ridge and {adjacentPitch} at the hip end.',
-    draw: drawPlan,
+    buildDrawing: drawPlan,
   },
   {
     id: 'elevation',
     label: 'Elevation',
     description:
       'The roof from the side of a common rafter. It rises {rise} over a main run of {mainRun}.',
-    draw: drawElevation,
+    buildDrawing: drawElevation,
   },
   createDetailView(
     getDetail,

@@ -12,8 +12,8 @@ const SIDE_COUNT = 8;
 /** The polygon's plan, with the square that the plate is laid out in while its cut-off is selected. */
 const octagonPlanView: DrawingView<PolygonInputs, PolygonSolution> = {
   ...planView,
-  draw(inputs, solution, selectedKey) {
-    const plan = planView.draw(inputs, solution, selectedKey);
+  buildDrawing(inputs, solution, selectedKey) {
+    const plan = planView.buildDrawing(inputs, solution, selectedKey);
     if (selectedKey !== 'cornerCutOff') return plan;
     const { run } = inputs;
     return mergeDrawings(plan, {
@@ -33,8 +33,8 @@ const solver: Solver<Omit<PolygonGiven, 'sideCount'>, PolygonInputs, PolygonSolu
   ...polygonSolver,
   resolveInputs: (given, unitSystem) =>
     polygonSolver.resolveInputs({ ...given, sideCount: SIDE_COUNT }, unitSystem),
-  solve(inputs, unitSystem) {
-    const solution = polygonSolver.solve(inputs, unitSystem);
+  calculateSolution(inputs, unitSystem) {
+    const solution = polygonSolver.calculateSolution(inputs, unitSystem);
     const values = { ...solution.values, cornerCutOff: inputs.run - inputs.sideLength / 2 };
     return { ...solution, values };
   },

@@ -14,8 +14,8 @@ import {
   type PolygonInputs,
   type PolygonSolution,
   resolveInputs,
-  solve,
-  validate,
+  calculateSolution,
+  validateInputs,
 } from './solver';
 import { planView, sectionViews } from './views';
 
@@ -23,8 +23,8 @@ export const POLYGON_CATALOGS = [lumber, rafter, corner, hipRoof, kingPost, poly
 
 export const polygonSolver = {
   resolveInputs,
-  validate,
-  solve,
+  validateInputs,
+  calculateSolution,
   views: [planView, ...sectionViews],
   buildSolids: (_inputs, roof) => buildFrameSolids(roof),
   buildLayoutRuns: (_inputs, roof) => listPolygonLayoutRuns(roof),

@@ -29,7 +29,7 @@ export interface PolygonGiven extends GivenRafterLumber {
 }
 
 export type PolygonInputs = ReturnType<typeof resolveInputs>;
-export type PolygonSolution = ReturnType<typeof solve>;
+export type PolygonSolution = ReturnType<typeof calculateSolution>;
 
 function findRun(given: PolygonGiven, halfAngle: number): number {
   if (given.sideLength !== undefined) return given.sideLength / 2 / tanDegrees(halfAngle);
@@ -52,11 +52,11 @@ export function resolveInputs(given: PolygonGiven, unitSystem: UnitSystem) {
   };
 }
 
-export function validate(inputs: PolygonInputs): InputError[] {
+export function validateInputs(inputs: PolygonInputs): InputError[] {
   return validateSeat(inputs, [inputs.pitch]);
 }
 
-export function solve(inputs: PolygonInputs, unitSystem: UnitSystem) {
+export function calculateSolution(inputs: PolygonInputs, unitSystem: UnitSystem) {
   const { sideCount, pitch, run, sideLength, overhang, kingPostWidth } = inputs;
   const topMiterAngle = 180 / sideCount;
   const cornerAngle = 180 - 2 * topMiterAngle;

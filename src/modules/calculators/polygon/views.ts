@@ -80,7 +80,7 @@ export const planView: PolygonView = {
   id: 'plan',
   label: 'Plan',
   description: 'The roof from above, with sides {sideLength} long and hips {hipLength} long.',
-  draw: drawPolygonPlan,
+  buildDrawing: drawPolygonPlan,
 };
 
 export const sectionViews: PolygonView[] = [
@@ -88,7 +88,7 @@ export const sectionViews: PolygonView[] = [
     id: 'elevation',
     label: 'Elevation',
     description: 'The roof from the side. It rises {rise} over a run of {run}.',
-    draw: ({ run }, solution, selectedKey) =>
+    buildDrawing: ({ run }, solution, selectedKey) =>
       drawCommonRafterElevation(solution, solution.front, run, selectedKey),
   },
   addApexDetail(

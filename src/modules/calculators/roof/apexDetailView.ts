@@ -12,9 +12,9 @@ export function addApexDetail<Inputs>(
 ): DrawingView<Inputs, Solution & Frame & { apex: Apex }> {
   return {
     ...detailView,
-    draw: (inputs, solution, selectedKey) =>
+    buildDrawing: (inputs, solution, selectedKey) =>
       selectedKey !== undefined && APEX_KEYS.includes(selectedKey)
         ? drawApexPlan(solution.apex, solution.members)
-        : detailView.draw(inputs, solution, selectedKey),
+        : detailView.buildDrawing(inputs, solution, selectedKey),
   };
 }

@@ -47,9 +47,11 @@ export function createDetailView<Inputs extends object>(
     label: 'Detail',
     description:
       'A close view of the selected cut. The rafter stands {heightAbovePlate} above the plate at its heel.',
-    draw(inputs, solution, selectedKey) {
+    buildDrawing(inputs, solution, selectedKey) {
       const isResultSelected = selectedKey !== undefined && selectedKey in solution.values;
-      const stick = isResultSelected ? stickView.draw(inputs, solution, selectedKey) : undefined;
+      const stick = isResultSelected
+        ? stickView.buildDrawing(inputs, solution, selectedKey)
+        : undefined;
       if (stick?.annotations.some(({ key }) => key === selectedKey)) return stick;
       return drawRafterDetail(getDetail(inputs, selectedKey), selectedKey);
     },

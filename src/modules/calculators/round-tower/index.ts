@@ -12,8 +12,8 @@ import {
   type RoundTowerGiven,
   type RoundTowerInputs,
   type RoundTowerSolution,
-  solve,
-  validate,
+  calculateSolution,
+  validateInputs,
 } from './solver';
 import { views } from './views';
 
@@ -26,8 +26,8 @@ function listLayoutRuns({ members, values }: RoundTowerSolution): LayoutRun[] {
 
 const solver: Solver<RoundTowerGiven, RoundTowerInputs, RoundTowerSolution> = {
   resolveInputs,
-  validate,
-  solve,
+  validateInputs,
+  calculateSolution,
   views,
   buildSolids: (_inputs, roof) => buildFrameSolids(roof),
   buildLayoutRuns: (_inputs, roof) => listLayoutRuns(roof),

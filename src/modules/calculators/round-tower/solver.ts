@@ -24,7 +24,7 @@ export interface RoundTowerGiven extends GivenRafterLumber {
 }
 
 export type RoundTowerInputs = ReturnType<typeof resolveInputs>;
-export type RoundTowerSolution = ReturnType<typeof solve>;
+export type RoundTowerSolution = ReturnType<typeof calculateSolution>;
 
 export function resolveInputs(given: RoundTowerGiven) {
   const { radius, rise = NaN, rafterCount, rafterThickness } = given;
@@ -38,13 +38,13 @@ export function resolveInputs(given: RoundTowerGiven) {
   };
 }
 
-export function validate(inputs: RoundTowerInputs): InputError[] {
+export function validateInputs(inputs: RoundTowerInputs): InputError[] {
   if (inputs.pitch <= MAX_PITCH + ANGLE_TOLERANCE) return validateSeat(inputs, [inputs.pitch]);
   const maximum = inputs.radius * tanDegrees(MAX_PITCH);
   return [{ inputKey: 'rise', code: 'riseTooSteep', parameters: { maximum } }];
 }
 
-export function solve(inputs: RoundTowerInputs, unitSystem: UnitSystem) {
+export function calculateSolution(inputs: RoundTowerInputs, unitSystem: UnitSystem) {
   const { radius, rise, pitch, rafterCount, overhang, seatLength, heightAbovePlate } = inputs;
   const roof = frameConeRoof(inputs, unitSystem);
   const slantLength = Math.hypot(radius, rise);

@@ -91,20 +91,20 @@ export const views: DrawingView<RoundTowerInputs, RoundTowerSolution>[] = [
     id: 'plan',
     label: 'Plan',
     description: 'The cone from above: {rafterCount} rafters on a radius of {radius}.',
-    draw: drawPlan,
+    buildDrawing: drawPlan,
   },
   {
     id: 'elevation',
     label: 'Elevation',
     description: 'The cone from the side. It rises {rise}, and its slope is {slantLength} long.',
-    draw: drawElevation,
+    buildDrawing: drawElevation,
   },
   {
     id: 'pattern',
     label: 'Pattern',
     description:
       'The sheathing laid flat: {flatPatternAngle} of a circle of radius {patternRadius}.',
-    draw: drawPattern,
+    buildDrawing: drawPattern,
   },
   addApexDetail(
     createDetailView(

@@ -13,7 +13,7 @@ import {
   reverseVector,
   UP,
 } from '../../../../dev/testing/cornerVectors';
-import { dotProduct } from '../../geometry';
+import { getDotProduct } from '../../geometry';
 
 function calculateCorner(inputs) {
   return calculateValid({ calculatorId: 'timber-angles', inputs, unitSystem: 'imperialFraction' });
@@ -25,7 +25,7 @@ function measureTimberAngles(roof, otherNormal) {
   const hip = createHipAxes(roof, otherNormal);
   const down = reverseVector(hip.top);
   // The foot's cheek changes hand when the hip leans past square.
-  const footHand = Math.sign(dotProduct(hip.length, eave));
+  const footHand = Math.sign(getDotProduct(hip.length, eave));
   return {
     ...measureCornerAngles(roof, otherNormal),
     purlinHousingAngle: measureTrace(rafter, down, hip.length),

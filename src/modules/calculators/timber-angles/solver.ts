@@ -18,7 +18,7 @@ function getTimberAngles(side: RoofSide) {
 
 export const solver: Solver<TimberAnglesGiven, Required<TimberAnglesGiven>, CornerSolution> = {
   resolveInputs: (given) => ({ ...given, adjacentPitch: given.adjacentPitch ?? given.mainPitch }),
-  solve({ mainPitch, adjacentPitch, cornerAngle }) {
+  calculateSolution({ mainPitch, adjacentPitch, cornerAngle }) {
     const corner = solveHipCorner(mainPitch, adjacentPitch, cornerAngle);
     const { main, adjacent, ...hipAngles } = corner;
     return {

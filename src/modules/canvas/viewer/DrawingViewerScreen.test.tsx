@@ -51,8 +51,8 @@ function findMemberOnScreen(mark: string): Point {
   const solids = buildSolids(calculateValid(HIP_ROOF));
   const solid = solids.find((candidate) => candidate.mark === mark);
   if (!solid) throw new Error(`The roof has no solid with mark "${mark}".`);
-  const { project } = createProjector(measureRotatingFrame(solids), VIEWPORT, DEFAULT_CAMERA);
-  return project(scaleVector(addVectors(...solid.centerLine), 0.5));
+  const { projectPoint } = createProjector(measureRotatingFrame(solids), VIEWPORT, DEFAULT_CAMERA);
+  return projectPoint(scaleVector(addVectors(...solid.centerLine), 0.5));
 }
 
 /** The gesture's handlers are attached after the render that follows the layout. */

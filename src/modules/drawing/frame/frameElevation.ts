@@ -4,7 +4,7 @@ import type { Frame, RoofPlane } from '../../../models/Frame';
 import type { Vector3 } from '../../../models/Geometry';
 import type { Member, Stock } from '../../../models/Member';
 import { getCenterLine, outlineMember } from '../../framing';
-import { createRectangle, dotProduct, getSignedDistance, movePoint } from '../../geometry';
+import { createRectangle, getDotProduct, getSignedDistance, movePoint } from '../../geometry';
 import {
   drawCenterLine,
   labelSelectedMark,
@@ -16,24 +16,24 @@ import {
 /** Shapes that agree to this many decimal places of an inch hide each other, and one is drawn. */
 const COINCIDENCE_DIGITS = 2;
 
-function outlineSection(stock: Stock, project: Projection) {
-  const { x, y } = project(stock.origin);
+function outlineSection(stock: Stock, projectPoint: Projection) {
+  const { x, y } = projectPoint(stock.origin);
   return createRectangle(x - stock.thickness / 2, y - stock.depth, x + stock.thickness / 2, y);
 }
 
-export function outlineProfile(member: Member, project: Projection) {
+export function outlineProfile(member: Member, projectPoint: Projection) {
   const { origin, axis, up } = member;
   return outlineMember(member).face.map(({ x, y }) =>
-    project(movePoint(movePoint(origin, axis, x), up, y)),
+    projectPoint(movePoint(movePoint(origin, axis, x), up, y)),
   );
 }
 
 /** Keeps one of the members that stand directly behind one another. */
-function listVisibleMembers(members: Member[], project: Projection): Member[] {
+function listVisibleMembers(members: Member[], projectPoint: Projection): Member[] {
   const membersByImage = new Map<string, Member>();
   for (const member of members) {
     const image = [member.origin, movePoint(member.origin, member.axis, 1)]
-      .map(project)
+      .map(projectPoint)
       .flatMap(({ x, y }) => [x, y].map((value) => Math.round(value * 10 ** COINCIDENCE_DIGITS)));
     membersByImage.set([member.mark, ...image].join(), member);
   }
@@ -49,9 +49,12 @@ export function drawFrameElevation(
   roofPlane: RoofPlane,
   selection: MemberSelection = {},
 ): Drawing {
-  const project = (point: Vector3) => ({ x: getSignedDistance(roofPlane.wall, point), y: point.z });
+  const projectPoint = (point: Vector3) => ({
+    x: getSignedDistance(roofPlane.wall, point),
+    y: point.z,
+  });
   const isAlongWall = (direction: Vector3) =>
-    Math.abs(dotProduct(direction, roofPlane.along)) > 1 - LENGTH_TOLERANCE;
+    Math.abs(getDotProduct(direction, roofPlane.along)) > 1 - LENGTH_TOLERANCE;
 
   const drawMember = (member: Member): Shape => {
     const stock = {
@@ -59,20 +62,20 @@ export function drawFrameElevation(
       isClosed: true,
       keys: listMemberKeys(member, selection),
     } as const;
-    if (isAlongWall(member.axis)) return { ...stock, points: outlineSection(member, project) };
+    if (isAlongWall(member.axis)) return { ...stock, points: outlineSection(member, projectPoint) };
     const isInProfile =
       member.kind === 'kingPost' || (member.kind === 'common' && isAlongWall(member.across));
-    if (isInProfile) return { ...stock, points: outlineProfile(member, project) };
-    return drawCenterLine(member, project, selection);
+    if (isInProfile) return { ...stock, points: outlineProfile(member, projectPoint) };
+    return drawCenterLine(member, projectPoint, selection);
   };
   const drawContext = (stock: Stock): Shape =>
     isAlongWall(stock.axis)
-      ? { role: 'wall', isClosed: true, points: outlineSection(stock, project) }
-      : { role: 'wall', points: getCenterLine(stock).map(project) };
+      ? { role: 'wall', isClosed: true, points: outlineSection(stock, projectPoint) }
+      : { role: 'wall', points: getCenterLine(stock).map(projectPoint) };
 
-  const visibleMembers = listVisibleMembers(members, project);
+  const visibleMembers = listVisibleMembers(members, projectPoint);
   return {
     shapes: [...context.map(drawContext), ...visibleMembers.map(drawMember)],
-    annotations: labelSelectedMark(visibleMembers, project, selection),
+    annotations: labelSelectedMark(visibleMembers, projectPoint, selection),
   };
 }

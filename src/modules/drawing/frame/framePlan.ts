@@ -15,18 +15,18 @@ interface FramePlanOptions extends MemberSelection {
 
 /** The frame from above, in its own x and y: the roof, its walls, and each member's center line. */
 export function drawFramePlan({ roofPlanes, members }: Frame, options: FramePlanOptions): Drawing {
-  const project = (point: Point) => rotatePoint(point, options.rotation ?? 0);
+  const projectPoint = (point: Point) => rotatePoint(point, options.rotation ?? 0);
   const roofLines = members.length > 0 ? [] : options.roofLines;
   return {
     shapes: [
       { role: 'surface', points: options.outline, keys: ['roofArea'] },
       ...roofPlanes.map(({ from, to }): Shape => ({
         role: 'wall',
-        points: [from, to].map(project),
+        points: [from, to].map(projectPoint),
       })),
       ...roofLines.map((points): Shape => ({ role: 'beam', points })),
-      ...members.map((member) => drawCenterLine(member, project, options)),
+      ...members.map((member) => drawCenterLine(member, projectPoint, options)),
     ],
-    annotations: labelSelectedMark(members, project, options),
+    annotations: labelSelectedMark(members, projectPoint, options),
   };
 }

@@ -19,12 +19,12 @@ export function listMemberKeys({ mark }: Member, { keysByMark }: MemberSelection
 
 export function drawCenterLine(
   member: Member,
-  project: Projection,
+  projectPoint: Projection,
   selection: MemberSelection,
 ): Shape {
   return {
     role: RAFTER_KINDS.includes(member.kind) ? 'rafter' : 'beam',
-    points: getCenterLine(member).map(project),
+    points: getCenterLine(member).map(projectPoint),
     keys: listMemberKeys(member, selection),
   };
 }
@@ -32,11 +32,11 @@ export function drawCenterLine(
 /** Names the selected mark on the first of its members. */
 export function labelSelectedMark(
   members: Member[],
-  project: Projection,
+  projectPoint: Projection,
   { selectedKey }: MemberSelection,
 ): Annotation[] {
   const member = members.find(({ mark }) => mark === selectedKey);
   return member
-    ? [{ type: 'callout', key: member.mark, points: getCenterLine(member).map(project) }]
+    ? [{ type: 'callout', key: member.mark, points: getCenterLine(member).map(projectPoint) }]
     : [];
 }

@@ -1,6 +1,6 @@
 import type { AngleMark } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
-import { createBox, measureLabel, positionPast } from './marks';
+import { createBox, measureLabel, positionLabel } from './marks';
 import type { Mark, MarkContext } from './marks';
 import { getBoxExtent, getDistance, offsetPoint } from './screenGeometry';
 
@@ -38,24 +38,28 @@ export function buildAngleMark(angle: AngleMark, context: MarkContext): Mark {
   const rayEnds = [0, 1].map((end) => offsetPoint(vertex, getRay(end), radius + RAY_OVERSHOOT));
 
   const content = measureLabel(angle, context);
-  const position = (point: Point, direction: Point, extraGap = 0) =>
-    positionPast(content, point, direction, LABEL_GAP + extraGap);
+  const getPosition = (point: Point, direction: Point, extraGap = 0) =>
+    positionLabel(content, point, direction, LABEL_GAP + extraGap);
   const anchor = offsetPoint(vertex, getRay(0.5), radius);
   const quarterTurn = (Math.sign(sweep) * Math.PI) / 2;
-  const onBisector = position(anchor, getRay(0.5));
+  const onBisector = getPosition(anchor, getRay(0.5));
   // A wide label on a sloping bisector lies far from its arc.
-  const levelWithArc = position(anchor, { x: anchor.x < vertex.x ? -1 : 1, y: 0 }, RAY_OVERSHOOT);
+  const levelWithArc = getPosition(
+    anchor,
+    { x: anchor.x < vertex.x ? -1 : 1, y: 0 },
+    RAY_OVERSHOOT,
+  );
   const rayNormals = [startRadians - quarterTurn, startRadians + sweep + quarterTurn];
   const besideRays = [0, content.height / 2].flatMap((gap) =>
     rayNormals.map((radians, end) =>
-      position(offsetPoint(vertex, getRay(end), radius), getUnitVector(radians), gap),
+      getPosition(offsetPoint(vertex, getRay(end), radius), getUnitVector(radians), gap),
     ),
   );
   // A narrow angle has room for its label only where its rays have spread.
   const alongBisector = (Math.abs(sweep) < NARROW_RADIANS ? [3, 5] : [])
     .map((heightCount) => heightCount * content.height)
     .filter((gap) => radius + gap + content.width < rayLength)
-    .map((gap) => position(anchor, getRay(0.5), gap));
+    .map((gap) => getPosition(anchor, getRay(0.5), gap));
   return {
     paths: [
       { role: 'extension', polylines: rayEnds.map((end) => ({ points: [vertex, end] })) },
@@ -71,10 +75,10 @@ export function buildAngleMark(angle: AngleMark, context: MarkContext): Mark {
       positions: [
         onBisector,
         levelWithArc,
-        position(anchor, getRay(0.5), content.height),
+        getPosition(anchor, getRay(0.5), content.height),
         ...alongBisector,
         ...besideRays,
-        position(vertex, getUnitVector(startRadians + sweep / 2 + Math.PI)),
+        getPosition(vertex, getUnitVector(startRadians + sweep / 2 + Math.PI)),
       ],
     },
     extent: [...arc, ...rayEnds, ...getBoxExtent(createBox(content, onBisector.center))],

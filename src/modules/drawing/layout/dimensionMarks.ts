@@ -3,7 +3,7 @@ import type { Polyline, Size } from '../../../models/FigureLayout';
 import type { Point } from '../../../models/Geometry';
 import { atan2Degrees } from '../../geometry';
 import { findFreeOffset, type Lane } from './lanes';
-import { LABEL_EDGE_GAP, createBox, measureLabel, positionPast } from './marks';
+import { LABEL_EDGE_GAP, createBox, measureLabel, positionLabel } from './marks';
 import type { LabelContent, LabelPosition, LabelRequest, Mark, MarkContext } from './marks';
 import {
   getBoxExtent,
@@ -104,7 +104,7 @@ export function buildDimensionMark(
   const rotation = atan2Degrees(axis.y, axis.x);
   const onLine = { center: getLinePoint(station), rotation };
   const alongLine = otherStations.map((distance) => ({ center: getLinePoint(distance), rotation }));
-  const outside = positionPast(content, middle, normal, TICK_RADIUS + 1);
+  const outside = positionLabel(content, middle, normal, TICK_RADIUS + 1);
   // Text that misses the gap of a vertical line reads better upright, if no lane is further out.
   const prefersUpright =
     normal.y === 0 && !dimension.isPermanent && (station < start || station > end);

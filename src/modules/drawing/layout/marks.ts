@@ -92,7 +92,7 @@ export function createBox(size: Size, center: Point, rotation = 0): LabelBox {
  * Upright, and `gap` clear of the line through `point` that is square to the unit vector
  * `direction`. On a diagonal, the label's corner is at `point`, which keeps a wide label near it.
  */
-export function positionPast(
+export function positionLabel(
   size: Size,
   point: Point,
   direction: Point,

@@ -37,7 +37,10 @@ function getOutwardNormal(points: Point[], index: number, point: Point, center: 
 }
 
 /** The smallest stride at which few neighbors collide. */
-function findStride(count: number, doCollide: (first: number, second: number) => boolean): number {
+function findStride(
+  count: number,
+  hasCollision: (first: number, second: number) => boolean,
+): number {
   const isSparse = (stride: number) => {
     const pairCount = Math.floor((count - 1) / stride);
     const sampleCount = Math.min(pairCount, MAXIMUM_SAMPLE_COUNT);
@@ -45,7 +48,7 @@ function findStride(count: number, doCollide: (first: number, second: number) =>
     let collisionCount = 0;
     for (let sample = 0; sample < sampleCount && collisionCount <= toleratedCount; sample += 1) {
       const index = Math.floor((sample * pairCount) / sampleCount) * stride;
-      if (doCollide(index, index + stride)) collisionCount += 1;
+      if (hasCollision(index, index + stride)) collisionCount += 1;
     }
     return collisionCount <= toleratedCount;
   };

@@ -1,6 +1,6 @@
 import type { Callout, Caption } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
-import { createBox, measureLabel, positionPast } from './marks';
+import { createBox, measureLabel, positionLabel } from './marks';
 import type { LabelPosition, Mark, MarkContext } from './marks';
 import {
   getBoxExtent,
@@ -55,7 +55,7 @@ function interpolatePolyline(points: Point[], distance: number) {
   return { point: start, direction: { x: 1, y: 0 } };
 }
 
-function positionUpright(center: Point): LabelPosition {
+function createUprightPosition(center: Point): LabelPosition {
   return { center, rotation: 0 };
 }
 
@@ -66,20 +66,20 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
   const length = measurePolyline(points);
   const { point: middle, direction } = interpolatePolyline(points, length / 2);
 
-  const onLeft = positionPast(content, middle, { x: direction.y, y: -direction.x }, CALLOUT_GAP);
-  const onRight = positionPast(content, middle, { x: -direction.y, y: direction.x }, CALLOUT_GAP);
+  const onLeft = positionLabel(content, middle, { x: direction.y, y: -direction.x }, CALLOUT_GAP);
+  const onRight = positionLabel(content, middle, { x: -direction.y, y: direction.x }, CALLOUT_GAP);
   const hiddenLength = Math.min(
     content.width / Math.abs(direction.x),
     content.height / Math.abs(direction.y),
   );
   const offCenter = [0.35, 0.65].map((fraction) =>
-    positionUpright(interpolatePolyline(points, length * fraction).point),
+    createUprightPosition(interpolatePolyline(points, length * fraction).point),
   );
   // Past its inner end, a label would seem to belong to the member that the line meets there.
   const isHeadingOut =
     projectOnAxis(middle, direction) > projectOnAxis(getCenter(context.bounds), direction);
   const outward = isHeadingOut ? direction : { x: -direction.x, y: -direction.y };
-  const pastEnd = positionPast(
+  const pastEnd = positionLabel(
     content,
     offsetPoint(middle, outward, length / 2),
     outward,
@@ -100,7 +100,7 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
       anchor: middle,
       avoidsLines: !fitsOnLine,
       positions: fitsOnLine
-        ? [positionUpright(middle), ...offCenter, onLeft, onRight]
+        ? [createUprightPosition(middle), ...offCenter, onLeft, onRight]
         : [onLeft, onRight, ...(isCurve ? [] : [pastEnd])],
     },
     extent: [],
@@ -111,7 +111,7 @@ export function buildCaptionMark(caption: Caption, context: MarkContext): Mark {
   const point = context.toScreen(caption.point);
   const content = measureLabel(caption, context);
   const shifted = CAPTION_SHIFTS.map(({ x, y }) =>
-    positionUpright({ x: point.x + x * content.width, y: point.y + y * content.height }),
+    createUprightPosition({ x: point.x + x * content.width, y: point.y + y * content.height }),
   );
   const reserved = { width: Math.min(content.width, MAX_RESERVED_WIDTH), height: content.height };
   return {
@@ -120,7 +120,7 @@ export function buildCaptionMark(caption: Caption, context: MarkContext): Mark {
       content,
       anchor: point,
       avoidsLines: true,
-      positions: [positionUpright(point), ...shifted],
+      positions: [createUprightPosition(point), ...shifted],
     },
     // One that shows only while selected must not move the drawing.
     extent: caption.isPermanent ? getBoxExtent(createBox(reserved, point)) : [],

@@ -58,13 +58,13 @@ export function createTransform(
 /** Returns `margins` itself when they already hold `extent` around a drawing at `bounds`. */
 export function expandMargins(margins: Margins, bounds: Bounds, extent: Point[]): Margins {
   const outer = getBounds(extent);
-  const expand = (margin: number, overflow: number) =>
+  const expandMargin = (margin: number, overflow: number) =>
     overflow + MARK_EDGE_PADDING > margin + 1 ? overflow + MARK_EDGE_PADDING : margin;
   const expanded = {
-    left: expand(margins.left, bounds.minX - outer.minX),
-    right: expand(margins.right, outer.maxX - bounds.maxX),
-    top: expand(margins.top, bounds.minY - outer.minY),
-    bottom: expand(margins.bottom, outer.maxY - bounds.maxY),
+    left: expandMargin(margins.left, bounds.minX - outer.minX),
+    right: expandMargin(margins.right, outer.maxX - bounds.maxX),
+    top: expandMargin(margins.top, bounds.minY - outer.minY),
+    bottom: expandMargin(margins.bottom, outer.maxY - bounds.maxY),
   };
   const isUnchanged =
     expanded.left === margins.left &&

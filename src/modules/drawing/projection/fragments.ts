@@ -1,5 +1,5 @@
 import type { Plane, Solid, Vector3 } from '../../../models/Geometry';
-import { dotProduct, movePoint, subtractVectors } from '../../geometry';
+import { getDotProduct, movePoint, subtractVectors } from '../../geometry';
 
 /** Members that overlap by less than this, in inches, only touch. */
 const PLANE_TOLERANCE = 0.002;
@@ -37,7 +37,7 @@ function createFace(points: Vector3[], mark: string | undefined): Face | undefin
   const doubleArea = Math.sqrt(x * x + y * y + z * z);
   if (doubleArea < 2 * MINIMUM_FACE_AREA) return undefined;
   const normal = { x: x / doubleArea, y: y / doubleArea, z: z / doubleArea };
-  return { normal, offset: dotProduct(normal, previous), points, mark };
+  return { normal, offset: getDotProduct(normal, previous), points, mark };
 }
 
 export function createFragment({ faces, vertices, mark }: Solid): Fragment {
@@ -73,8 +73,8 @@ function splitFace(face: Face, plane: Plane): { front: Face; back: Face } {
   const back: Vector3[] = [];
   face.points.forEach((point, index) => {
     const next = face.points[index + 1] ?? face.points[0] ?? point;
-    const distance = dotProduct(plane.normal, point) - plane.offset;
-    const nextDistance = dotProduct(plane.normal, next) - plane.offset;
+    const distance = getDotProduct(plane.normal, point) - plane.offset;
+    const nextDistance = getDotProduct(plane.normal, next) - plane.offset;
     if (distance >= 0) front.push(point);
     if (distance <= 0) back.push(point);
     if (distance * nextDistance >= 0) return;

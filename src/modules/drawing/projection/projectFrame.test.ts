@@ -29,7 +29,10 @@ const beamsArbitrary = fc.array(
 
 function projectSolids(solids: Solid[], camera: Camera) {
   const projector = createProjector(measureRotatingFrame(solids), VIEWPORT, camera);
-  return { faces: projectFaces(buildPartitionTree(solids), projector), project: projector.project };
+  return {
+    faces: projectFaces(buildPartitionTree(solids), projector),
+    projectPoint: projector.projectPoint,
+  };
 }
 
 describe('painting order', () => {
@@ -48,7 +51,7 @@ describe('painting order', () => {
       createBeam({ x: 14, y: 10, z: 0 }, { x: -14, y: 10, z: 12 }, 8),
       createBeam({ x: -10, y: 14, z: 0 }, { x: -10, y: -14, z: 12 }, 8),
     ].map((beam, index) => ({ ...beam, mark: `B${index}` }));
-    const { faces, project } = projectSolids(beams, FROM_ABOVE);
+    const { faces, projectPoint } = projectSolids(beams, FROM_ABOVE);
     const crossings = [
       { x: 10, y: -10, z: 0 },
       { x: 10, y: 10, z: 0 },
@@ -56,7 +59,7 @@ describe('painting order', () => {
       { x: -10, y: -10, z: 0 },
     ];
 
-    const topMarks = crossings.map((crossing) => findMarkAt(faces, project(crossing)));
+    const topMarks = crossings.map((crossing) => findMarkAt(faces, projectPoint(crossing)));
 
     expect(topMarks).toEqual(['B0', 'B1', 'B2', 'B3']);
   });
@@ -88,7 +91,7 @@ test('projects an empty frame to no faces', () => {
 });
 
 describe('findMarkAt', () => {
-  const { faces, project } = projectSolids(
+  const { faces, projectPoint } = projectSolids(
     [
       createBeam({ x: -100, y: 0, z: 0 }, { x: 100, y: 0, z: 0 }, 2, 'C'),
       createBeam({ x: 0, y: -100, z: -10 }, { x: 0, y: 100, z: -10 }, 4),
@@ -97,10 +100,10 @@ describe('findMarkAt', () => {
   );
 
   test('finds a thin member that a finger just misses', () => {
-    expect(findMarkAt(faces, project({ x: 50, y: 8, z: 0 }))).toBe('C');
+    expect(findMarkAt(faces, projectPoint({ x: 50, y: 8, z: 0 }))).toBe('C');
   });
 
   test('finds nothing on context, far from every member', () => {
-    expect(findMarkAt(faces, project({ x: 0, y: 80, z: 0 }))).toBeUndefined();
+    expect(findMarkAt(faces, projectPoint({ x: 0, y: 80, z: 0 }))).toBeUndefined();
   });
 });

@@ -21,13 +21,13 @@ export function visitProjectedFaces(
   projector: Projector,
   visitFace: (face: ProjectedFace) => void,
 ): void {
-  const { project, toCamera, right } = projector;
+  const { projectPoint, toCamera, right } = projector;
   listVisibleFaces(tree, toCamera).forEach(({ points, normal, mark }) => {
     const topLight = normal.z > 0 ? TOP_BRIGHTNESS * Math.sqrt(normal.z) : 0;
     const lampLight = -LAMP_BRIGHTNESS * (normal.x * right.x + normal.y * right.y);
     const brightness = Math.min(1, SIDE_BRIGHTNESS + topLight + lampLight);
     const shade = Math.round(brightness * (SHADE_COUNT - 1));
-    visitFace({ points: points.map(project), mark, shade });
+    visitFace({ points: points.map(projectPoint), mark, shade });
   });
 }
 
@@ -42,8 +42,10 @@ export function projectFaces(tree: PartitionNode, projector: Projector): Project
  * The two ends of each center line, one after the other. This is the much cheaper picture of a
  * large frame while it is dragged or its tree is being built.
  */
-export function projectCenterLines(solids: Solid[], { project }: Projector): Point[] {
+export function projectCenterLines(solids: Solid[], { projectPoint }: Projector): Point[] {
   const points: Point[] = [];
-  solids.forEach(({ centerLine }) => points.push(project(centerLine[0]), project(centerLine[1])));
+  solids.forEach(({ centerLine }) =>
+    points.push(projectPoint(centerLine[0]), projectPoint(centerLine[1])),
+  );
   return points;
 }

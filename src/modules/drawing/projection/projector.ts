@@ -1,7 +1,7 @@
 import type { Size } from '../../../models/FigureLayout';
 import type { Camera, Magnification } from '../../../models/FrameView';
 import type { Point, Vector3 } from '../../../models/Geometry';
-import { cosDegrees, dotProduct, scaleVector, sinDegrees } from '../../geometry';
+import { cosDegrees, getDotProduct, scaleVector, sinDegrees } from '../../geometry';
 
 export const DEFAULT_CAMERA: Camera = { azimuth: 27, elevation: 40 };
 export const NO_MAGNIFICATION: Magnification = { zoom: 1, pan: { x: 0, y: 0 } };
@@ -17,7 +17,7 @@ export interface Projector {
   /** Unit vectors. */
   toCamera: Vector3;
   right: Vector3;
-  project: (point: Vector3) => Point;
+  projectPoint: (point: Vector3) => Point;
 }
 
 /** Unit vectors toward the camera, and along the screen's x and y. */
@@ -45,12 +45,12 @@ export function createProjector(
 
   const { x: rightX, y: rightY } = scaleVector(right, scale);
   const { x: downX, y: downY, z: downZ } = scaleVector(down, scale);
-  const originX = viewport.width / 2 + pan.x - dotProduct(right, extent.center) * scale;
-  const originY = viewport.height / 2 + pan.y - dotProduct(down, extent.center) * scale;
+  const originX = viewport.width / 2 + pan.x - getDotProduct(right, extent.center) * scale;
+  const originY = viewport.height / 2 + pan.y - getDotProduct(down, extent.center) * scale;
   return {
     toCamera,
     right,
-    project: ({ x, y, z }) => ({
+    projectPoint: ({ x, y, z }) => ({
       x: originX + x * rightX + y * rightY,
       y: originY + x * downX + y * downY + z * downZ,
     }),

@@ -13,8 +13,8 @@ const SHADOW_COLOR = '#2A1A06';
 
 function mixColors(from: string, to: string, fraction: number): string {
   const channels = [1, 3, 5].map((start) => {
-    const read = (color: string) => parseInt(color.slice(start, start + 2), 16);
-    return Math.round(read(from) + (read(to) - read(from)) * fraction);
+    const readChannel = (color: string) => parseInt(color.slice(start, start + 2), 16);
+    return Math.round(readChannel(from) + (readChannel(to) - readChannel(from)) * fraction);
   });
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }

@@ -27,21 +27,21 @@ const CAPTION_OFFSET = 14;
 /** `turn` is 1 when the roof lies counterclockwise from the wall, and -1 when clockwise. */
 function drawSide(side: PlanSide, wallDirection: number, turn: 1 | -1): Drawing {
   const inward = wallDirection + 90 * turn;
-  const locate = (along: number, run: number): Point =>
+  const locatePoint = (along: number, run: number): Point =>
     offsetPoint(offsetPoint(ORIGIN, wallDirection, along), inward, run);
   const peakStation = PLAN_HIP_LENGTH * cosDegrees(side.planAngle);
   const fullRun = PLAN_HIP_LENGTH * sinDegrees(side.planAngle);
   const firstCommon = Math.max(peakStation, 0);
   const wallLength = firstCommon + COMMON_COUNT * RAFTER_SPACING;
-  const peak = locate(peakStation, fullRun);
+  const peak = locatePoint(peakStation, fullRun);
 
   const rafters: Shape[] = [];
   for (let station = wallLength; station > RAFTER_SPACING / 4; station -= RAFTER_SPACING) {
     const run = station < firstCommon ? (fullRun * station) / firstCommon : fullRun;
-    rafters.push({ role: 'rafter', points: [locate(station, 0), locate(station, run)] });
+    rafters.push({ role: 'rafter', points: [locatePoint(station, 0), locatePoint(station, run)] });
   }
   const pitchStation = wallLength - RAFTER_SPACING;
-  const wallEnd = locate(wallLength, 0);
+  const wallEnd = locatePoint(wallLength, 0);
   const annotations: Annotation[] = [
     {
       type: 'angle',
@@ -53,16 +53,20 @@ function drawSide(side: PlanSide, wallDirection: number, turn: 1 | -1): Drawing 
     {
       type: 'callout',
       key: side.pitchKey,
-      points: [locate(pitchStation, 0), locate(pitchStation, fullRun)],
+      points: [locatePoint(pitchStation, 0), locatePoint(pitchStation, fullRun)],
       isPermanent: true,
     },
-    createCaption(`${side.pitchKey}Wall`, side.wallName, locate(pitchStation, -CAPTION_OFFSET)),
+    createCaption(
+      `${side.pitchKey}Wall`,
+      side.wallName,
+      locatePoint(pitchStation, -CAPTION_OFFSET),
+    ),
   ];
   return {
     shapes: [
       {
         role: 'surface',
-        points: [ORIGIN, wallEnd, locate(wallLength, fullRun), peak],
+        points: [ORIGIN, wallEnd, locatePoint(wallLength, fullRun), peak],
         isClosed: true,
       },
       ...rafters,

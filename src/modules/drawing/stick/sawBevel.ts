@@ -29,12 +29,13 @@ export function drawSawBevel({ key, bevel, faceName }: SawBevel): Drawing {
   const left = Math.min(0, cutRun) - STOCK_LENGTH;
   const section = createRectangle(left, -STOCK_THICKNESS, Math.max(0, cutRun) + 1.5, 0);
   const shoe = createRectangle(-STOCK_LENGTH / 2, 0, 1, SHOE_THICKNESS);
-  const keepToward = (direction: number) => clipPolygon(section, offsetPoint(ORIGIN, direction, 1));
+  const clipSection = (direction: number) =>
+    clipPolygon(section, offsetPoint(ORIGIN, direction, 1));
 
   const saw: Drawing = {
     shapes: [
-      { role: 'guide', points: keepToward(bladeDirection + 90), isClosed: true },
-      { role: 'stock', points: keepToward(bladeDirection - 90), isClosed: true },
+      { role: 'guide', points: clipSection(bladeDirection + 90), isClosed: true },
+      { role: 'stock', points: clipSection(bladeDirection - 90), isClosed: true },
       { role: 'wall', points: shoe, isClosed: true },
       {
         role: 'beam',

@@ -9,7 +9,7 @@ import type {
   PieceOutlines,
 } from '../../../models/Member';
 import type { UnitSystem } from '../../../models/Settings';
-import { asinDegrees, atan2Degrees, dotProduct } from '../../geometry';
+import { asinDegrees, atan2Degrees, getDotProduct } from '../../geometry';
 import { getUnitFamily } from '../../units';
 import {
   type Facet,
@@ -62,7 +62,7 @@ function measureBirdsmouth(member: Member, { seatLine }: PieceOutlines): Birdsmo
 function measureEdgeBevel({ edgeCuts = [], across }: Member): CutListEntry['edgeBevel'] {
   const [edgeCut] = edgeCuts;
   if (!edgeCut || edgeCuts.length > 1) return undefined;
-  const lean = dotProduct(edgeCut.normal, across);
+  const lean = getDotProduct(edgeCut.normal, across);
   return { sawBevelAngle: asinDegrees(Math.abs(lean)), shortFace: lean > 0 ? 'left' : 'right' };
 }
 

@@ -5,8 +5,8 @@ import type { LumberSize, Member } from '../../../models/Member';
 import {
   atan2Degrees,
   cosDegrees,
-  crossProduct,
-  dotProduct,
+  getCrossProduct,
+  getDotProduct,
   intersectPlanes,
   movePoint,
   placeHipStock,
@@ -68,8 +68,8 @@ interface HipPlacement extends LumberSize {
 export function placeHip(left: RoofPlane, right: RoofPlane, placement: HipPlacement): Member {
   const { rafterDepth, ...identity } = placement;
   const cornerAngle = atan2Degrees(
-    crossProduct(left.along, right.along).z,
-    -dotProduct(left.along, right.along),
+    getCrossProduct(left.along, right.along).z,
+    -getDotProduct(left.along, right.along),
   );
   const corner = solveHipCorner(left.pitch, right.pitch, cornerAngle);
   const { mainEdgeOffset, adjacentEdgeOffset } = placeHipStock(corner, placement.thickness);

@@ -2,7 +2,7 @@ import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { RoofPlane } from '../../../models/Frame';
 import type { Vector3 } from '../../../models/Geometry';
 import type { Face, LayoutRun, Member, MemberKind } from '../../../models/Member';
-import { dotProduct, getSignedDistance, movePoint, subtractVectors } from '../../geometry';
+import { getDotProduct, getSignedDistance, movePoint, subtractVectors } from '../../geometry';
 import { findLongPoint, listFacets } from './measureEnd';
 import { getWallPosition } from './roofPlane';
 import { type End, getBearingPlane, getEndStations } from './stock';
@@ -23,7 +23,7 @@ function sortMarks(marks: LayoutMarks): LayoutMarks {
 export function listPlateMarks(roofPlane: RoofPlane, members: Member[]): LayoutMarks {
   const { wall, along, inward, wallLength } = roofPlane;
   const marks = members.flatMap(({ mark, birdsmouth, origin, axis, across, thickness }) => {
-    const climb = dotProduct(axis, inward);
+    const climb = getDotProduct(axis, inward);
     if (!birdsmouth || climb <= LENGTH_TOLERANCE) return [];
     if (Math.abs(getSignedDistance(wall, origin)) > thickness / 2) return [];
     const [near = 0, far = 0] = [thickness / 2, -thickness / 2].map((sideOffset) => {
@@ -33,7 +33,7 @@ export function listPlateMarks(roofPlane: RoofPlane, members: Member[]): LayoutM
         movePoint(edge, axis, -getSignedDistance(wall, edge) / climb),
       );
     });
-    const isSquareToWall = Math.abs(dotProduct(axis, along)) <= LENGTH_TOLERANCE;
+    const isSquareToWall = Math.abs(getDotProduct(axis, along)) <= LENGTH_TOLERANCE;
     const isOnWall = isSquareToWall ? far > 0 && near < wallLength : near > 0 && far < wallLength;
     return isOnWall ? [{ mark, distance: near }] : [];
   });
@@ -66,7 +66,8 @@ export function listSupportMarks(
   const isPlumb = Math.abs(support.across.z) <= LENGTH_TOLERANCE;
   const tapeAxis = isPlumb ? { ...support.axis, z: 0 } : support.axis;
   const getStation = (point: Vector3) =>
-    dotProduct(subtractVectors(point, support.origin), tapeAxis) / dotProduct(tapeAxis, tapeAxis);
+    getDotProduct(subtractVectors(point, support.origin), tapeAxis) /
+    getDotProduct(tapeAxis, tapeAxis);
   const isOnFace = (point: Vector3) =>
     Math.abs(getSignedDistance(bearingPlane, point)) <= LENGTH_TOLERANCE &&
     endCuts.every((cut) => getSignedDistance(cut, point) <= LENGTH_TOLERANCE);

@@ -1,6 +1,6 @@
 import type { Plane } from '../../../models/Geometry';
 import type { Stock } from '../../../models/Member';
-import { dotProduct } from '../../geometry';
+import { getDotProduct } from '../../geometry';
 
 /**
  * Rewrites `plane` in the coordinates of `stock`: x along its axis from its origin, y toward its
@@ -9,11 +9,11 @@ import { dotProduct } from '../../geometry';
 export function toLocalPlane(stock: Stock, { normal, offset }: Plane): Plane {
   return {
     normal: {
-      x: dotProduct(normal, stock.axis),
-      y: dotProduct(normal, stock.across),
-      z: dotProduct(normal, stock.up),
+      x: getDotProduct(normal, stock.axis),
+      y: getDotProduct(normal, stock.across),
+      z: getDotProduct(normal, stock.up),
     },
-    offset: offset - dotProduct(normal, stock.origin),
+    offset: offset - getDotProduct(normal, stock.origin),
   };
 }
 

@@ -2,7 +2,13 @@ import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { RoofPlane } from '../../../models/Frame';
 import type { Plane } from '../../../models/Geometry';
 import type { LumberSize, Member, Stock } from '../../../models/Member';
-import { cosDegrees, dotProduct, intersectPlanes, scaleVector, sinDegrees } from '../../geometry';
+import {
+  cosDegrees,
+  getDotProduct,
+  intersectPlanes,
+  scaleVector,
+  sinDegrees,
+} from '../../geometry';
 import { getRoofPoint, getWallPosition } from './roofPlane';
 import { getBearingPlane, getEndStations, getShortPointStation } from './stock';
 
@@ -56,7 +62,7 @@ export interface JackSeries extends LumberSize {
 
 /** Jacks step toward the foot of the hip: 1 along the wall, or -1 against it. */
 function getStepSign({ roofPlane, hip }: JackSeries): number {
-  return dotProduct(hip.axis, roofPlane.along) > 0 ? -1 : 1;
+  return getDotProduct(hip.axis, roofPlane.along) > 0 ? -1 : 1;
 }
 
 function getHipFace(series: JackSeries): Plane {
@@ -105,7 +111,7 @@ export function placeJacks(series: JackSeries): Member[] {
   const head = [getHipFace(series), ...(series.obstacles ?? [])];
   const step = getStepSign(series) * spacing;
   const planTangent =
-    dotProduct(hip.axis, roofPlane.inward) / dotProduct(hip.axis, roofPlane.along);
+    getDotProduct(hip.axis, roofPlane.inward) / getDotProduct(hip.axis, roofPlane.along);
   const difference = (spacing * Math.abs(planTangent)) / cosDegrees(roofPlane.pitch);
 
   return Array.from({ length: countJacks(series) }, (_, index) => {

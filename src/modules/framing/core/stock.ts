@@ -3,8 +3,8 @@ import type { Plane, Vector3 } from '../../../models/Geometry';
 import type { Face, LumberSize, Stock } from '../../../models/Member';
 import {
   createPlane,
-  crossProduct,
-  dotProduct,
+  getCrossProduct,
+  getDotProduct,
   movePoint,
   normalizeVector,
   scaleVector,
@@ -28,12 +28,12 @@ interface StockPlacement extends LumberSize {
 export function placeStock(placement: StockPlacement): Stock {
   const { from, to, thickness, depth, up = VERTICAL } = placement;
   const axis = normalizeVector(subtractVectors(to, from));
-  const across = normalizeVector(crossProduct(up, axis));
+  const across = normalizeVector(getCrossProduct(up, axis));
   return {
     origin: from,
     axis,
     across,
-    up: crossProduct(axis, across),
+    up: getCrossProduct(axis, across),
     thickness,
     depth,
     foot: placement.foot ?? [createPlane(from, scaleVector(axis, -1))],
@@ -44,7 +44,7 @@ export function placeStock(placement: StockPlacement): Stock {
 /** The cut of a piece that bears on one face of `support`. */
 export function getBearingPlane(support: Stock, face: Face): Plane {
   const normal = scaleVector(support.across, face === 'left' ? -1 : 1);
-  return { normal, offset: dotProduct(normal, support.origin) - support.thickness / 2 };
+  return { normal, offset: getDotProduct(normal, support.origin) - support.thickness / 2 };
 }
 
 /** Distances along the axis from `origin` to one end of the top edge: at each face, and between them. */

@@ -25,16 +25,16 @@ function checkRandomRoofs(check) {
   );
 }
 
-function sum(values) {
+function sumValues(values) {
   return values.reduce((total, value) => total + value, 0);
 }
 
 function getOrderedLength(order) {
-  return sum(order.map(({ count, stockLength }) => count * stockLength));
+  return sumValues(order.map(({ count, stockLength }) => count * stockLength));
 }
 
 function getUnnestedLength(cutList) {
-  return sum(cutList.map(({ quantity, stockLength }) => quantity * stockLength));
+  return sumValues(cutList.map(({ quantity, stockLength }) => quantity * stockLength));
 }
 
 test('cuts every piece exactly once', () => {
@@ -53,7 +53,7 @@ test('fits the outlines of its pieces on each stick, with a kerf between them', 
     };
     const overfullPatterns = patterns.filter(
       ({ marks, stockLength }) =>
-        sum(marks.map(measureOutline)) + (marks.length - 1) / 8 > stockLength + 1e-6,
+        sumValues(marks.map(measureOutline)) + (marks.length - 1) / 8 > stockLength + 1e-6,
     );
     expect(overfullPatterns).toEqual([]);
   });

@@ -36,7 +36,7 @@ function findFraction(distances: number[], distance: number): number {
 }
 
 /** Negates without producing -0. */
-function negate(value: number): number {
+function negateNumber(value: number): number {
   return 0 - value;
 }
 
@@ -52,6 +52,9 @@ export function divideEllipse(semiAxisA: number, semiAxisB: number, count: numbe
     const quadrantsFromCrown = (count - 4 * upperIndex) / count;
     const distance = Math.abs(quadrantsFromCrown) * quadrantLength;
     const { x, y } = quadrant(findFraction(distances, distance));
-    return { x: quadrantsFromCrown < 0 ? negate(x) : x, y: index > upperIndex ? negate(y) : y };
+    return {
+      x: quadrantsFromCrown < 0 ? negateNumber(x) : x,
+      y: index > upperIndex ? negateNumber(y) : y,
+    };
   });
 }

@@ -2,7 +2,7 @@ import { RIB_INNER_SCALE, SOLID_SEGMENT_COUNT } from '../../../constants/curves'
 import type { Curve } from '../../../models/Curve';
 import type { Plane, Point, Solid, Vector3 } from '../../../models/Geometry';
 import { clipPolyhedron } from '../planes';
-import { crossProduct, movePoint, scaleVector } from '../vectors';
+import { getCrossProduct, movePoint, scaleVector } from '../vectors';
 import { divideCurve } from './sampling';
 
 /** Positions a flat outline in space. The axes are perpendicular unit vectors. */
@@ -38,7 +38,7 @@ function listPrismFaces(cornerCount: number): number[][] {
  */
 export function buildPrismSolids(outline: Point[], placement: PrismPlacement): Solid[] {
   const { xAxis, yAxis, thickness, cuts = [], mark } = placement;
-  const normal = crossProduct(xAxis, yAxis);
+  const normal = getCrossProduct(xAxis, yAxis);
   const corners = outline.map((point) => placePoint(placement, point));
   const vertices = [thickness / 2, -thickness / 2].flatMap((offset) =>
     corners.map((corner) => movePoint(corner, normal, offset)),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { isClosedAndConvex, toConvexSolid } from '../../../../dev/testing/convexSolids';
-import { crossProduct, dotProduct } from '../vectors';
+import { getCrossProduct, getDotProduct } from '../vectors';
 import {
   clipPolygon,
   clipPolyhedron,
@@ -36,7 +36,7 @@ const vectorArbitrary = fc.record({
 const planeArbitrary = fc
   .tuple(
     vectorArbitrary,
-    vectorArbitrary.filter((normal) => dotProduct(normal, normal) > 0),
+    vectorArbitrary.filter((normal) => getDotProduct(normal, normal) > 0),
   )
   .map(([point, normal]) => createPlane(point, normal));
 
@@ -47,7 +47,7 @@ function getVolume({ vertices, faces }) {
       .map((last, index) => [first, others[index], last].map((corner) => vertices[corner])),
   );
   return triangles.reduce(
-    (sum, [first, second, third]) => sum + dotProduct(first, crossProduct(second, third)) / 6,
+    (sum, [first, second, third]) => sum + getDotProduct(first, getCrossProduct(second, third)) / 6,
     0,
   );
 }
@@ -89,7 +89,7 @@ test('finds the point that three planes share', () => {
   fc.assert(
     fc.property(planeArbitrary, planeArbitrary, planeArbitrary, (...planes) => {
       const [first, second, third] = planes.map(({ normal }) => normal);
-      fc.pre(Math.abs(dotProduct(first, crossProduct(second, third))) > 0.01);
+      fc.pre(Math.abs(getDotProduct(first, getCrossProduct(second, third))) > 0.01);
       const point = intersectPlanes(...planes);
       expect(
         Math.max(...planes.map((plane) => Math.abs(getSignedDistance(plane, point)))),
