@@ -173,7 +173,6 @@ test('a piece opens its cut card', async ({ page, openApp }) => {
   await calculate(page, HIP_ROOF, SIX_BY_TWELVE_FEET);
   await press(page, 'Cut list', 'tab');
   await (await scrollToRow(page, /^Jack J1,/)).click();
-  await press(page, 'Open cut card for J1');
 
   await expect(page.getByRole('heading', { name: 'Jack J1' })).toBeVisible();
 });

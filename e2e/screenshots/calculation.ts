@@ -103,7 +103,7 @@ defineScene('calculation-cut-list', NO_BLADE, async (page) => {
   await calculate(page, HIP_ROOF, GARAGE);
   await press(page, '3D', 'tab');
   await press(page, 'Cut list', 'tab');
-  await (await scrollToRow(page, /^Jack J1,/)).click();
+  await (await scrollToRow(page, 'Show J1 in the drawing')).click();
 });
 
 defineScene('calculation-order-and-layout', NO_BLADE, async (page) => {

@@ -7,7 +7,6 @@ import { expect, press } from './test';
 export async function openCutCard(page: Page, name: string, mark: string): Promise<void> {
   await press(page, 'Cut list', 'tab');
   await (await scrollToRow(page, new RegExp(`^${name} ${mark},`))).click();
-  await press(page, `Open cut card for ${mark}`);
   await expect(page.getByRole('heading', { name: `${name} ${mark}` })).toBeVisible();
 }
 

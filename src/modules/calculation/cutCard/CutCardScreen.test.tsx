@@ -7,7 +7,6 @@ async function openCommonCard() {
   await calculate('Equal-pitch hip roof', { Pitch: '6', Run: "12'", Overhang: '18' });
   await press('Cut list', 'tab');
   await press(/^Common C,/);
-  await press('Open cut card for C');
   await screen.findByRole('heading', { name: 'Common C' });
 }
 

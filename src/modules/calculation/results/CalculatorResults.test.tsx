@@ -40,15 +40,15 @@ test('stays in 3D for a selected piece', async () => {
   await calculate(HIP_ROOF, GARAGE);
   await press('3D', 'tab');
   await press('Cut list', 'tab');
-  await press(/^Jack J1,/);
+  await press('Show J1 in the drawing');
   expect(getTab('3D')).toBeSelected();
 });
 
-test('offers the cut card of a selected piece', async () => {
+test('selects a piece by its mark', async () => {
   await calculate(HIP_ROOF, GARAGE);
   await press('Cut list', 'tab');
-  await press(/^Jack J1,/);
-  expect(screen.getByRole('button', { name: 'Open cut card for J1' })).toBeOnTheScreen();
+  await press('Show J1 in the drawing');
+  expect(screen.getByRole('button', { name: 'Show J1 in the drawing' })).toBeSelected();
 });
 
 test('comes back to the same tab after an edit', async () => {

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useSettings } from '../../../hooks/useSettings';
@@ -35,17 +35,13 @@ export function ResultsList(props: ResultsListProps) {
     [calculation, tab, settings, cellsWidth],
   );
 
-  /**
-   * Clears the drawing above the row, and leaves room below for a piece's cut card link. A station
-   * brings its column headings along, where both fit.
-   */
+  /** Clears the drawing above the row. A station brings its column headings along, where both fit. */
   function scrollIntoView(index: number) {
     const list = listRef.current;
     const layout = list?.getLayout(index);
     if (!list || !layout) return;
     const top = list.getFirstItemOffset() + layout.y;
-    const linkHeight = items[index]?.type === 'piece' ? MIN_TOUCH_SIZE : 0;
-    const minOffset = top + layout.height + linkHeight - list.getWindowSize().height;
+    const minOffset = top + layout.height - list.getWindowSize().height;
     const currentOffset = list.getAbsoluteLastScrollOffset();
     const headerLayout = list.getLayout(findTableHeaderIndex(items, index) ?? index) ?? layout;
     const headerOffset = list.getFirstItemOffset() + headerLayout.y - coveredHeight;

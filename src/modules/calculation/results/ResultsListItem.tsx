@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { ProseText } from '../../../components/ProseText';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SPACING } from '../../../constants/theme';
@@ -36,6 +37,12 @@ export function ResultsListItem(props: ResultsListItemProps) {
           )}
         </>
       );
+    case 'footnote':
+      return (
+        <AppText variant="caption" color="textMuted" style={styles.footnote}>
+          {item.text}
+        </AppText>
+      );
     case 'notice':
       return (
         <View style={styles.notice}>
@@ -49,8 +56,9 @@ export function ResultsListItem(props: ResultsListItemProps) {
         <PieceItem
           piece={item.piece}
           position={item.position}
+          isSelected={isSelected}
+          onToggleSelection={onPress}
           onOpenCutCard={onOpenCutCard}
-          {...selectionProps}
         />
       );
     case 'order':
@@ -80,5 +88,6 @@ export function ResultsListItem(props: ResultsListItemProps) {
 
 const styles = StyleSheet.create({
   note: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
+  footnote: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
   notice: { paddingTop: SPACING.md },
 });

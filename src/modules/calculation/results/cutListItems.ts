@@ -8,6 +8,12 @@ import { createHeading, getPosition, type ResultsItem } from './listItem';
 /** Fills whole lines of one, two, three or four marks. */
 const MARKS_PER_ITEM = 12;
 
+const PIECE_FOOTNOTE: ResultsItem = {
+  type: 'footnote',
+  key: 'footnote.pieces',
+  text: 'Tap a piece for its cut card, or its mark to find it in the drawing.',
+};
+
 function listPieceItems(calculation: Calculation, settings: DisplaySettings): ResultsItem[] {
   return describeCutList(calculation.cutList, settings).flatMap(({ title, pieces }) => [
     createHeading(title),
@@ -60,6 +66,7 @@ export function listCutListItems(
     .flatMap((run, index) => listRunItems(run, index, settings));
   return [
     ...listPieceItems(calculation, settings),
+    ...(calculation.cutList.length > 0 ? [PIECE_FOOTNOTE] : []),
     ...prependHeading('Lumber order', listOrderItems(calculation, settings)),
     ...prependHeading('Layout marks', layoutItems),
   ];

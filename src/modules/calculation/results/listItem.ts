@@ -22,6 +22,7 @@ export interface ColumnLayout {
 /** A row of the list. The `key` of a result, piece, station or step also selects it in the drawing. */
 export type ResultsItem = { key: string } & (
   | { type: 'heading'; title: string; note?: string }
+  | { type: 'footnote'; text: string }
   | { type: 'notice'; level: Notice['level']; text: string }
   | { type: 'result'; result: ResultRow; position: CardPosition }
   | { type: 'piece'; piece: PieceRow; position: CardPosition }
