@@ -62,7 +62,7 @@ test('a term in Steps opens its definition', async ({ page, openApp }) => {
   await openApp({ bladeSpeed: 0 });
   await openHipSteps(page);
 
-  await page.getByRole('link', { name: 'run', exact: true }).first().click();
+  await page.getByRole('button').getByText('run', { exact: true }).first().click();
 
   await expect(page.getByRole('dialog', { name: 'Run' })).toContainText('center of the ridge');
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -14,9 +15,11 @@ interface TermSheetProps {
   term: GlossaryTerm;
   isOpen: boolean;
   onClose: () => void;
+  /** Shown last, where it stays under the thumb when the sheet changes height. */
+  children?: ReactNode;
 }
 
-export function TermSheet({ term, isOpen, onClose }: TermSheetProps) {
+export function TermSheet({ term, isOpen, onClose, children }: TermSheetProps) {
   const styles = useStyles();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={term.name}>
@@ -34,6 +37,7 @@ export function TermSheet({ term, isOpen, onClose }: TermSheetProps) {
           {`Also called: ${term.aliases.join(', ')}`}
         </AppText>
       )}
+      {children}
     </Sheet>
   );
 }
