@@ -15,6 +15,7 @@ import { FONT_FAMILIES } from './constants/typography';
 import { FontScaleContext } from './hooks/useFontScale';
 import { ServicesContext } from './hooks/useServices';
 import type { Services } from './models/Services';
+import { UnsavedWorkProvider } from './modules/calculation';
 import { LinkProvider } from './modules/links';
 import { RootNavigator, ThemedNavigationContainer } from './modules/navigation';
 import { SettingsProvider } from './modules/settings';
@@ -58,7 +59,9 @@ export function AppProviders({ services, onReady, children }: AppProps & { child
                 <LinkProvider>
                   <ErrorBoundary>
                     <ThemedNavigationContainer>
-                      <SheetProvider>{children}</SheetProvider>
+                      <SheetProvider>
+                        <UnsavedWorkProvider>{children}</UnsavedWorkProvider>
+                      </SheetProvider>
                     </ThemedNavigationContainer>
                   </ErrorBoundary>
                 </LinkProvider>

@@ -1,6 +1,7 @@
 export const FORM_MESSAGES = {
   cannotConvert: 'Fill in the other fields first, or clear this one, to switch it.',
   reset: 'Fields cleared',
+  tapeReset: 'Tape cleared',
   invalidRecord: 'These saved inputs no longer work. Correct them, then calculate.',
 } as const;
 

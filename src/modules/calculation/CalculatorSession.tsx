@@ -1,7 +1,6 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -9,8 +8,10 @@ import { FORM_MESSAGES } from '../../constants/formMessages';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { getVariant } from '../calculators';
 import { ArithmeticPanel } from './arithmetic/ArithmeticPanel';
+import { useResetTape } from './arithmetic/useResetTape';
 import { BladeTransition } from './BladeTransition';
 import { CalculatorHeader } from './CalculatorHeader';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { CalculatorForm } from './form/CalculatorForm';
 import { useFormView } from './form/useFormView';
 import { CalculatorResults } from './results/CalculatorResults';
@@ -23,18 +24,13 @@ import { VariantSelector } from './VariantSelector';
 export function CalculatorSession(options: SessionOptions) {
   const openLink = useOpenLink();
   const session = useCalculatorSession(options);
-  const { store, calculation } = session;
+  const resetTape = useResetTape();
+  const { store, calculation, savedRecord } = session;
   const variant = useFormView(store, (view) => view.variant);
   const { calculator, definition } = getVariant({ calculatorId: options.calculatorId, variant });
-  // Both outlive the results, so that Edit and Calculate come back to the same tab and record.
+  const isArithmetic = definition.panel === 'arithmetic';
+  // It outlives the results, so that Edit and Calculate come back to the same tab.
   const [tab, setTab] = useState<ResultsTab>('results');
-  const [record, setRecord] = useState(options.record);
-  const [tapeKey, setTapeKey] = useState(0);
-
-  function resetPanel() {
-    if (definition.panel === 'arithmetic') setTapeKey(tapeKey + 1);
-    else session.resetForm();
-  }
 
   function renderBody() {
     if (session.isBladeSpinning) return <BladeTransition onFinish={session.stopBlade} />;
@@ -47,7 +43,11 @@ export function CalculatorSession(options: SessionOptions) {
             onSelectTab={setTab}
             onEdit={session.editInputs}
           />
-          <ResultActions calculation={calculation} record={record} onSaved={setRecord} />
+          <ResultActions
+            calculation={calculation}
+            record={savedRecord}
+            onSaved={session.markSaved}
+          />
         </>
       );
     }
@@ -58,7 +58,9 @@ export function CalculatorSession(options: SessionOptions) {
           variantId={variant}
           onChange={(variantId) => store.dispatch({ type: 'selectVariant', variant: variantId })}
         />
-        {definition.panel === 'form' && (
+        {isArithmetic ? (
+          <ArithmeticPanel />
+        ) : (
           <CalculatorForm
             store={store}
             hasVariants={calculator.variants.length > 1}
@@ -81,22 +83,22 @@ export function CalculatorSession(options: SessionOptions) {
               label="Help"
               onPress={() => openLink(calculator.helpUrl)}
             />
-            <IconButton icon={RotateCcw} label="Reset" onPress={resetPanel} />
+            <IconButton
+              icon={RotateCcw}
+              label="Reset"
+              onPress={isArithmetic ? resetTape : session.resetForm}
+            />
           </>
         }
       />
       {renderBody()}
-      {calculator.variants.some(({ panel }) => panel === 'arithmetic') && (
-        // It stays mounted behind the other variants, so that its tape is kept.
-        <View style={definition.panel === 'arithmetic' ? styles.shown : styles.hidden}>
-          <ArithmeticPanel key={tapeKey} />
-        </View>
+      {savedRecord && (
+        <DiscardChangesDialog
+          store={store}
+          recordName={savedRecord.name}
+          savedRequest={session.savedRequest}
+        />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
-});

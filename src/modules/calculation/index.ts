@@ -1,2 +1,3 @@
 export { CalculatorScreen } from './CalculatorScreen';
 export { CutCardScreen } from './cutCard/CutCardScreen';
+export { UnsavedWorkProvider } from './UnsavedWorkProvider';

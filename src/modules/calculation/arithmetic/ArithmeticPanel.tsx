@@ -1,12 +1,12 @@
-import { useEffect, useReducer, useRef } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useSettings';
+import { useUnsavedWork } from '../UnsavedWorkProvider';
 import { ArithmeticKeypad } from './ArithmeticKeypad';
-import { arithmeticReducer, INITIAL_STATE } from './arithmeticReducer';
 import { describeReadout, type Readout } from './describeReadout';
 import { Display } from './Display';
 import { speakExpression } from './speakExpression';
@@ -22,7 +22,8 @@ function describeAnnouncement(readout: Readout): string | undefined {
 export function ArithmeticPanel() {
   const { settings } = useSettings();
   const { haptics } = useServices();
-  const [state, dispatch] = useReducer(arithmeticReducer, INITIAL_STATE);
+  const { getState, dispatch, subscribe } = useUnsavedWork().arithmeticStore;
+  const state = useSyncExternalStore(subscribe, getState);
   const scrollViewRef = useRef<ScrollView>(null);
   const isShortScreen = useIsShortScreen();
   const readout = describeReadout(state, settings);

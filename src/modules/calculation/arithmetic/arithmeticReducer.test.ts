@@ -1,7 +1,7 @@
 import { MAX_TAPE_LINE_COUNT } from '../../../constants/arithmetic';
 import { DEFAULT_SETTINGS } from '../../../models/Settings';
 import { formatTokens } from '../../calculators';
-import { arithmeticReducer, INITIAL_STATE, listTokens } from './arithmeticReducer';
+import { reduceArithmetic, INITIAL_STATE, listTokens } from './arithmeticReducer';
 import { describeReadout } from './describeReadout';
 
 function toAction(key) {
@@ -15,11 +15,11 @@ function toAction(key) {
 
 /** One key for each character. `<` is backspace and `C` is Clear. */
 function pressKeys(keys, state = INITIAL_STATE) {
-  return [...keys].map(toAction).reduce(arithmeticReducer, state);
+  return [...keys].map(toAction).reduce(reduceArithmetic, state);
 }
 
 function reuseLine(state, index) {
-  return arithmeticReducer(state, { type: 'reuse', operand: state.tape[index].result });
+  return reduceArithmetic(state, { type: 'reuse', operand: state.tape[index].result });
 }
 
 function getExpression(state) {
@@ -93,6 +93,6 @@ test('drops the oldest line from a full tape', () => {
 });
 
 test('continues from a result with an operator from a hardware keyboard', () => {
-  const state = arithmeticReducer(pressKeys('2+3='), { type: 'setEntry', text: '*4' });
+  const state = reduceArithmetic(pressKeys('2+3='), { type: 'setEntry', text: '*4' });
   expect(getReadout(state).text).toBe('20');
 });

@@ -21,12 +21,16 @@ export interface ArithmeticState {
   tape: TapeLine[];
 }
 
-export type ArithmeticAction =
+type ExpressionAction =
   | TextEdit
   | { type: 'setEntry'; text: string }
   | { type: 'operator'; operator: Operator }
-  | { type: 'reuse'; operand: Operand }
-  | { type: 'equals'; unitSystem: UnitSystem };
+  | { type: 'reuse'; operand: Operand };
+
+export type ArithmeticAction =
+  | ExpressionAction
+  | { type: 'equals'; unitSystem: UnitSystem }
+  | { type: 'restore'; state: ArithmeticState };
 
 type Expression = Pick<ArithmeticState, 'tokens' | 'entry'>;
 
@@ -66,10 +70,7 @@ function replaceEntry(tokens: Token[], entry: string): Expression {
   return { tokens: startsWithOperand ? dropLastOperand(tokens) : tokens, entry };
 }
 
-function editExpression(
-  expression: Expression,
-  action: Exclude<ArithmeticAction, { type: 'equals' }>,
-): Expression {
+function editExpression(expression: Expression, action: ExpressionAction): Expression {
   const { tokens, entry } = expression;
   switch (action.type) {
     case 'setEntry':
@@ -107,11 +108,16 @@ function finishExpression(state: ArithmeticState, unitSystem: UnitSystem): Arith
   };
 }
 
-export function arithmeticReducer(
+export function reduceArithmetic(
   state: ArithmeticState,
   action: ArithmeticAction,
 ): ArithmeticState {
-  return action.type === 'equals'
-    ? finishExpression(state, action.unitSystem)
-    : { ...state, ...editExpression(state, action), isRefused: false };
+  switch (action.type) {
+    case 'equals':
+      return finishExpression(state, action.unitSystem);
+    case 'restore':
+      return action.state;
+    default:
+      return { ...state, ...editExpression(state, action), isRefused: false };
+  }
 }

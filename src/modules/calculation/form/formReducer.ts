@@ -113,6 +113,18 @@ function changeSettings(state: FormState, settings: DisplaySettings): FormState 
   return { ...updateAllFields(commitDraft(state), changes), settings };
 }
 
+/** Fills a new form with what the user had typed into `previous`, a form of the same calculator. */
+export function resumeForm(state: FormState, previous: FormState): FormState {
+  const { fields, variant } = changeSettings(commitDraft(previous), state.settings);
+  const editedFields = Object.entries(fields).filter(([, { isEdited }]) => isEdited);
+  const resumed = {
+    ...state,
+    variant,
+    fields: { ...state.fields, ...Object.fromEntries(editedFields) },
+  };
+  return focusFirstField(updateAllFields(resumed, { refusal: undefined, isVisited: false }));
+}
+
 export function reduceForm(state: FormState, action: FormAction): FormState {
   switch (action.type) {
     case 'insert':

@@ -1,14 +1,12 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
+import { createStore, type Store } from '../createStore';
 import { reduceForm, type FormAction } from './formReducer';
 import type { FormState } from './formState';
 import { describeForm, type FormView } from './formView';
 
-export interface FormStore {
-  getState: () => FormState;
+export interface FormStore extends Store<FormState, FormAction> {
   getView: () => FormView;
-  dispatch: (action: FormAction) => void;
-  subscribe: (listener: () => void) => () => void;
 }
 
 /**
@@ -16,20 +14,10 @@ export interface FormStore {
  * so a key press re-renders only the components that show something different.
  */
 export function createFormStore(initialState: FormState): FormStore {
-  const listeners = new Set<() => void>();
-  let state = initialState;
-  let view = describeForm(state);
-  return {
-    getState: () => state,
-    getView: () => view,
-    dispatch(action) {
-      state = reduceForm(state, action);
-      view = replaceEqualDeep(view, describeForm(state));
-      listeners.forEach((listener) => listener());
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  const store = createStore(reduceForm, initialState);
+  let view = describeForm(initialState);
+  store.subscribe(() => {
+    view = replaceEqualDeep(view, describeForm(store.getState()));
+  });
+  return { ...store, getView: () => view };
 }

@@ -34,8 +34,7 @@ export function Keypad<Command>({ shortcuts, rows, onCommand, primaryKey }: Keyp
   useEffect(() => () => setToastOffset(0), [setToastOffset]);
 
   function liftToasts({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A hidden keypad has no height, and another one may be showing instead.
-    if (layout.height > 0) setToastOffset(layout.height);
+    setToastOffset(layout.height);
   }
 
   return (
