@@ -1,21 +1,23 @@
 import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants/theme';
-import { ToastContext, type ToastOptions } from '../hooks/useToast';
+import { ToastContext, type ToastOptions, type ToastPosition } from '../hooks/useToast';
 import { Toast } from './Toast';
 
 /** Clears the tab bar and a screen's bottom bar. */
 const BOTTOM_OFFSET = 76;
+/** Clears a screen's header. */
+const TOP_OFFSET = 52;
 
 type ActiveToast = ToastOptions & { id: number };
 
 /** Draws toasts after `children`, so that they show above sheets. */
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const [toasts, setToasts] = useState<ActiveToast[]>([]);
-  const [panelHeight, setToastOffset] = useState(0);
+  const [position, setToastPosition] = useState<ToastPosition>('bottom');
   const nextIdRef = useRef(0);
 
   const dismissToast = useCallback((id: number) => {
@@ -31,17 +33,20 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         setToasts((current) => [...current.filter(isKept), { ...options, id }]);
         return () => dismissToast(id);
       },
-      setToastOffset,
+      setToastPosition,
     }),
     [dismissToast],
   );
 
-  const marginBottom = Math.max(bottom + BOTTOM_OFFSET, panelHeight + SPACING.sm);
+  const margins: ViewStyle =
+    position === 'top'
+      ? { marginTop: top + TOP_OFFSET, marginBottom: 'auto' }
+      : { marginBottom: bottom + BOTTOM_OFFSET };
   return (
     <ToastContext value={contextValue}>
       {children}
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        <View style={[styles.stack, { marginBottom }]}>
+        <View style={[styles.stack, margins]}>
           {toasts.map((toast) => (
             <Toast key={toast.id} {...toast} onDismiss={dismissToast} />
           ))}

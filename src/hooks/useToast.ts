@@ -9,11 +9,13 @@ export interface ToastOptions {
   durationMs?: number;
 }
 
+export type ToastPosition = 'top' | 'bottom';
+
 interface ToastContextValue {
   /** Returns the function that dismisses the toast early. */
   showToast: (options: ToastOptions) => () => void;
-  /** Lifts toasts above a panel of this height at the bottom of the screen. 0 lowers them again. */
-  setToastOffset: (panelHeight: number) => void;
+  /** At the top, toasts leave a keypad and the field above it in view. */
+  setToastPosition: (position: ToastPosition) => void;
 }
 
 export const ToastContext = createContext<ToastContextValue | undefined>(undefined);

@@ -17,7 +17,8 @@ export function useScrollIntoView() {
       const { offset, height } = viewportRef.current;
       if (height === 0) return;
       const leastOffset = top + rowHeight + SPACING.sm - height;
-      const y = Math.min(top, Math.max(offset, leastOffset));
+      // A row that fits below the guide drawing brings the drawing back with it.
+      const y = leastOffset <= 0 ? 0 : Math.min(top, Math.max(offset, leastOffset));
       // An animation still running would make the next row's offset stale.
       scrollRef.current?.scrollTo({ y, animated: false });
       viewportRef.current.offset = y;

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
@@ -30,19 +30,14 @@ export function Keypad<Command>({ shortcuts, rows, onCommand, primaryKey }: Keyp
   const { bottom } = useSafeAreaInsets();
   const maxShortcutCount = Math.floor(useSafeAreaFrame().width / MIN_TOUCH_SIZE);
   const columnWidth = 100 / Math.max(...rows.map(countColumns));
-  const { setToastOffset } = useToast();
-  useEffect(() => () => setToastOffset(0), [setToastOffset]);
-
-  function liftToasts({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    setToastOffset(layout.height);
-  }
+  const { setToastPosition } = useToast();
+  useEffect(() => {
+    setToastPosition('top');
+    return () => setToastPosition('bottom');
+  }, [setToastPosition]);
 
   return (
-    <View
-      testID="keypad"
-      onLayout={liftToasts}
-      style={[styles.panel, { paddingBottom: Math.max(bottom, SPACING.xs) }]}
-    >
+    <View testID="keypad" style={[styles.panel, { paddingBottom: Math.max(bottom, SPACING.xs) }]}>
       <View style={styles.keys}>
         <View style={styles.shortcuts}>
           {shortcuts.slice(0, maxShortcutCount).map((keyDef) => (
