@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.sm,
   },
-  title: { flex: 1, marginRight: SPACING.xs, marginVertical: SPACING.xs },
+  title: { flex: 1, marginVertical: SPACING.xs },
 });

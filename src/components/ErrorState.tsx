@@ -10,7 +10,7 @@ interface ErrorStateProps {
   retryLabel?: string;
 }
 
-export function ErrorState({ title, message, onRetry, retryLabel = 'Try again' }: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry, retryLabel = 'Retry' }: ErrorStateProps) {
   useAnnouncement(title);
   return (
     <EmptyState

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { INPUT_MESSAGES } from '../../constants/inputMessages';
 import type { RootStackParamList } from '../../models/routes';
-import { findCalculator, findVariant } from '../calculators';
+import { findVariant } from '../calculators';
 import { useRecord } from '../projects';
 import { CalculatorHeader } from './CalculatorHeader';
 import { CalculatorSession } from './CalculatorSession';
@@ -20,7 +20,7 @@ type CalculatorScreenProps = NativeStackScreenProps<RootStackParamList, 'Calcula
 function StatusScreen({ calculatorId, children }: { calculatorId: string; children: ReactNode }) {
   return (
     <Screen isFullWidth>
-      <CalculatorHeader title={findCalculator(calculatorId)?.name ?? 'Calculator'} />
+      <CalculatorHeader calculatorId={calculatorId} />
       <ScreenScrollView hasBottomInset>{children}</ScreenScrollView>
     </Screen>
   );
@@ -49,7 +49,6 @@ export function CalculatorScreen({ route, navigation }: CalculatorScreenProps) {
       <ErrorState
         title="Couldn't open this calculation"
         message="It is still saved on this phone."
-        retryLabel="Retry"
         onRetry={() => void refetch()}
       />
     ) : (

@@ -75,7 +75,7 @@ export function CalculatorSession(options: SessionOptions) {
   return (
     <Screen isFullWidth>
       <CalculatorHeader
-        title={calculator.name}
+        calculatorId={calculator.id}
         actions={
           <>
             <IconButton

@@ -96,7 +96,7 @@ test('loads the pins on a retry after the database failed to open', async () => 
   await screen.findByText("Couldn't load your pins");
 
   testRepo.faults.mode = 'none';
-  await press('Try again');
+  await press('Retry');
 
   expect(await screen.findByRole('button', { name: 'Octagon roof, pinned' })).toBeOnTheScreen();
 });

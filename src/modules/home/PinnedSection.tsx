@@ -43,7 +43,7 @@ export function PinnedSection({ calculators, hasLoadFailed, onRetry, onOpen }: P
         <Card>
           <ListRow
             title="Couldn't load your pins"
-            action={<Button label="Try again" variant="text" onPress={onRetry} />}
+            action={<Button label="Retry" variant="text" onPress={onRetry} />}
           />
         </Card>
       ) : (

@@ -162,7 +162,7 @@ describe('bookmarks', () => {
     await screen.findByText("Couldn't load saved entries");
     testRepo.faults.mode = 'none';
 
-    await press('Try again');
+    await press('Retry');
 
     expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
   });

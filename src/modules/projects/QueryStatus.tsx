@@ -19,7 +19,6 @@ export function QueryStatus({ query, subject }: QueryStatusProps) {
       <ErrorState
         title={`Couldn't open ${subject}`}
         message={describeStorageError(query.error)}
-        retryLabel="Retry"
         onRetry={() => void query.refetch()}
       />
     </ScreenScrollView>

@@ -11,6 +11,14 @@ test.each([
   expect(preventLineBreaks(text)).toBe(expected);
 });
 
+test('keeps a lumber size with its member', () => {
+  expect(preventLineBreaks('2×10 ridge')).toBe('2×10\u00A0ridge');
+});
+
+test('keeps a separator with the text before it', () => {
+  expect(preventLineBreaks('Sleepers · No overhang')).toBe('Sleepers\u00A0· No overhang');
+});
+
 test('leaves the spaces between measurements and words breakable', () => {
   const text = `2 marks on 14' stock, 12' × 18"`;
   expect(preventLineBreaks(text)).toBe(text);

@@ -33,6 +33,7 @@ const useStyles = createStylesHook((colors) => ({
     top: 0,
     left: 0,
     right: 0,
+    paddingLeft: SPACING.sm,
     // Keeps the drawing's labels clear of the close button.
     paddingRight: SPACING.xxl,
     borderTopWidth: 1,

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   header: { alignItems: 'flex-end' },
   station: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
   number: { minWidth: NUMBER_WIDTH },
-  cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
+  cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   cell: { alignItems: 'flex-end', justifyContent: 'flex-end', paddingLeft: SPACING.sm },
   wideCell: {
     flexDirection: 'row',

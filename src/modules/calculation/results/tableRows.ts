@@ -8,6 +8,8 @@ import { createHeading, type ColumnLayout, type ResultsItem, type TableCell } fr
 
 /** At this width for each character, a figure shrinks only slightly. */
 const CHARACTER_WIDTH = 6.4;
+/** A table that wraps anyway gives each figure its full size. */
+const WRAPPED_WIDTH_RATIO = 1.2;
 const CELL_GAP = 6;
 const MIN_CELL_WIDTH = 52;
 
@@ -35,7 +37,10 @@ function layOutColumns(rows: TableCell[][], labels: string[], cellsWidth: number
   if (totalWidth <= cellsWidth) {
     return { isWrapped: false, widthRatios: widths.map((width) => width / totalWidth) };
   }
-  const fittingCount = Math.max(1, Math.floor(cellsWidth / Math.max(...widths)));
+  const fittingCount = Math.max(
+    1,
+    Math.floor(cellsWidth / (WRAPPED_WIDTH_RATIO * Math.max(...widths))),
+  );
   const lineCount = Math.ceil(labels.length / fittingCount);
   return {
     isWrapped: true,
