@@ -150,3 +150,10 @@ defineScene('calculation-missing-record', { data: 'sample' }, (page) =>
     window.kingpost.repo.deleteProject('sample-garage'),
   ),
 );
+
+defineScene('calculation-discard-changes', { data: 'sample' }, async (page) => {
+  await openSampleRecord(page, /^Garage/, /^Main roof/);
+  await press(page, 'Edit');
+  await fillFields(page, { Run: `11'` });
+  await press(page, 'Back');
+});

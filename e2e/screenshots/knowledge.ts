@@ -101,3 +101,8 @@ defineScene('knowledge-over-calculator', { bladeSpeed: 0 }, async (page) => {
   await openHipSteps(page);
   await (await scrollToRow(page, /^See all/)).click();
 });
+
+defineScene('knowledge-step-terms', { bladeSpeed: 0 }, async (page) => {
+  await openHipSteps(page);
+  await (await scrollToRow(page, /\brun\b/)).click();
+});

@@ -62,6 +62,13 @@ defineScene('projects-detail', SAMPLE, (page) => openProject(page, 'Garage'));
 defineScene('projects-detail-empty', SAMPLE, (page) => openProject(page, 'Shed'));
 defineScene('projects-detail-long', SAMPLE, (page) => openProject(page, 'Lake house'));
 
+defineScene('projects-detail-deleted', SAMPLE, async (page) => {
+  await openProjects(page);
+  await page.evaluate(() => window.kingpost.repo.deleteProject('sample-garage'));
+  await press(page, /^Garage/);
+  await page.getByText('This project has been deleted.').waitFor();
+});
+
 defineScene('projects-detail-flagged', { ...SAMPLE, unitSystem: 'metric' }, async (page) => {
   await openProject(page, 'Lake house');
   await page.getByRole('button', { name: /^Master bedroom/ }).hover();

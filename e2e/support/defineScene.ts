@@ -3,14 +3,16 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 
 import type { PreviewOptions } from '../../dev/preview/previewOptions';
-import { test } from './test';
+import { MIN_TOUCH_SIZE } from '../../src/constants/theme';
+import { findLayoutFaults } from './findLayoutFaults';
+import { expect, test } from './test';
 
 const OUTPUT_DIRECTORY = process.env['SCREENSHOT_DIRECTORY'] ?? 'screenshots';
 
 /** Sheets and drawings animate outside CSS, where Playwright cannot detect the end. */
 const SETTLE_TIME_MS = 600;
 
-/** Captures the screen that `arrange` leaves, as `<name>.<configuration>.png`. */
+/** Captures the screen that `arrange` leaves, as `<name>.<configuration>.png`, and checks its layout. */
 export function defineScene(
   name: string,
   options: PreviewOptions,
@@ -21,5 +23,6 @@ export function defineScene(
     await arrange?.(page);
     await page.waitForTimeout(SETTLE_TIME_MS);
     await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${project.name}.png`) });
+    expect(await page.evaluate(findLayoutFaults, MIN_TOUCH_SIZE)).toEqual([]);
   });
 }
