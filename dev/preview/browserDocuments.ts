@@ -1,5 +1,9 @@
 import type { Documents, HtmlDocument, PickedFile } from '../../src/models/Services';
 
+async function readBlob(blob: Blob): Promise<Uint8Array> {
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
 export function pickBrowserFile(): Promise<PickedFile | undefined> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file' });
@@ -9,7 +13,8 @@ export function pickBrowserFile(): Promise<PickedFile | undefined> {
       resolve(
         file && {
           size: file.size,
-          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+          readBytes: () => readBlob(file),
+          readFirstBytes: (byteCount) => readBlob(file.slice(0, byteCount)),
         },
       );
     });

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { MAX_FOREIGN_FILE_BYTES } from '../../constants/projectLimits';
 import { type Backup, backupSchema } from '../../models/Backup';
+import type { PickedFile } from '../../models/Services';
 
 // Expo's runtime and Node both provide this global, but React Native's types omit it.
 declare const TextDecoder: new (
@@ -11,8 +13,11 @@ declare const TextDecoder: new (
 const FORMAT = 'kingpost-backup';
 const VERSION = 1;
 
+/** `serializeBackup` writes `format` first, so it lies within this many bytes of the start. */
+const HEADER_BYTE_COUNT = 256;
+
 export type BackupFileError =
-  | { reason: 'notUtf8' | 'notJson' | 'notBackup' | 'newerVersion' }
+  | { reason: 'tooLarge' | 'notUtf8' | 'notJson' | 'notBackup' | 'newerVersion' }
   /** `path` locates the first invalid value: `['records', 2, 'name']`. */
   | { reason: 'invalidContent'; path: PropertyKey[] };
 
@@ -60,4 +65,20 @@ export function parseBackupFile(bytes: Uint8Array): BackupFileResult {
   if (content.success) return { ok: true, backup: content.data };
   const path = content.error.issues[0]?.path ?? [];
   return { ok: false, error: { reason: 'invalidContent', path } };
+}
+
+async function hasBackupHeader(file: PickedFile): Promise<boolean> {
+  const bytes = await file.readFirstBytes(HEADER_BYTE_COUNT);
+  return new TextDecoder('utf-8', { fatal: false }).decode(bytes).includes(`"${FORMAT}"`);
+}
+
+/**
+ * An export has no size limit, so neither has its import. Any other large file, such as a video
+ * picked by mistake, is refused before it is loaded into memory.
+ */
+export async function readBackupFile(file: PickedFile): Promise<BackupFileResult> {
+  if (file.size > MAX_FOREIGN_FILE_BYTES && !(await hasBackupHeader(file))) {
+    return { ok: false, error: { reason: 'tooLarge' } };
+  }
+  return parseBackupFile(await file.readBytes());
 }

@@ -1,4 +1,4 @@
-import { MAX_BACKUP_MEGABYTES } from '../../../constants/projectLimits';
+import { MAX_FOREIGN_FILE_MEGABYTES } from '../../../constants/projectLimits';
 import type { ImportSummary } from '../../../models/Backup';
 import type { BackupFileError } from '../../storage';
 import { formatCount } from '../wording';
@@ -8,10 +8,10 @@ export interface BackupReport {
   message: string;
 }
 
-export type ImportFailure = BackupFileError | { reason: 'tooLarge' | 'unreadable' };
+export type ImportFailure = BackupFileError | { reason: 'unreadable' };
 
 const FAILURE_CAUSES = {
-  tooLarge: `This file is over ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`,
+  tooLarge: `This file is over ${MAX_FOREIGN_FILE_MEGABYTES} MB and wasn't exported by Kingpost.`,
   unreadable: "This file couldn't be read. If it is in the cloud, download it first.",
   notUtf8: "This file isn't a Kingpost backup. If you edited a backup, save it again as UTF-8.",
   notJson: "This file isn't a Kingpost backup, or it was cut short or has a typing mistake.",

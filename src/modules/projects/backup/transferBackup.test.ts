@@ -3,7 +3,7 @@ import { createGarageRepo } from '../../../../dev/storage/createGarageRepo';
 import { createTestRepo } from '../../../../dev/storage/createTestRepo';
 import { dumpTables } from '../../../../dev/storage/dumpTables';
 import { SAMPLE_BACKUP } from '../../../../dev/storage/sampleBackup';
-import { MAX_BACKUP_BYTES } from '../../../constants/projectLimits';
+import { MAX_FOREIGN_FILE_BYTES, MAX_NOTE_LENGTH } from '../../../constants/projectLimits';
 import type { Backup } from '../../../models/Backup';
 import type { Repo } from '../../../models/Repo';
 import { serializeBackup } from '../../storage';
@@ -86,17 +86,24 @@ test('reports a write that fails', async () => {
   expect((await importFile(repo, serializeWith()))?.title).toBe("Couldn't save");
 });
 
-test('imports a file of exactly 20 MB', async () => {
-  const { repo } = await createTestRepo();
-  const bytes = Buffer.alloc(MAX_BACKUP_BYTES, ' ');
-  bytes.write(serializeWith());
-  expect((await importFile(repo, bytes))?.title).toBe('Backup imported');
+test('imports its own export of over 20 MB whole', async () => {
+  const note = '🔨'.repeat(MAX_NOTE_LENGTH);
+  const recordCount = Math.ceil(MAX_FOREIGN_FILE_BYTES / Buffer.byteLength(note));
+  const records = Array.from({ length: recordCount }, (_, index) => ({
+    ...SAMPLE_BACKUP.records[0],
+    id: `record-${index}`,
+    note,
+  }));
+  const [source, target] = [await createTestRepo(), await createTestRepo()];
+  await source.repo.importBackup({ ...SAMPLE_BACKUP, records });
+  await importFile(target.repo, (await exportFile(source.repo))?.contents);
+  expect(await target.repo.exportBackup()).toEqual(await source.repo.exportBackup());
 });
 
 describe.each([
   ["isn't a Kingpost backup", 'Rafter,Length\nC,161'],
   ['newer version', serializeWith().replace('"version": 1', '"version": 2')],
-  ['over 20 MB', new Uint8Array(MAX_BACKUP_BYTES + 1)],
+  ['over 20 MB', new Uint8Array(MAX_FOREIGN_FILE_BYTES + 1)],
   ['calculation 1 has an invalid “projectId”', serializeWith({ projects: [] })],
   ['its list of bookmarks is missing', serializeWith({ bookmarks: undefined })],
 ])('a file refused with "%s"', (cause, contents) => {

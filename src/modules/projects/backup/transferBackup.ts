@@ -1,10 +1,9 @@
 import { format } from 'date-fns/format';
 
-import { MAX_BACKUP_BYTES } from '../../../constants/projectLimits';
 import { SAVE_FAILED_MESSAGE } from '../../../constants/storageMessages';
 import type { Backup } from '../../../models/Backup';
 import type { Documents, Services } from '../../../models/Services';
-import { parseBackupFile, serializeBackup } from '../../storage';
+import { readBackupFile, serializeBackup } from '../../storage';
 import { describeStorageError } from '../wording';
 import {
   type BackupReport,
@@ -42,9 +41,7 @@ export async function exportBackupFile({
 async function pickBackup(documents: Documents): Promise<PickResult | undefined> {
   try {
     const file = await documents.pickFile();
-    if (!file) return undefined;
-    if (file.size > MAX_BACKUP_BYTES) return { ok: false, error: { reason: 'tooLarge' } };
-    return parseBackupFile(await file.readBytes());
+    return file && (await readBackupFile(file));
   } catch {
     return { ok: false, error: { reason: 'unreadable' } };
   }
