@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DOCUMENT_MODES } from '../standIns/documents';
 import { LINK_MODES } from '../standIns/linkOpener';

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
+import { quantitiesSchema } from './Quantity';
 import { timestampSchema } from './timestamp';
 import { nameSchema, noteSchema } from './userText';
 
@@ -9,7 +10,7 @@ export const calcRecordSchema = z.object({
   calculatorId: z.string().min(1),
   name: nameSchema,
   /** Inches and degrees, by input key. Results are never stored. */
-  inputs: z.record(z.string(), z.number()),
+  inputs: quantitiesSchema,
   variant: z.string().optional(),
   note: noteSchema,
   createdAt: timestampSchema,

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { quantityKindSchema } from './Quantity';
+import { quantitiesSchema, quantityKindSchema } from './Quantity';
 
 /** In the order that Home lists them. */
 export const FAMILIES = [
@@ -115,7 +115,7 @@ const tableDefSchema = z.strictObject({
 /** A catalog key, a catalog key with fields that override the catalog's, or a whole definition. */
 const entrySchema = z.union([
   z.string().transform((key) => ({ key })),
-  z.looseObject({ key: z.string() }),
+  z.object({ key: z.string() }).passthrough(),
 ]);
 
 /** Message templates by error or notice code. */
@@ -137,7 +137,7 @@ const variantFileSchema = z.strictObject({
   panel: z.enum(['form', 'arithmetic']).default('form'),
   inputs: z.array(entrySchema),
   /** Valid inputs, drawn in the guide until the user's own are valid. */
-  exampleInputs: z.record(z.string(), z.number()),
+  exampleInputs: quantitiesSchema,
   outputGroups: z.array(
     z.strictObject({
       title: z.string(),
@@ -161,11 +161,11 @@ export const calculatorFileSchema = z.strictObject({
   family: z.enum(FAMILIES),
   /** Trade words that Home's search also matches. */
   keywords: z.array(z.string()),
-  helpUrl: z.url(),
+  helpUrl: z.string().url(),
   /** SVG path data of its line icon, stroked in a 48 × 48 box. */
   iconPath: z.string(),
   messages: messagesSchema,
-  variants: z.tuple([variantFileSchema], variantFileSchema),
+  variants: z.array(variantFileSchema).nonempty(),
 });
 
 export type DisplayUnit = z.infer<typeof displayUnitSchema>;

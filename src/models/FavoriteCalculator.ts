@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const favoriteCalculatorSchema = z.object({
   calculatorId: z.string().min(1),
-  order: z.int(),
+  order: z.number().int(),
 });
 
 export type FavoriteCalculator = z.infer<typeof favoriteCalculatorSchema>;

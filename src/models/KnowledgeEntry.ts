@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const KNOWLEDGE_TOPICS = ['geometry', 'stereotomy', 'trigonometry'] as const;
 export const KNOWLEDGE_KINDS = ['technique', 'drawing'] as const;
@@ -11,7 +11,10 @@ export const knowledgeEntrySchema = z.strictObject({
   topic: z.enum(KNOWLEDGE_TOPICS),
   kind: z.enum(KNOWLEDGE_KINDS),
   calculatorIds: z.array(z.string()),
-  url: z.url({ protocol: /^https?$/ }),
+  url: z
+    .string()
+    .url()
+    .regex(/^https?:/),
   keywords: z.array(z.string()),
   /** The site or book that owns the linked page. */
   source: z.string().min(1),

@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Each field falls back on its own, so one bad value never resets the other settings. */
 const settingsFields = z.object({
   unitSystem: z.enum(['imperialFraction', 'imperialDecimal', 'metric']).catch('imperialFraction'),
-  fractionDenominator: z.literal([8, 16, 32]).catch(16),
+  fractionDenominator: z.union([z.literal(8), z.literal(16), z.literal(32)]).catch(16),
   angleFormat: z.enum(['decimal', 'dms']).catch('decimal'),
-  bladeSpeed: z.int().min(0).max(5).catch(3),
+  bladeSpeed: z.number().int().min(0).max(5).catch(3),
   keepAwake: z.boolean().catch(false),
   theme: z.enum(['dark', 'light']).catch('dark'),
 });

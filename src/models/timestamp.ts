@@ -1,6 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Normalized to UTC with milliseconds, because the database compares timestamps as text. */
-export const timestampSchema = z.iso
+export const timestampSchema = z
+  .string()
   .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString());
+  .pipe(z.coerce.date())
+  .transform((date) => date.toISOString());

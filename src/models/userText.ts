@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../constants/projectLimits';
 
@@ -25,5 +25,5 @@ export const nameSchema = z
 export const noteSchema = z.string().refine(
   (note) => countCharacters(note) <= MAX_NOTE_LENGTH,
   // A function, so that the app does not load the locale's data while it starts.
-  { error: () => `Use ${MAX_NOTE_LENGTH.toLocaleString('en-US')} characters or fewer` },
+  () => ({ message: `Use ${MAX_NOTE_LENGTH.toLocaleString('en-US')} characters or fewer` }),
 );

@@ -72,6 +72,12 @@ test.each(['latin1', 'utf16le'] as const)('rejects %s instead of misreading it',
   expect(parseText(FILE_TEXT, encoding)).toEqual({ ok: false, error: { reason: 'notUtf8' } });
 });
 
+test('rejects an input that overflows to infinity', () => {
+  expect(parseText(FILE_TEXT.replace(/"run": [\d.]+/, '"run": 1e999'))).toMatchObject({
+    error: { reason: 'invalidContent' },
+  });
+});
+
 test('rejects a newer version before reading its content', () => {
   expect(parseWithFields({ version: 2, projects: 'another shape' })).toEqual({
     ok: false,
@@ -83,6 +89,7 @@ test.each([
   ['an empty name', { name: '' }, ['name']],
   ['an input that is text', { inputs: { run: '144' } }, ['inputs', 'run']],
   ['a date in another format', { createdAt: '1/4/2027' }, ['createdAt']],
+  ['an impossible time zone', { createdAt: '2027-01-04T10:00:00+99:00' }, ['createdAt']],
   ['a project that is not in the file', { projectId: 'missing' }, ['projectId']],
   ['the id of another record', { id: SAMPLE_BACKUP.records[0]?.id }, ['id']],
 ])('locates a record with %s', (_name, fields, path) => {

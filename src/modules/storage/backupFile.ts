@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_FOREIGN_FILE_BYTES } from '../../constants/projectLimits';
 import { type Backup, backupSchema } from '../../models/Backup';
@@ -17,16 +17,17 @@ const VERSION = 1;
 const HEADER_BYTE_COUNT = 256;
 
 export type BackupFileError =
-  | { reason: 'tooLarge' | 'notUtf8' | 'notJson' | 'notBackup' | 'newerVersion' }
+  | { reason: 'tooLarge' | 'notUtf8' | 'notJson' | 'notBackup' | 'invalidVersion' | 'newerVersion' }
   /** `path` locates the first invalid value: `['records', 2, 'name']`. */
   | { reason: 'invalidContent'; path: PropertyKey[] };
 
 type BackupFileResult = { ok: true; backup: Backup } | { ok: false; error: BackupFileError };
 
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().min(1) });
+const formatSchema = z.object({ format: z.literal(FORMAT) });
+const versionSchema = z.object({ version: z.number().int().min(1) });
 
 const contentSchema = backupSchema.superRefine((backup, context) => {
-  const addIssue = (path: PropertyKey[], message: string) =>
+  const addIssue = (path: (string | number)[], message: string) =>
     context.addIssue({ code: 'custom', path, message });
 
   for (const listKey of ['projects', 'records'] as const) {
@@ -57,8 +58,9 @@ export function parseBackupFile(bytes: Uint8Array): BackupFileResult {
     return { ok: false, error: { reason: error instanceof SyntaxError ? 'notJson' : 'notUtf8' } };
   }
 
-  const header = headerSchema.safeParse(json);
-  if (!header.success) return { ok: false, error: { reason: 'notBackup' } };
+  if (!formatSchema.safeParse(json).success) return { ok: false, error: { reason: 'notBackup' } };
+  const header = versionSchema.safeParse(json);
+  if (!header.success) return { ok: false, error: { reason: 'invalidVersion' } };
   if (header.data.version > VERSION) return { ok: false, error: { reason: 'newerVersion' } };
 
   const content = contentSchema.safeParse(json);

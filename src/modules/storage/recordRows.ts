@@ -1,5 +1,6 @@
-import { type CalcRecord, calcRecordSchema } from '../../models/CalcRecord';
+import type { CalcRecord } from '../../models/CalcRecord';
 import type { Quantities } from '../../models/Calculation';
+import { quantitiesSchema } from '../../models/Quantity';
 
 export interface RecordRow extends Omit<CalcRecord, 'inputs' | 'variant'> {
   /** JSON. */
@@ -10,7 +11,7 @@ export interface RecordRow extends Omit<CalcRecord, 'inputs' | 'variant'> {
 /** Unreadable inputs read as none, so the record is listed and flagged instead of failing its list. */
 function parseInputs(json: string): Quantities {
   try {
-    return calcRecordSchema.shape.inputs.parse(JSON.parse(json));
+    return quantitiesSchema.parse(JSON.parse(json));
   } catch {
     return {};
   }

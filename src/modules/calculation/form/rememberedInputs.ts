@@ -1,12 +1,9 @@
-import { z } from 'zod';
-
 import type { Quantities } from '../../../models/Calculation';
+import { quantitiesSchema } from '../../../models/Quantity';
 import type { SettingsStore } from '../../../models/Services';
 import type { UnitSystem } from '../../../models/Settings';
 import { getUnitFamily } from '../../units';
 import { listFields, type FormState } from './formState';
-
-const rememberedInputsSchema = z.record(z.string(), z.number());
 
 /** A 2×6 at 16" means nothing on a metric job, so each kind of unit has its own sizes. */
 export function getStorageKey(unitSystem: UnitSystem): string {
@@ -19,7 +16,7 @@ export async function readRememberedInputs(
 ): Promise<Quantities> {
   try {
     const json = await settingsStore.getItem(storageKey);
-    return rememberedInputsSchema.parse(JSON.parse(json ?? '{}'));
+    return quantitiesSchema.parse(JSON.parse(json ?? '{}'));
   } catch {
     // The form then starts from its defaults, which it shows.
     return {};

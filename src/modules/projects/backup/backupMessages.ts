@@ -16,6 +16,7 @@ const FAILURE_CAUSES = {
   notUtf8: "This file isn't a Kingpost backup. If you edited a backup, save it again as UTF-8.",
   notJson: "This file isn't a Kingpost backup, or it was cut short or has a typing mistake.",
   notBackup: "This file isn't a Kingpost backup.",
+  invalidVersion: 'This backup is damaged: its “version” is missing or invalid.',
   newerVersion: 'This backup is from a newer version of Kingpost. Update the app to import it.',
 };
 

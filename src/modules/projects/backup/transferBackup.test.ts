@@ -103,6 +103,7 @@ test('imports its own export of over 20 MB whole', async () => {
 describe.each([
   ["isn't a Kingpost backup", 'Rafter,Length\nC,161'],
   ['newer version', serializeWith().replace('"version": 1', '"version": 2')],
+  ['“version” is missing or invalid', serializeWith().replace('"version": 1', '"version": "1"')],
   ['over 20 MB', new Uint8Array(MAX_FOREIGN_FILE_BYTES + 1)],
   ['calculation 1 has an invalid “projectId”', serializeWith({ projects: [] })],
   ['its list of bookmarks is missing', serializeWith({ bookmarks: undefined })],

@@ -1,10 +1,10 @@
-import type { ZodString } from 'zod';
+import type { ZodType } from 'zod/v3';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../constants/projectLimits';
 import { nameSchema, noteSchema } from '../../../models/userText';
 
 export interface TextRule {
-  schema: ZodString;
+  schema: ZodType<string>;
   maxLength: number;
   isMultiline: boolean;
 }
