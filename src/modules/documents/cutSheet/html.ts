@@ -1,4 +1,4 @@
-import { encode } from 'html-entities';
+import { escape } from 'html-escaper';
 
 /** Markup that is already safe to insert. */
 export interface Html {
@@ -10,7 +10,7 @@ export type HtmlContent = Html | string | number | false | undefined | HtmlConte
 function toMarkup(content: HtmlContent): string {
   if (content === undefined || content === false) return '';
   if (Array.isArray(content)) return content.map(toMarkup).join('');
-  return typeof content === 'object' ? content.markup : encode(String(content));
+  return typeof content === 'object' ? content.markup : escape(String(content));
 }
 
 /** A template tag that escapes every string put into it, so a user's text can never become markup. */

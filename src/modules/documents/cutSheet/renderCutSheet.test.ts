@@ -1,4 +1,4 @@
-import { decode } from 'html-entities';
+import { unescape } from 'html-escaper';
 
 import { calculateValid, listVariantCases } from '../../../../dev/testing/calculatorCases';
 import { DEFAULT_SETTINGS } from '../../../models/Settings';
@@ -26,7 +26,7 @@ function readTables(sheet, title) {
         .slice(table.indexOf('<tbody>'), table.indexOf('</tbody>'))
         .split('<tr>')
         .slice(1)
-        .map((row) => [...row.matchAll(/<b>(.*?)<\/b>/g)].map(([, text]) => decode(text))),
+        .map((row) => [...row.matchAll(/<b>(.*?)<\/b>/g)].map(([, text]) => unescape(text))),
     );
 }
 
@@ -53,11 +53,11 @@ describe.each(listVariantCases())('$name', ({ exampleRequest }) => {
 test.each(['title', 'name', 'note'])('keeps markup in a %s as text', (field) => {
   const text = '</title><img src=x> & "6\'"';
   const sheet = renderSheet([{ ...HIP_ROOF, [field]: text }], { [field]: text });
-  expect([sheet.includes('<img'), decode(sheet).includes(text)]).toEqual([false, true]);
+  expect([sheet.includes('<img'), unescape(sheet).includes(text)]).toEqual([false, true]);
 });
 
 test('always shows overhang, spacing and lumber', () => {
-  expect(decode(renderSheet([HIP_ROOF]))).toContain('18" overhang · 2×6 at 16"');
+  expect(unescape(renderSheet([HIP_ROOF]))).toContain('18" overhang · 2×6 at 16"');
 });
 
 test('says how to cut a bevel that is over 45°', () => {

@@ -32,5 +32,5 @@ test('escapes the text of a label', () => {
 
 test('escapes the description', () => {
   const figure = { ...createWallFigure(20, 10), description: `12' 6" run` };
-  expect(renderFigure(figure)).toContain('aria-label="12&apos; 6&quot; run"');
+  expect(renderFigure(figure)).toContain('aria-label="12&#39; 6&quot; run"');
 });

@@ -1,4 +1,4 @@
-import { encode } from 'html-entities';
+import { escape } from 'html-escaper';
 
 import type {
   DrawingPalette,
@@ -23,7 +23,7 @@ type Attributes = Record<string, string | number | undefined>;
 function renderElement(name: string, attributes: Attributes, content = ''): string {
   const pairs = Object.entries(attributes).map(([key, value]) => {
     if (value === undefined) return '';
-    return ` ${key}="${typeof value === 'number' ? roundCoordinate(value) : encode(value)}"`;
+    return ` ${key}="${typeof value === 'number' ? roundCoordinate(value) : escape(value)}"`;
   });
   return `<${name}${pairs.join('')}>${content}</${name}>`;
 }
@@ -72,7 +72,7 @@ function renderLabel(label: LayoutLabel, palette: DrawingPalette): string {
       'stroke-width': HALO_WIDTH,
       'paint-order': 'stroke',
     },
-    encode(label.text),
+    escape(label.text),
   );
   const translation = `${roundCoordinate(center.x)} ${roundCoordinate(center.y)}`;
   const transform = `translate(${translation}) rotate(${roundCoordinate(rotation)})`;
