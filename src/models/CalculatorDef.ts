@@ -77,11 +77,14 @@ export const outputDefSchema = z.strictObject({
   formulaNote: z.string(),
   /** The sentence in Steps that tells an apprentice why the formula holds. */
   explanation: z.string(),
-  /** The first case whose inputs were all given replaces the formula note and the explanation. */
+  /** The first case whose conditions all hold replaces the formula note and the explanation. */
   cases: z
     .array(
       z.strictObject({
-        whenGiven: z.array(z.string()),
+        /** Input keys that were all given. */
+        whenGiven: z.array(z.string()).optional(),
+        /** The code of a notice that the calculation has. */
+        whenNotice: z.string().optional(),
         formulaNote: z.string(),
         explanation: z.string(),
       }),

@@ -12,7 +12,7 @@ import {
   findCutLength,
   getBearingPlane,
   listDepthNotices,
-  listPlateMarks,
+  listPlateRuns,
   listSupportMarks,
   placePlates,
   placeRafter,
@@ -135,7 +135,7 @@ export function frameGableRoof(design: GableRoofDesign, unitSystem: UnitSystem):
 export function listGableLayoutRuns({ front, members }: GableRoof): LayoutRun[] {
   const ridge = members.find(({ kind }) => kind === 'ridge');
   const runs = [
-    { title: 'Plates', note: LAYOUT_NOTES.sidePlates, marks: listPlateMarks(front, members) },
+    ...listPlateRuns({ title: 'Plates', note: LAYOUT_NOTES.sidePlates }, front, members),
     {
       title: 'Ridge',
       note: LAYOUT_NOTES.ridge,

@@ -6,10 +6,33 @@ import {
   listVariantCases,
 } from '../../../../dev/testing/calculatorCases';
 import { evaluateFormula } from '../../../../dev/testing/evaluateFormula';
+import { checkRandomFrames } from '../../../../dev/testing/roofArbitraries';
+import { ROOF_CASES } from '../../../../dev/testing/roofCases';
 import { DEFAULT_SETTINGS } from '../../../models/Settings';
-import { calculate, describeHeadline, describeSteps, resolveCompleteInputs } from '..';
+import { calculate, describeHeadline, describeSteps, getVariant, resolveCompleteInputs } from '..';
 import { listPlaceholderKeys } from '../engine/placeholders';
 import { applyCase } from '../wording/quantities';
+
+function expectFormulasToMatch(calculation) {
+  const { request, values, completeInputs } = calculation;
+  const mismatches = getVariant(request)
+    .definition.outputs.filter(({ key }) => key in values)
+    .map((output) => applyCase(output, calculation))
+    .map(({ key, formulaNote }) => ({
+      key,
+      value: values[key],
+      noteValue: evaluateFormula(formulaNote, { ...completeInputs, ...values }),
+    }))
+    .filter(
+      ({ value, noteValue }) => noteValue !== undefined && !(Math.abs(noteValue - value) < 1e-4),
+    );
+  expect(mismatches).toEqual([]);
+}
+
+test.each(ROOF_CASES)('the formula notes of $name hold for any lumber and length', (roofCase) => {
+  const check = (_frame, calculation) => expectFormulasToMatch(calculation);
+  checkRandomFrames(roofCase.reference, roofCase.inputsArbitrary, check, 150);
+});
 
 describe.each(listVariantCases())('$name', (variantCase) => {
   const { definition, exampleRequest } = variantCase;
@@ -64,22 +87,7 @@ describe.each(listVariantCases())('$name', (variantCase) => {
   });
 
   test('has formula notes that evaluate to its values', () => {
-    checkUsualCalculations((calculation) => {
-      const { values, completeInputs } = calculation;
-      const mismatches = definition.outputs
-        .filter(({ key }) => key in values)
-        .map((output) => applyCase(output, calculation))
-        .map(({ key, formulaNote }) => ({
-          key,
-          value: values[key],
-          noteValue: evaluateFormula(formulaNote, { ...completeInputs, ...values }),
-        }))
-        .filter(
-          ({ value, noteValue }) =>
-            noteValue !== undefined && !(Math.abs(noteValue - value) < 1e-4),
-        );
-      expect(mismatches).toEqual([]);
-    });
+    checkUsualCalculations(expectFormulasToMatch);
   });
 
   test('gives the same values from its stored inputs in either unit system', () => {

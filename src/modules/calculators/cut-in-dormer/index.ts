@@ -18,8 +18,9 @@ import {
   resolveInputs,
   validateInputs,
 } from './inputs';
+import { listLayoutRuns } from './layoutRuns';
 import { drawPlan } from './plan';
-import { type DormerSolution, listLayoutRuns, calculateSolution } from './solver';
+import { type DormerSolution, calculateSolution } from './solver';
 import { drawValleySection } from './valleySection';
 
 const stickView = createStickView({

@@ -205,6 +205,12 @@ describe('with sleepers', () => {
     );
   });
 
+  test('marks a jack that is cut off at the eave up the main roof', () => {
+    const dormer = calculateDormer('sleeper', { ridgeThickness: 0, wallHeight: 0, overhang: 0 });
+    const { marks } = buildLayoutRuns(dormer).find(({ title }) => title === 'Main roof');
+    expect(marks).toEqual([{ mark: 'J1', distance: expect.closeTo(0) }]);
+  });
+
   test('marks the jacks down the sleeper, one spacing of the ridge apart', () => {
     const dormer = calculateDormer('sleeper');
     const [first, second] = buildLayoutRuns(dormer).find(({ title }) => title === 'Sleepers').marks;

@@ -1,9 +1,6 @@
-import { LAYOUT_NOTES } from '../../../constants/layoutNotes';
-import type { LayoutRun } from '../../../models/Member';
 import type { UnitSystem } from '../../../models/Settings';
-import { listPlateMarks, listSupportMarks } from '../../framing';
 import { calculateJackDifference, cosDegrees, solveHipCorner } from '../../geometry';
-import { type DormerFrame, frameDormer } from './frameDormer';
+import { frameDormer } from './frameDormer';
 import {
   calculateDihedralAngle,
   calculateHeights,
@@ -55,28 +52,4 @@ export function calculateSolution(
       heightAbovePlate,
     },
   };
-}
-
-/** The two sides are mirror images, so the right side's marks serve both. */
-export function listLayoutRuns({ site: { right }, members }: DormerFrame): LayoutRun[] {
-  const ridge = members.find(({ kind }) => kind === 'ridge');
-  const support = members.find(({ kind }) => kind === 'valley' || kind === 'sleeper');
-  const runs = [
-    {
-      title: 'Plates',
-      note: LAYOUT_NOTES.dormerFace,
-      marks: listPlateMarks(right.roofPlane, members),
-    },
-    {
-      title: 'Ridge',
-      note: LAYOUT_NOTES.dormerFace,
-      marks: ridge ? listSupportMarks(ridge, right.ridgeFace, 'foot', members) : [],
-    },
-    {
-      title: support?.kind === 'sleeper' ? 'Sleepers' : 'Valleys',
-      note: LAYOUT_NOTES.valley,
-      marks: support ? listSupportMarks(support, right.supportFace, 'head', members) : [],
-    },
-  ];
-  return runs.filter(({ marks }) => marks.length > 0);
 }

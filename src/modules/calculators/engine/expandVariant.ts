@@ -29,14 +29,20 @@ function findTable(entry: string | TableDef, catalog: Catalog): TableDef {
 }
 
 function applySide(output: OutputDef, side: string, variantKeys: Set<string>): OutputDef {
+  const prefixPlaceholders = (formulaNote: string) =>
+    replacePlaceholders(formulaNote, (key) => {
+      const sideKey = prefixKey(side, key);
+      return `{${variantKeys.has(sideKey) ? sideKey : key}}`;
+    });
   return {
     ...output,
     key: prefixKey(side, output.key),
     term: `${side} ${output.term ?? output.label.toLowerCase()}`,
-    formulaNote: replacePlaceholders(output.formulaNote, (key) => {
-      const sideKey = prefixKey(side, key);
-      return `{${variantKeys.has(sideKey) ? sideKey : key}}`;
-    }),
+    formulaNote: prefixPlaceholders(output.formulaNote),
+    cases: output.cases?.map((outputCase) => ({
+      ...outputCase,
+      formulaNote: prefixPlaceholders(outputCase.formulaNote),
+    })),
   };
 }
 

@@ -188,6 +188,14 @@ describe('the building length', () => {
     ]).toEqual([2, 2, ['endPairsMerged']]);
   });
 
+  test('gives the cut list’s hip and ridge lengths when the end pairs merge', () => {
+    const roof = calculateHouse({ buildingLength: 289 });
+    expect(roof.values).toMatchObject({
+      hipCutLength: expect.closeTo(getEntry(roof, 'H').cutLength, 6),
+      ridgeLength: expect.closeTo(getEntry(roof, 'R').cutLength, 6),
+    });
+  });
+
   test('drops a common that would overlap the last pair', () => {
     expect(getEntry(calculateHouse({ buildingLength: 433 }), 'C').quantity).toBe(16);
   });

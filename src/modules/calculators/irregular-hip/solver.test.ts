@@ -81,6 +81,20 @@ describe('8/12 sides with 12/12 ends, in 2×8s', () => {
     expect([marks[0].mark, marks.at(-1).mark]).toEqual(['H', 'H']);
   });
 
+  test('marks a jack that hangs past the corner by its far face', () => {
+    // The sixth jack is centered 1/2" from the corner, so its far face is 3/4" beyond that.
+    const inputs = {
+      mainPitch: toPitch(12),
+      adjacentPitch: toPitch(6),
+      mainRun: 96.5,
+      overhang: 18,
+    };
+    const { marks } = buildLayoutRuns(calculateRoof('irregular-hip', inputs)).find(
+      ({ title }) => title === 'End plate, at the corner',
+    );
+    expect(marks).toEqual([{ mark: 'A6', distance: expect.closeTo(1.25) }]);
+  });
+
   test('has left and right hips', () => {
     expect(getEntry(calculateHouse(), 'H')).toMatchObject({ leftCount: 2, rightCount: 2 });
   });

@@ -1,12 +1,12 @@
 import { LAYOUT_NOTES } from '../../../constants/layoutNotes';
 import type { LayoutRun } from '../../../models/Member';
-import { listPlateMarks, listSupportMarks } from '../../framing';
+import { listPlateRuns, listSupportMarks } from '../../framing';
 import type { PolygonSolution } from './solver';
 
 export function listPolygonLayoutRuns({ front, members }: PolygonSolution): LayoutRun[] {
   const hip = members.find(({ kind }) => kind === 'hip');
   return [
-    { title: 'Each plate', note: LAYOUT_NOTES.plate, marks: listPlateMarks(front, members) },
+    ...listPlateRuns({ title: 'Each plate', note: LAYOUT_NOTES.plate }, front, members),
     {
       title: 'Hips, both faces',
       note: LAYOUT_NOTES.hip,

@@ -17,10 +17,12 @@ export function getTerm(quantity: QuantityDef): string {
   return quantity.term ?? quantity.label.toLowerCase();
 }
 
-/** The output with the formula note and explanation that suit the inputs that were given. */
-export function applyCase(output: OutputDef, { resolvedInputs }: Calculation): OutputDef {
-  const match = output.cases?.find(({ whenGiven }) =>
-    whenGiven.every((key) => key in resolvedInputs),
+/** The output with the formula note and explanation that suit the given inputs and the notices. */
+export function applyCase(output: OutputDef, { resolvedInputs, notices }: Calculation): OutputDef {
+  const match = output.cases?.find(
+    ({ whenGiven = [], whenNotice }) =>
+      whenGiven.every((key) => key in resolvedInputs) &&
+      (whenNotice === undefined || notices.some(({ code }) => code === whenNotice)),
   );
   return match
     ? { ...output, formulaNote: match.formulaNote, explanation: match.explanation }

@@ -1,6 +1,7 @@
 import type { Face, Member } from '../../../models/Member';
 import { cosDegrees, createPlumbPlane, sinDegrees, tanDegrees } from '../../geometry';
 import {
+  canBeCut,
   getBearingPlane,
   type JackSeries,
   placeHip,
@@ -98,5 +99,7 @@ export function placeBaySide(
     ],
   });
   const wallJacks: JackSeries = { ...series, hip: wallRafter, markPrefix: 'WJ', sideLabel: 'Wall' };
-  return { hip, wallRafter, sideRafters: [sideRafter], jackSeries: [hipJacks, wallJacks] };
+  // On a shallow bay the hip stands almost on that perpendicular, and leaves this rafter no seat.
+  const sideRafters = canBeCut(sideRafter) ? [sideRafter] : [];
+  return { hip, wallRafter, sideRafters, jackSeries: [hipJacks, wallJacks] };
 }

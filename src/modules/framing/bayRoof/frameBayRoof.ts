@@ -8,7 +8,7 @@ import {
   countJacks,
   findCutLength,
   listDepthNotices,
-  listPlateMarks,
+  listPlateRuns,
   listSupportMarks,
   placeJacks,
 } from '../core';
@@ -84,22 +84,13 @@ export function frameBayRoof(
 
 /** The right side is given, because its wall starts at the front corner, where a tape can hook. */
 export function listBayLayoutRuns({ planes, members }: BayRoof): LayoutRun[] {
-  const rafters = members.filter(({ kind }) => kind !== 'wallRafter');
   const listMarks = (mark: string, face: 'left' | 'right', hookEnd: 'head' | 'foot') => {
     const support = members.find((member) => member.mark === mark);
     return support ? listSupportMarks(support, face, hookEnd, members) : [];
   };
   return [
-    {
-      title: 'Front plate',
-      note: LAYOUT_NOTES.plate,
-      marks: listPlateMarks(planes.front, rafters),
-    },
-    {
-      title: 'Side plates',
-      note: LAYOUT_NOTES.baySide,
-      marks: listPlateMarks(planes.right, rafters),
-    },
+    ...listPlateRuns({ title: 'Front plate', note: LAYOUT_NOTES.plate }, planes.front, members),
+    ...listPlateRuns({ title: 'Side plates', note: LAYOUT_NOTES.baySide }, planes.right, members),
     { title: 'Ledger', note: LAYOUT_NOTES.ledger, marks: listMarks('L', 'right', 'foot') },
     { title: 'Hips, front face', note: LAYOUT_NOTES.hip, marks: listMarks('H', 'right', 'head') },
     { title: 'Hips, side face', note: LAYOUT_NOTES.hip, marks: listMarks('H', 'left', 'head') },

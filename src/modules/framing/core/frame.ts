@@ -24,7 +24,7 @@ interface FramePlan {
 }
 
 /** Whether the cuts leave a whole piece, with wood above its birdsmouth and up the roof from it. */
-function canBeCut(member: Member): boolean {
+export function canBeCut(member: Member): boolean {
   if (!hasLength(member)) return false;
   if (!member.birdsmouth) return true;
   return (

@@ -1,7 +1,7 @@
 export { outlineMember, selectStockLength } from './cutList';
-export { buildFrame, findCutLength } from './frame';
+export { buildFrame, canBeCut, findCutLength } from './frame';
 export { placeHip, placeSkewedRafter } from './hips';
-export { listPlateMarks, listSupportMarks } from './layoutRuns';
+export { listPlateRuns, listSupportMarks } from './layoutRuns';
 export { countJacks, countSteps, type JackSeries, placeJacks, placeRafter } from './rafters';
 export { placeRidge } from './ridge';
 export { createRoofPlane, getRoofPoint, placePlate, placePlates } from './roofPlane';

@@ -23,7 +23,7 @@ import { createHipRoofPlanes, type HipRoofDesign, type HipRoofPlanes } from './h
 
 export interface HipRoof extends Frame {
   planes: HipRoofPlanes;
-  /** A length is absent when its piece cannot be cut, or does not follow the usual deductions. */
+  /** A length is absent when its piece cannot be cut. */
   cutLengths: Record<'common' | 'kingCommon' | 'hip' | 'ridge', number | undefined>;
 }
 
@@ -168,7 +168,9 @@ export function frameHipRoof(
     cutListNotices: listCutListNotices(design, isPairMoved),
   });
 
-  const findEndCutLength = (member: Member) => (isPairMoved ? undefined : findCutLength(member));
+  // Merged pairs change these deductions, and the notice that says so comes with the cut list.
+  const isExplained = !isPairMoved || frame.cutList.length > 0;
+  const findEndCutLength = (member: Member) => (isExplained ? findCutLength(member) : undefined);
   return {
     ...frame,
     planes,
