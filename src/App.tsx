@@ -16,6 +16,7 @@ import { FontScaleContext } from './hooks/useFontScale';
 import { ServicesContext } from './hooks/useServices';
 import type { Services } from './models/Services';
 import { UnsavedWorkProvider } from './modules/calculation';
+import { TypefaceProvider } from './modules/canvas';
 import { LinkProvider } from './modules/links';
 import { RootNavigator, ThemedNavigationContainer } from './modules/navigation';
 import { SettingsProvider } from './modules/settings';
@@ -81,7 +82,9 @@ export function App(props: AppProps) {
 
   return (
     <AppProviders {...props}>
-      <RootNavigator />
+      <TypefaceProvider>
+        <RootNavigator />
+      </TypefaceProvider>
     </AppProviders>
   );
 }

@@ -1,6 +1,5 @@
-import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
-import { createPicture, useTypeface } from '@shopify/react-native-skia';
-import { useMemo } from 'react';
+import { createPicture } from '@shopify/react-native-skia';
+import { useContext, useMemo } from 'react';
 
 import { useFontScale } from '../../hooks/useFontScale';
 import { useTheme } from '../../hooks/useTheme';
@@ -9,6 +8,7 @@ import type { Magnification } from '../../models/FrameView';
 import { layoutFigure, NO_MAGNIFICATION } from '../drawing';
 import { drawLayout } from './paint/drawLayout';
 import { PictureCanvas } from './PictureCanvas';
+import { TypefaceContext } from './TypefaceProvider';
 import { useMeasuredSize } from './useMeasuredSize';
 
 const MAX_FONT_SCALE = 1.6;
@@ -27,7 +27,7 @@ export function FigureCanvas({
 }: FigureCanvasProps) {
   const { colors } = useTheme();
   const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
-  const typeface = useTypeface(BarlowSemiCondensed_600SemiBold);
+  const typeface = useContext(TypefaceContext);
   const { size, onLayout } = useMeasuredSize();
   const { zoom, pan } = magnification;
 

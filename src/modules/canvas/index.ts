@@ -1,3 +1,4 @@
 export { FigureCanvas } from './FigureCanvas';
 export { FrameCanvas } from './FrameCanvas';
+export { TypefaceProvider } from './TypefaceProvider';
 export { DrawingViewerScreen } from './viewer/DrawingViewerScreen';
