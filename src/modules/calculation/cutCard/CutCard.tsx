@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { DrawingPanel } from '../../../components/DrawingPanel';
 import { FigureText } from '../../../components/FigureText';
 import { ProseText } from '../../../components/ProseText';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { WALL_RELIEF_NOTE } from '../../../constants/framing';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../constants/theme';
-import { createStylesHook } from '../../../hooks/createStylesHook';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../../hooks/useFontScale';
 import { useSettings } from '../../../hooks/useSettings';
@@ -42,7 +42,6 @@ function listNotes({ hand, leftCount, rightCount, needsWallRelief }: CutListEntr
 }
 
 export function CutCard({ calculation, entry }: { calculation: Calculation; entry: CutListEntry }) {
-  const styles = useStyles();
   const { settings } = useSettings();
   const contentWidth = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
   const minDrawingHeight = MIN_DRAWING_HEIGHT[useIsLargeText() ? 'largeText' : 'normalText'];
@@ -72,9 +71,9 @@ export function CutCard({ calculation, entry }: { calculation: Calculation; entr
           {line}
         </ProseText>
       ))}
-      <View style={styles.drawing}>
+      <DrawingPanel style={styles.drawing}>
         <FigureCanvas figure={figure} height={drawingHeight} />
-      </View>
+      </DrawingPanel>
       {listNotes(entry).map((note) => (
         <AppText key={note} variant="caption" color="textMuted" style={styles.note}>
           {note}
@@ -91,13 +90,7 @@ export function CutCard({ calculation, entry }: { calculation: Calculation; entr
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  drawing: {
-    marginTop: SPACING.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
-  },
+const styles = StyleSheet.create({
+  drawing: { marginTop: SPACING.md },
   note: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
-}));
+});

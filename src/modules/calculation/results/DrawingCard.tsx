@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { DrawingPanel } from '../../../components/DrawingPanel';
 import { Touchable } from '../../../components/Touchable';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import type { DrawingSelection } from './useDrawingSelection';
 
@@ -20,7 +21,7 @@ export function DrawingCard({ selection, style, children }: DrawingCardProps) {
   if (views.length === 0) return null;
 
   return (
-    <View style={[styles.card, style]}>
+    <DrawingPanel style={style}>
       <View style={styles.drawing}>{children}</View>
       {views.length > 1 && (
         <View role="tablist" aria-label="View" style={styles.tabs}>
@@ -45,18 +46,11 @@ export function DrawingCard({ selection, style, children }: DrawingCardProps) {
           ))}
         </View>
       )}
-    </View>
+    </DrawingPanel>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: {
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.canvas,
-    overflow: 'hidden',
-  },
   drawing: { flex: 1 },
   tabs: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { FigureText } from '../../../components/FigureText';
+import { LabeledFigures } from '../../../components/LabeledFigures';
 import { ProseText } from '../../../components/ProseText';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
@@ -26,16 +26,7 @@ export function InputSummary({ calculation, onEdit }: InputSummaryProps) {
   return (
     <View style={styles.summary}>
       <View accessible aria-label={toSpokenText(spokenInputs.join(', '))} style={styles.inputs}>
-        <View style={styles.rows}>
-          {summary.rows.map(({ key, shortLabel, text }) => (
-            <View key={key} style={styles.row}>
-              <AppText variant="secondary" color="textMuted">
-                {shortLabel}
-              </AppText>
-              <FigureText variant="figureSmall">{text}</FigureText>
-            </View>
-          ))}
-        </View>
+        <LabeledFigures figures={summary.rows} />
         {detail !== '' && (
           <ProseText variant="caption" color="textMuted">
             {detail}
@@ -59,14 +50,6 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
   },
   inputs: { flex: 1, gap: 2, paddingLeft: SPACING.xs },
-  rows: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
-  row: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 5,
-  },
   edit: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

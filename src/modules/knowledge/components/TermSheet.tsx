@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { DrawingPanel } from '../../../components/DrawingPanel';
 import { Sheet } from '../../../components/Sheet';
-import { RADIUS, SPACING } from '../../../constants/theme';
-import { createStylesHook } from '../../../hooks/createStylesHook';
+import { SPACING } from '../../../constants/theme';
 import type { GlossaryTerm } from '../../../models/GlossaryTerm';
 import { TermDrawing } from './TermDrawing';
 
@@ -20,17 +20,16 @@ interface TermSheetProps {
 }
 
 export function TermSheet({ term, isOpen, onClose, children }: TermSheetProps) {
-  const styles = useStyles();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={term.name}>
-      <View
+      <DrawingPanel
         accessible
         role="img"
         aria-label={`Drawing that marks the ${term.name.toLowerCase()}`}
         style={styles.figure}
       >
         <TermDrawing drawing={term.drawing} width={DRAWING_WIDTH} strokeWidth={1.5} />
-      </View>
+      </DrawingPanel>
       <AppText>{term.definition}</AppText>
       {term.aliases && (
         <AppText variant="secondary" color="textMuted">
@@ -42,13 +41,6 @@ export function TermSheet({ term, isOpen, onClose, children }: TermSheetProps) {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  figure: {
-    alignItems: 'center',
-    paddingVertical: SPACING.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.canvas,
-  },
-}));
+const styles = StyleSheet.create({
+  figure: { alignItems: 'center', paddingVertical: SPACING.lg },
+});

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FigureText } from '../../../components/FigureText';
+import { LabeledFigures } from '../../../components/LabeledFigures';
 import { SPACING } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { ProblemText } from '../ProblemText';
@@ -28,18 +29,9 @@ export function RecordSummary({ description }: { description: RecordDescription 
   const { inputs, headline } = description;
   return (
     <View style={[styles.summary, isSideBySide && styles.row]}>
-      <View style={[styles.inputs, isSideBySide && styles.fill]}>
-        {inputs.map(({ key, shortLabel, text }) => (
-          <View key={key} style={styles.pair}>
-            <AppText variant="secondary" color="textMuted">
-              {shortLabel}
-            </AppText>
-            <FigureText variant="figureSmall">{text}</FigureText>
-          </View>
-        ))}
-      </View>
+      <LabeledFigures figures={inputs} style={isSideBySide && styles.fill} />
       {headline && (
-        <View style={isSideBySide ? styles.headline : styles.pair}>
+        <View style={isSideBySide ? styles.headlineBeside : styles.headlineBelow}>
           <FigureText align={isSideBySide ? 'right' : 'left'}>{headline.text}</FigureText>
           <AppText variant="caption" color="textMuted">
             {headline.label}
@@ -54,13 +46,11 @@ const styles = StyleSheet.create({
   summary: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: 10 },
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  inputs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  pair: {
-    maxWidth: '100%',
+  headlineBelow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 5,
+    columnGap: SPACING.xs,
   },
-  headline: { maxWidth: '55%', alignItems: 'flex-end' },
+  headlineBeside: { maxWidth: '55%', alignItems: 'flex-end' },
 });
