@@ -20,7 +20,7 @@ export default defineConfig<PreviewFixtures>(PREVIEW_CONFIG, {
       use: {
         viewport,
         deviceScaleFactor: Number(process.env['SCREENSHOT_SCALE'] ?? 2),
-        defaultPreviewOptions: { theme, ...options },
+        defaultPreviewOptions: { build: 'production', theme, ...options },
       },
     })),
   ),

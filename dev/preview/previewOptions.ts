@@ -21,6 +21,8 @@ export const previewOptionsSchema = z.object({
   documents: z.enum(DOCUMENT_MODES).optional(),
   /** `writes` and `all` make those database calls fail. `pending` never opens the database. */
   storage: z.enum(['none', 'writes', 'all', 'pending']).optional(),
+  /** Read by `app.html`. It loads faster, and has no development warnings. */
+  build: z.enum(['production']).optional(),
   data: z.enum(['sample']).optional(),
 });
 

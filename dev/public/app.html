@@ -33,6 +33,11 @@
   </head>
   <body>
     <div id="root"></div>
-    <script src="/dev/preview.bundle?platform=web&dev=true&lazy=true"></script>
+    <script>
+      const isProduction = new URLSearchParams(location.search).get('build') === 'production';
+      const script = document.createElement('script');
+      script.src = `/dev/preview.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}&lazy=true`;
+      document.body.append(script);
+    </script>
   </body>
 </html>

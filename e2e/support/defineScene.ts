@@ -12,6 +12,13 @@ const OUTPUT_DIRECTORY = process.env['SCREENSHOT_DIRECTORY'] ?? 'screenshots';
 /** Sheets and drawings animate outside CSS, where Playwright cannot detect the end. */
 const SETTLE_TIME_MS = 600;
 
+/** To reach a control in a rising sheet, a browser scrolls views that a phone cannot scroll. */
+function resetClippedViews(): void {
+  for (const view of document.querySelectorAll('div')) {
+    if (getComputedStyle(view).overflowY === 'hidden') view.scrollTop = 0;
+  }
+}
+
 /** Captures the screen that `arrange` leaves, as `<name>.<configuration>.png`, and checks its layout. */
 export function defineScene(
   name: string,
@@ -22,6 +29,7 @@ export function defineScene(
     await openApp(options);
     await arrange?.(page);
     await page.waitForTimeout(SETTLE_TIME_MS);
+    await page.evaluate(resetClippedViews);
     await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${project.name}.png`) });
     expect(await page.evaluate(findLayoutFaults, MIN_TOUCH_SIZE)).toEqual([]);
   });
