@@ -65,11 +65,15 @@ export function findLayoutFaults(minTouchSize: number): string[] {
     );
   }
 
-  /** Sheets, toasts and scrolling content pass over other text by design. */
+  /** Toasts, hidden screens and scrolling content share space with other text by design. */
   function findLayer(element: Element): Element | undefined {
     return listAncestors(element).find((ancestor) => {
       const { overflowY, textOverflow } = getComputedStyle(ancestor);
-      return overflowY === 'auto' || textOverflow === 'ellipsis' || ancestor.role === 'alert';
+      return (
+        overflowY === 'auto' ||
+        textOverflow === 'ellipsis' ||
+        ancestor.matches('[role=alert], [aria-hidden=true]')
+      );
     });
   }
 
