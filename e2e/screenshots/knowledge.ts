@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { scrollToRow } from '../support/calculator';
+import { scrollTo, scrollToRow } from '../support/calculator';
 import { defineScene } from '../support/defineScene';
 import { getEntry, openEntryMenu, openHipSteps, searchKnowledge } from '../support/knowledge';
 import { openTab, press } from '../support/test';
@@ -104,5 +104,7 @@ defineScene('knowledge-over-calculator', { bladeSpeed: 0 }, async (page) => {
 
 defineScene('knowledge-step-terms', { bladeSpeed: 0 }, async (page) => {
   await openHipSteps(page);
-  await (await scrollToRow(page, /\brun\b/)).click();
+  const term = page.getByRole('button').getByText('hip', { exact: true }).first();
+  await (await scrollTo(page, term)).click();
+  await page.getByRole('dialog').waitFor();
 });
