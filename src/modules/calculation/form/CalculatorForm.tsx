@@ -14,14 +14,15 @@ import { useFormView } from './useFormView';
 
 /** The header, the keypad and the lumber line. The guide takes what they and the fields leave. */
 const RESERVED_HEIGHT = 394;
-const FIELD_ROW_HEIGHT = 68;
 const VARIANT_SELECTOR_HEIGHT = 58;
-const MIN_GUIDE_HEIGHT = 112;
 /** A share of the screen's height. */
 const MAX_GUIDE_HEIGHT_RATIO = 0.36;
 
-/** Below this, a guide that stayed in view would leave no room for a field and its message. */
-const MIN_HEIGHT_FOR_FIXED_GUIDE = { normalText: 640, largeText: 840 };
+/** Below `minScreen`, a guide that stayed in view would leave no room for a field and its message. */
+const HEIGHTS = {
+  normalText: { fieldRow: 68, minGuide: 112, minScreen: 640 },
+  largeText: { fieldRow: 92, minGuide: 136, minScreen: 690 },
+};
 
 interface CalculatorFormProps {
   store: FormStore;
@@ -38,11 +39,13 @@ export function CalculatorForm({ store, hasVariants, warning, onCalculate }: Cal
   const { top, bottom } = useSafeAreaInsets();
   const selectorHeight = hasVariants ? VARIANT_SELECTOR_HEIGHT : 0;
   const safeHeight = useSafeAreaFrame().height - top - bottom - selectorHeight;
-  const textSize = useIsLargeText() ? 'largeText' : 'normalText';
-  const isGuideFixed = isWide || safeHeight >= MIN_HEIGHT_FOR_FIXED_GUIDE[textSize];
+  const { fieldRow, minGuide, minScreen } = useIsLargeText()
+    ? HEIGHTS.largeText
+    : HEIGHTS.normalText;
+  const isGuideFixed = isWide || safeHeight >= minScreen;
   const height = Math.min(
     safeHeight * MAX_GUIDE_HEIGHT_RATIO,
-    Math.max(MIN_GUIDE_HEIGHT, safeHeight - RESERVED_HEIGHT - rowCount * FIELD_ROW_HEIGHT),
+    Math.max(minGuide, safeHeight - RESERVED_HEIGHT - rowCount * fieldRow),
   );
 
   const header = (
