@@ -14,6 +14,12 @@ const MINUTES_PER_DEGREE = 60;
 /** The fixed figure on a framing square, whose blade is twice as long: 24 inches or 600 mm. */
 const SQUARE_BASE = { imperial: 12, metric: 300 };
 const MAX_SQUARE_RATIO = 2;
+/** The tongue is 16 inches or 400 mm. */
+const TONGUE_RATIO = 4 / 3;
+/** Both figures of a hip's pair are rounded, so neither is rounded more coarsely than this. */
+const MIN_HIP_PAIR_DENOMINATOR = 16;
+
+type SquareSettings = Pick<Settings, 'unitSystem' | 'fractionDenominator'>;
 
 export function formatAngle(degrees: number, angleFormat: AngleFormat): string {
   if (!Number.isFinite(degrees)) return NOT_FINITE_TEXT;
@@ -43,22 +49,50 @@ export function formatPitch(
   }
 }
 
+function formatSquareFigures(
+  ratios: number[],
+  { unitSystem }: SquareSettings,
+  denominator: number,
+) {
+  const isMetric = unitSystem === 'metric';
+  const base = isMetric ? SQUARE_BASE.metric : SQUARE_BASE.imperial;
+  const ticksPerUnit = isMetric ? 1 : denominator;
+  return ratios
+    .map((ratio) => formatMixedNumber(roundToTicks(base * ratio, ticksPerUnit).ticks, ticksPerUnit))
+    .join(' and ');
+}
+
+function isAtMost(ratio: number, limit: number): boolean {
+  return ratio <= limit + 1e-6;
+}
+
 /**
  * The two framing square figures whose ratio is the tangent of `degrees`: `6 and 12`. When the
  * first would run off the blade, it is held at 12 and the second shrinks.
  */
-export function formatSquarePair(
-  degrees: number,
-  settings: Pick<Settings, 'unitSystem' | 'fractionDenominator'>,
-): string {
+export function formatSquarePair(degrees: number, settings: SquareSettings): string {
   if (!Number.isFinite(degrees)) return NOT_FINITE_TEXT;
-  const isMetric = settings.unitSystem === 'metric';
-  const base = isMetric ? SQUARE_BASE.metric : SQUARE_BASE.imperial;
-  const denominator = isMetric ? 1 : settings.fractionDenominator;
-  const formatFigure = (figure: number) =>
-    formatMixedNumber(roundToTicks(figure, denominator).ticks, denominator);
   const ratio = Math.abs(tanDegrees(degrees));
-  return Number(formatFixed(ratio, 6)) <= MAX_SQUARE_RATIO
-    ? `${formatFigure(base * ratio)} and ${base}`
-    : `${base} and ${formatFigure(base / ratio)}`;
+  const ratios = isAtMost(ratio, MAX_SQUARE_RATIO) ? [ratio, 1] : [1, 1 / ratio];
+  return formatSquareFigures(ratios, settings, settings.fractionDenominator);
+}
+
+/**
+ * The pair of a hip's plumb or level cut at `degrees`, from the unit rise of `roofPitch` and the
+ * hip's unit run: `6 and 17`, or `17 and 6`. When those do not fit on a square, it is the plain pair.
+ */
+export function formatHipSquarePair(
+  degrees: number,
+  cut: 'plumb' | 'level',
+  roofPitch: number,
+  settings: SquareSettings,
+): string {
+  const rise = tanDegrees(roofPitch);
+  const ratio = tanDegrees(degrees);
+  const ratios = cut === 'plumb' ? [rise, rise / ratio] : [rise * ratio, rise];
+  const fitsSquare =
+    isAtMost(Math.max(...ratios), MAX_SQUARE_RATIO) && isAtMost(Math.min(...ratios), TONGUE_RATIO);
+  if (!fitsSquare) return formatSquarePair(degrees, settings);
+  const denominator = Math.max(settings.fractionDenominator, MIN_HIP_PAIR_DENOMINATOR);
+  return formatSquareFigures(ratios, settings, denominator);
 }

@@ -1,4 +1,10 @@
-export { formatAngle, formatPitch, formatSquarePair, getDefaultPitchUnit } from './formatAngle';
+export {
+  formatAngle,
+  formatHipSquarePair,
+  formatPitch,
+  formatSquarePair,
+  getDefaultPitchUnit,
+} from './formatAngle';
 export {
   formatArea,
   formatInches,

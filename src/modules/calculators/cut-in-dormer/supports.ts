@@ -42,6 +42,7 @@ export function placeValley(
     mark: 'V',
     kind: 'valley',
     label: 'Valley',
+    roofPitch: Math.min(inputs.mainPitch, inputs.dormerPitch),
     lineLength: measureValleyLine(site),
   };
 }

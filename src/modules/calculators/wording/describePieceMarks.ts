@@ -1,7 +1,7 @@
 import { ANGLE_TOLERANCE, LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { CutListEntry, EndCut } from '../../../models/Member';
 import type { DisplaySettings } from '../../../models/Settings';
-import { formatAngle, formatLength, formatSquarePair } from '../../units';
+import { formatAngle, formatHipSquarePair, formatLength, formatSquarePair } from '../../units';
 import { nameEnds } from './describeSawCuts';
 
 /** One thing to lay out on the board. */
@@ -110,13 +110,16 @@ function listShortPointMarks(entry: CutListEntry): LengthMark[] {
 }
 
 function describeSquare(
-  { kind, slopeAngle }: CutListEntry,
+  { kind, slopeAngle, roofPitch }: CutListEntry,
   settings: DisplaySettings,
 ): PieceMark[] {
   // A sleeper lies flat on the main roof, so its slope gives none of its cuts.
   if (kind === 'sleeper') return [];
   if (slopeAngle < ANGLE_TOLERANCE || slopeAngle > 90 - ANGLE_TOLERANCE) return [];
-  const text = formatSquarePair(slopeAngle, settings);
+  const text =
+    roofPitch === undefined
+      ? formatSquarePair(slopeAngle, settings)
+      : formatHipSquarePair(slopeAngle, 'plumb', roofPitch, settings);
   const [rise, run] = text.split(' and ');
   return [{ label: 'Framing square', hint: `Plumb on the ${rise}, level on the ${run}`, text }];
 }

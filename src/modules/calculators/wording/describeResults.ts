@@ -2,7 +2,7 @@ import { IMPOSSIBLE_GEOMETRY_NOTE } from '../../../constants/inputMessages';
 import type { Calculation } from '../../../models/Calculation';
 import type { OutputDef, VariantDef } from '../../../models/CalculatorDef';
 import type { DisplaySettings } from '../../../models/Settings';
-import { formatQuantity, formatSquarePair } from '../../units';
+import { formatHipSquarePair, formatQuantity, formatSquarePair } from '../../units';
 import { replacePlaceholders } from '../engine/placeholders';
 import { getVariant } from '../lookup';
 import { describeSteepBevel } from './describeSteepBevel';
@@ -42,21 +42,36 @@ export function isShownInUnits(
   return !isMetricOnly || unitSystem === 'metric';
 }
 
+function describeSquarePair(
+  { hasSquarePair, hipCut }: OutputDef,
+  value: number,
+  { request, completeInputs }: Calculation,
+  settings: DisplaySettings,
+): string | undefined {
+  if (!hasSquarePair || !Number.isFinite(value)) return undefined;
+  if (!hipCut) return formatSquarePair(value, settings);
+  const pitches = getVariant(request)
+    .definition.inputs.filter(({ kind }) => kind === 'pitch')
+    .map(({ key }) => completeInputs[key] ?? Infinity);
+  return formatHipSquarePair(value, hipCut, Math.min(...pitches), settings);
+}
+
 function describeRow(
-  variant: VariantDef,
+  calculation: Calculation,
   output: OutputDef,
   value: number,
   settings: DisplaySettings,
 ): ResultRow {
+  const { definition } = getVariant(calculation.request);
   const isFinite = Number.isFinite(value);
   return {
     key: output.key,
     label: output.label,
     text: formatOutput(output, value, settings),
-    formulaNote: isFinite ? describeFormula(variant, output) : IMPOSSIBLE_GEOMETRY_NOTE,
+    formulaNote: isFinite ? describeFormula(definition, output) : IMPOSSIBLE_GEOMETRY_NOTE,
     hint: output.hint,
     hawkindaleCode: output.hawkindaleCode,
-    squarePair: output.hasSquarePair && isFinite ? formatSquarePair(value, settings) : undefined,
+    squarePair: describeSquarePair(output, value, calculation, settings),
     bevelNote: output.isSawBevel ? describeSteepBevel(value, settings) : undefined,
   };
 }
@@ -73,7 +88,7 @@ export function describeResults(
         const value = calculation.values[output.key];
         return value === undefined || !isShownInUnits(output, settings)
           ? []
-          : describeRow(definition, applyCase(output, calculation), value, settings);
+          : describeRow(calculation, applyCase(output, calculation), value, settings);
       }),
     }))
     .filter(({ rows }) => rows.length > 0);

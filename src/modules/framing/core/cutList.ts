@@ -106,6 +106,7 @@ export function measurePieces(pieces: Pieces, unitSystem: UnitSystem): CutListEn
     rightCount: hands.filter((hand) => hand === 'right').length,
     hand: hands.includes('right') ? 'right' : hands[0],
     slopeAngle: atan2Degrees(axis.z, Math.hypot(axis.x, axis.y)),
+    roofPitch: member.roofPitch,
     lineLength: member.lineLength,
     cutLength,
     lengthBasis: getLengthBasis(member, [head, foot]),

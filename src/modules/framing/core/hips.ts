@@ -51,7 +51,7 @@ export function placeSkewedRafter(roofPlane: RoofPlane, placement: SkewedRafterP
   const tailDepth = placement.tailPlumbDepth * stock.up.z;
   const isRipped = roofPlane.overhang > 0 && tailDepth < depth - LENGTH_TOLERANCE;
   const birdsmouth = { plateHeight: roofPlane.plateHeight, ...(isRipped && { tailDepth }) };
-  return { ...stock, mark, kind, label, lineLength, birdsmouth };
+  return { ...stock, mark, kind, label, lineLength, roofPitch: roofPlane.pitch, birdsmouth };
 }
 
 interface HipPlacement extends LumberSize {
@@ -77,6 +77,8 @@ export function placeHip(left: RoofPlane, right: RoofPlane, placement: HipPlacem
   const sine = sinDegrees(corner.adjacent.planAngle);
   const seatPlane = right.plateHeight > left.plateHeight ? right : left;
 
+  const roofPitch = Math.min(left.pitch, right.pitch);
+
   const hip = placeSkewedRafter(seatPlane, {
     ...identity,
     kind: 'hip',
@@ -88,10 +90,10 @@ export function placeHip(left: RoofPlane, right: RoofPlane, placement: HipPlacem
     },
     edgeOffset: seatPlane === left ? mainEdgeOffset : -adjacentEdgeOffset,
     foot: [left.eave, right.eave],
-    tailPlumbDepth: rafterDepth / cosDegrees(Math.min(left.pitch, right.pitch)),
+    tailPlumbDepth: rafterDepth / cosDegrees(roofPitch),
   });
   // Away from the corner the hip crosses one wall at an angle, which a square heel does not clear.
   const isOffCorner = Math.abs(left.plateHeight - right.plateHeight) > LENGTH_TOLERANCE;
   const { plateHeight, wall } = seatPlane;
-  return isOffCorner ? { ...hip, relief: { plateHeight, wall } } : hip;
+  return { ...hip, roofPitch, ...(isOffCorner && { relief: { plateHeight, wall } }) };
 }
