@@ -22,8 +22,6 @@ export const PREVIEW_CONFIG = {
   fullyParallel: true,
   workers: process.env['CI'] ? 2 : 1,
   forbidOnly: Boolean(process.env['CI']),
-  // The undo flows race a real 5-second window. A retried flow is still reported, as flaky.
-  retries: process.env['CI'] ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${PORT}`,

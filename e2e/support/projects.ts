@@ -35,3 +35,10 @@ export async function importBackup(page: Page, contents: string | Uint8Array): P
   const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(contents) };
   await (await fileChooser).setFiles(file);
 }
+
+export function listRecordNames(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
+    const { records } = await window.kingpost.repo.exportBackup();
+    return records.map(({ name }) => name);
+  });
+}
