@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createGarageRepo } from '../storage/createGarageRepo';
 import { openTab, press, renderApp } from './renderApp';
@@ -27,9 +27,4 @@ export async function chooseAction(subjectName: string, actionName: string): Pro
 
 export async function typeText(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-/** Needs fake timers. */
-export async function advanceTime(milliseconds: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }

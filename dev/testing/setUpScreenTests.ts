@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { enforceNativeSkiaChecks } from './enforceNativeSkiaChecks';
+import { failOnConsoleProblems } from './failOnConsoleProblems';
 
 jest.mock(
   '@gorhom/bottom-sheet',
@@ -12,18 +13,16 @@ jest.mock(
 
 setUpTests();
 enforceNativeSkiaChecks();
+failOnConsoleProblems();
 
-const FRAME_INTERVAL_MS = 50;
-
-// Reanimated's own mock has no delay, so a running animation keeps `act` from ever resolving.
-globalThis.requestAnimationFrame = (callback) =>
-  Number(setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS));
-
-// The default of one second is too short on a busy CI machine.
+// The default of one second is shorter than the blade's animation.
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => {
   AppState.currentState = 'active';
+  // A real timer, such as FlashList's or the tab bar's, can set state between two `act` calls.
+  // A fake one fires only inside `waitFor`, `findBy` or `advanceTime`, which all use `act`.
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
 });
 
 // React Query otherwise notifies from a timer, outside `act`.

@@ -10,9 +10,6 @@ function ToastButton(options: ToastOptions) {
   return <Button label="Show" onPress={() => showToast(options)} />;
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] }));
-afterEach(() => jest.useRealTimers());
-
 test('shows a toast for its duration', async () => {
   await renderApp({ children: <ToastButton message="Copied" durationMs={5000} /> });
   fireEvent.press(screen.getByText('Show'));

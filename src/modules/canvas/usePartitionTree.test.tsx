@@ -15,9 +15,6 @@ function renderTree(solids: Solid[]) {
   return renderHook(usePartitionTree, { initialProps: solids });
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('orders a small frame in its first render', () => {
   expect(renderTree(createJoists(20)).result.current).toBeDefined();
 });

@@ -7,7 +7,7 @@ import { Text } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { calculateValid } from '../../../../dev/testing/calculatorCases';
-import { press, renderApp } from '../../../../dev/testing/renderApp';
+import { advanceTime, press, renderApp } from '../../../../dev/testing/renderApp';
 import type { CalculationRequest } from '../../../models/Calculation';
 import type { Point } from '../../../models/Geometry';
 import type { RootStackParamList } from '../../../models/routes';
@@ -57,7 +57,7 @@ function findMemberOnScreen(mark: string): Point {
 
 /** The gesture's handlers are attached after the render that follows the layout. */
 async function performGesture(testId: string, events: object[]) {
-  await act(() => new Promise((resolve) => setImmediate(resolve)));
+  await advanceTime(0);
   act(() => fireGestureHandler(getByGestureTestId(testId), events));
 }
 

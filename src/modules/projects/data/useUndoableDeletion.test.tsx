@@ -1,16 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { dumpTables } from '../../../../dev/storage/dumpTables';
-import {
-  advanceTime,
-  chooseAction,
-  openGarage,
-  openProjectList,
-} from '../../../../dev/testing/projectScreens';
-import { press } from '../../../../dev/testing/renderApp';
-
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] }));
-afterEach(() => jest.useRealTimers());
+import { chooseAction, openGarage, openProjectList } from '../../../../dev/testing/projectScreens';
+import { advanceTime, press } from '../../../../dev/testing/renderApp';
 
 async function deleteGarage() {
   const app = await openProjectList();
