@@ -1,5 +1,6 @@
 import type { Solid, Vector3 } from '../../src/models/Geometry';
 import {
+  BOX_FACES,
   getCrossProduct,
   movePoint,
   normalizeVector,
@@ -23,13 +24,6 @@ export function createBeam(start: Vector3, end: Vector3, width: number, mark?: s
     vertices: [start, end].flatMap((center) =>
       corners.map(([u, v]) => movePoint(movePoint(center, across, u * width), up, v * width)),
     ),
-    faces: [
-      [3, 2, 1, 0],
-      [4, 5, 6, 7],
-      [0, 1, 5, 4],
-      [1, 2, 6, 5],
-      [2, 3, 7, 6],
-      [3, 0, 4, 7],
-    ],
+    faces: BOX_FACES,
   };
 }

@@ -2,7 +2,12 @@ import type { Frame } from '../../src/models/Frame';
 import type { Plane, Vector3 } from '../../src/models/Geometry';
 import type { Member, MemberKind } from '../../src/models/Member';
 import { buildFrameSolids } from '../../src/modules/framing';
-import { addVectors, getDotProduct } from '../../src/modules/geometry/vectors';
+import {
+  addVectors,
+  getDotProduct,
+  getMagnitude,
+  subtractVectors,
+} from '../../src/modules/geometry/vectors';
 import {
   areOverlapping,
   type ConvexSolid,
@@ -34,12 +39,12 @@ function listPieces({ members }: Frame): Piece[] {
   return members.map((member, index) => ({
     name: `${member.mark} (member ${index})`,
     member,
-    parts: buildFrameSolids({ members: [member], context: [] }).map(toConvexSolid),
+    parts: Array.from(buildFrameSolids({ members: [member], context: [] }), toConvexSolid),
   }));
 }
 
 function listContextSolids({ context }: Frame): ConvexSolid[] {
-  return buildFrameSolids({ members: [], context }).map(toConvexSolid);
+  return Array.from(buildFrameSolids({ members: [], context }), toConvexSolid);
 }
 
 function isInPlane(points: Vector3[], { normal, offset }: Plane): boolean {
@@ -184,6 +189,24 @@ export function findMismeasuredMembers(frame: Frame): string[] {
   });
 }
 
+/** Members whose solids, when copied from another of their mark, differ from those of their own cuts. */
+function findMiscopiedSolids(frame: Frame): string[] {
+  const copies = Array.from(
+    buildFrameSolids({ members: frame.members, context: [] }),
+    toConvexSolid,
+  );
+  const isNear = (first: Vector3, second: Vector3) =>
+    getMagnitude(subtractVectors(first, second)) <= TOLERANCE;
+  const isCopyOf = (part: ConvexSolid, copy: ConvexSolid | undefined) =>
+    copy !== undefined &&
+    isClosedAndConvex(copy, TOLERANCE) &&
+    part.vertices.every((vertex) => copy.vertices.some((other) => isNear(vertex, other)));
+  return listPieces(frame)
+    .flatMap(({ name, parts }) => parts.map((part) => ({ name, part })))
+    .filter(({ part }, index) => !isCopyOf(part, copies[index]))
+    .map(({ name }) => `${name} differs from the first of its mark`);
+}
+
 /** For `test.each`: the name of each invariant, and the check that lists its violations. */
 export const FRAME_INVARIANTS: [string, (frame: Frame, supports?: Plane[]) => string[]][] = [
   ['is made of closed convex solids', findMalformedSolids],
@@ -192,4 +215,5 @@ export const FRAME_INVARIANTS: [string, (frame: Frame, supports?: Plane[]) => st
   ['has its top edges in the roof planes', findEdgesOffPlane],
   ['has its seats on the plates', findSeatsOffPlate],
   ['has the lengths that its cut list gives', findMismeasuredMembers],
+  ['has one shape for each mark', findMiscopiedSolids],
 ];

@@ -16,6 +16,7 @@ export async function openViewer(
   await press(page, viewLabel, 'tab');
   await press(page, /^Enlarge drawing/);
   await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
+  await expect(getViewerCanvas(page)).not.toHaveAttribute('aria-busy', 'true');
 }
 
 export function getViewerCanvas(page: Page): Locator {

@@ -32,6 +32,7 @@ export interface Solver<Given = object, Inputs = Given, Solved extends Solution 
   views: DrawingView<Inputs, Solved>[];
   /** Curves that can be printed at full size. */
   templates?: DrawingView<Inputs, Solved>[];
-  buildSolids?(inputs: Inputs, solution: Solved): Solid[];
+  /** A generator lets the 3-D view spread a large frame over several tasks. */
+  buildSolids?(inputs: Inputs, solution: Solved): Iterable<Solid>;
   buildLayoutRuns?(inputs: Inputs, solution: Solved): LayoutRun[];
 }

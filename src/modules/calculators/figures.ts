@@ -5,6 +5,7 @@ import type { Solid } from '../../models/Geometry';
 import type { LayoutRun } from '../../models/Member';
 import type { DisplaySettings } from '../../models/Settings';
 import type { DrawingView } from '../../models/Solver';
+import { runAllSteps, type Steps } from '../drawing';
 import { replacePlaceholders } from './engine/placeholders';
 import { getVariant, type VariantReference } from './lookup';
 import { describeAnnotation } from './wording/describeAnnotation';
@@ -108,9 +109,20 @@ export function listTemplates(calculation: Calculation): (ViewTab & { drawing: D
   }));
 }
 
+/** Yields after each solid, so that a caller can spread a large frame over several tasks. */
+export function* buildSolidsInSteps(calculation: Calculation): Steps<Solid[]> {
+  const { request, completeInputs, solution } = calculation;
+  const solids: Solid[] = [];
+  for (const solid of getVariant(request).solver.buildSolids?.(completeInputs, solution) ?? []) {
+    solids.push(solid);
+    yield;
+  }
+  return solids;
+}
+
 /** Empty when the calculator has no 3-D frame. */
-export function buildSolids({ request, completeInputs, solution }: Calculation): Solid[] {
-  return getVariant(request).solver.buildSolids?.(completeInputs, solution) ?? [];
+export function buildSolids(calculation: Calculation): Solid[] {
+  return runAllSteps(buildSolidsInSteps(calculation));
 }
 
 export function buildLayoutRuns({ request, completeInputs, solution }: Calculation): LayoutRun[] {

@@ -12,6 +12,7 @@ export {
   buildFigure,
   buildLayoutRuns,
   buildSolids,
+  buildSolidsInSteps,
   findViewId,
   listTemplates,
   listViews,

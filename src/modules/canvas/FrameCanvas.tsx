@@ -21,8 +21,11 @@ import { PictureCanvas } from './PictureCanvas';
 import { useMeasuredSize } from './useMeasuredSize';
 import { usePartitionTree } from './usePartitionTree';
 
-/** A frame of more solids is drawn as center lines while it moves. */
-const MAX_MOVING_SOLID_COUNT = 400;
+/**
+ * A frame of more solids is drawn as center lines while it moves, and until its painting order is
+ * built. A smaller one has that order within a few frames, and center lines would only flash.
+ */
+const MAX_SMALL_FRAME_SOLID_COUNT = 400;
 const MAX_TAP_DISTANCE = 10;
 
 interface FrameCanvasProps {
@@ -75,16 +78,16 @@ export function FrameCanvas({
     () => createProjector(extent, size, camera ?? DEFAULT_CAMERA, magnification),
     [extent, size, camera, magnification],
   );
-  const isShaded = !isMoving || solids.length <= MAX_MOVING_SOLID_COUNT;
+  const hasCenterLines = solids.length > MAX_SMALL_FRAME_SOLID_COUNT && (isMoving || !tree);
   const isMeasured = size.width > 0;
   const picture = useMemo(
     () =>
       createPicture((canvas) => {
         if (!isMeasured) return;
-        if (tree && isShaded) drawFaces(canvas, tree, projector, paints, selectedMark);
-        else drawCenterLines(canvas, finiteSolids, projector, colors, selectedMark);
+        if (hasCenterLines) drawCenterLines(canvas, finiteSolids, projector, colors, selectedMark);
+        else if (tree) drawFaces(canvas, tree, projector, paints, selectedMark);
       }),
-    [isMeasured, tree, isShaded, projector, paints, selectedMark, finiteSolids, colors],
+    [isMeasured, tree, hasCenterLines, projector, paints, selectedMark, finiteSolids, colors],
   );
 
   const tap = Gesture.Tap()
@@ -105,6 +108,7 @@ export function FrameCanvas({
           height={height}
           description={description}
           isTransparent={isTransparent}
+          isBusy={!tree || solids.length === 0}
           onLayout={onLayout}
         />
       </View>

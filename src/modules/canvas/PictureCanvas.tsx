@@ -15,6 +15,8 @@ interface PictureCanvasProps extends Pick<ViewProps, 'onLayout'> {
   description: string;
   /** Leaves out the canvas color and the dot grid. */
   isTransparent?: boolean;
+  /** The picture is not yet the final one. */
+  isBusy?: boolean;
 }
 
 /** Shows a recorded picture over the dot grid, as one image for screen readers. */
@@ -24,6 +26,7 @@ export function PictureCanvas({
   height,
   description,
   isTransparent = false,
+  isBusy = false,
   onLayout,
 }: PictureCanvasProps) {
   const { colors } = useTheme();
@@ -35,6 +38,7 @@ export function PictureCanvas({
     <View
       accessible
       role="img"
+      aria-busy={isBusy}
       aria-label={toSpokenText(description)}
       onLayout={onLayout}
       style={[

@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { FRAME_VIEW } from '../../../constants/frameView';
 import type { Calculation } from '../../../models/Calculation';
-import { buildSolids, findViewId, listViewTabs } from '../../calculators';
+import { findViewId, listViewTabs } from '../../calculators';
+import { useSolids } from '../../canvas';
 
 export type DrawingSelection = ReturnType<typeof useDrawingSelection>;
 
@@ -12,7 +13,7 @@ export function useDrawingSelection(calculation: Calculation) {
   const [viewId, selectView] = useState(views[0]?.id);
   const [selectedKey, setSelectedKey] = useState<string>();
   const isFrame = viewId === FRAME_VIEW.id;
-  const solids = useMemo(() => (isFrame ? buildSolids(calculation) : []), [isFrame, calculation]);
+  const solids = useSolids(isFrame ? calculation : undefined);
 
   function toggleSelection(key: string) {
     if (key === selectedKey) {

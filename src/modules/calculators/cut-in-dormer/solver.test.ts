@@ -205,6 +205,18 @@ describe('with sleepers', () => {
     );
   });
 
+  test('has a left and a right sleeper when only the edge bevel tells them apart', () => {
+    const inputs = {
+      mainPitch: 10,
+      dormerPitch: 18,
+      wallHeight: 0,
+      overhang: 0,
+      rafterDepth: 11.25,
+    };
+    const sleeper = calculateDormer('sleeper', inputs).cutList.find(({ mark }) => mark === 'S');
+    expect(sleeper).toMatchObject({ leftCount: 1, rightCount: 1 });
+  });
+
   test('marks a jack that is cut off at the eave up the main roof', () => {
     const dormer = calculateDormer('sleeper', { ridgeThickness: 0, wallHeight: 0, overhang: 0 });
     const { marks } = buildLayoutRuns(dormer).find(({ title }) => title === 'Main roof');

@@ -11,9 +11,10 @@ import { SPACING } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useFontScale';
 import { useSettings } from '../../../hooks/useSettings';
 import type { Calculation } from '../../../models/Calculation';
-import { buildFigure, buildSolids, getVariant, listViewTabs } from '../../calculators';
+import { buildFigure, getVariant, listViewTabs } from '../../calculators';
 import { FigureCanvas } from '../FigureCanvas';
 import { FrameCanvas } from '../FrameCanvas';
+import { useSolids } from '../useSolids';
 import { InteractiveViewport } from './InteractiveViewport';
 import { SelectedPiece } from './SelectedPiece';
 
@@ -39,7 +40,7 @@ export function DrawingViewer({ calculation, initialViewId, initialKey }: Drawin
   const views = useMemo(() => listViewTabs(calculation), [calculation]);
   const viewId = (views.find(({ id }) => id === requestedViewId) ?? views[0] ?? FRAME_VIEW).id;
   const isFrame = viewId === FRAME_VIEW.id;
-  const solids = useMemo(() => (isFrame ? buildSolids(calculation) : []), [isFrame, calculation]);
+  const solids = useSolids(isFrame ? calculation : undefined);
   const figure = useMemo(
     () => (isFrame ? undefined : buildFigure(calculation, viewId, settings, selectedKey)),
     [isFrame, calculation, viewId, settings, selectedKey],

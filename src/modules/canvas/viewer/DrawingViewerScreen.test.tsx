@@ -44,7 +44,9 @@ async function openViewer(params: Partial<RootStackParamList['DrawingViewer']> =
     ),
   });
   const canvas = screen.queryByRole('img');
-  if (canvas) fireEvent(canvas, 'layout', { nativeEvent: { layout: VIEWPORT } });
+  if (!canvas) return;
+  fireEvent(canvas, 'layout', { nativeEvent: { layout: VIEWPORT } });
+  await screen.findByRole('img', { busy: false });
 }
 
 function findMemberOnScreen(mark: string): Point {

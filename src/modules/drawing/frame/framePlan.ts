@@ -15,7 +15,9 @@ interface FramePlanOptions extends MemberSelection {
 
 /** The frame from above, in its own x and y: the roof, its walls, and each member's center line. */
 export function drawFramePlan({ roofPlanes, members }: Frame, options: FramePlanOptions): Drawing {
-  const projectPoint = (point: Point) => rotatePoint(point, options.rotation ?? 0);
+  const { rotation } = options;
+  const projectPoint = (point: Point) =>
+    rotation ? rotatePoint(point, rotation) : { x: point.x, y: point.y };
   const roofLines = members.length > 0 ? [] : options.roofLines;
   return {
     shapes: [

@@ -14,7 +14,8 @@ export type Projection = (point: Vector3) => Point;
 const RAFTER_KINDS: MemberKind[] = ['common', 'jack', 'tailJack'];
 
 export function listMemberKeys({ mark }: Member, { keysByMark }: MemberSelection): string[] {
-  return [mark, ...(keysByMark?.[mark] ?? [])];
+  const keys = keysByMark?.[mark];
+  return keys ? [mark, ...keys] : [mark];
 }
 
 export function drawCenterLine(

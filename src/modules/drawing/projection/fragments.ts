@@ -18,6 +18,8 @@ export interface Fragment {
   vertices: Vector3[];
 }
 
+export type Partition = Record<'front' | 'back', Fragment[]>;
+
 export type PlaneSide = 'front' | 'back' | 'both';
 
 /** Returns undefined for a face of no area, which has no plane. */
@@ -63,9 +65,9 @@ export function classifyPoints(points: Vector3[], { normal, offset }: Plane): Pl
     const distance = point.x * x + point.y * y + point.z * z;
     if (distance > frontLimit) hasFront = true;
     else if (distance < backLimit) hasBack = true;
+    if (hasFront && hasBack) return 'both';
   }
-  if (!hasFront) return 'back';
-  return hasBack ? 'both' : 'front';
+  return hasFront ? 'front' : 'back';
 }
 
 function splitFace(face: Face, plane: Plane): { front: Face; back: Face } {
@@ -86,9 +88,12 @@ function splitFace(face: Face, plane: Plane): { front: Face; back: Face } {
   return { front: { ...face, points: front }, back: { ...face, points: back } };
 }
 
-/** Sorts the fragments to the two sides of `plane`, cutting those that cross it. */
-export function partitionFragments(fragments: Fragment[], plane: Plane) {
-  const partition: Record<'front' | 'back', Fragment[]> = { front: [], back: [] };
+/** Adds each fragment to its side of `plane` in `partition`, cutting those that cross it. */
+export function partitionFragments(
+  fragments: Fragment[],
+  plane: Plane,
+  partition: Partition,
+): void {
   for (const fragment of fragments) {
     const side = classifyPoints(fragment.vertices, plane);
     if (side !== 'both') {
@@ -101,7 +106,8 @@ export function partitionFragments(fragments: Fragment[], plane: Plane) {
     };
     const addFace = (half: Fragment, face: Face) => {
       half.faces.push(face);
-      half.vertices.push(...face.points);
+      for (const point of face.points)
+        if (!half.vertices.includes(point)) half.vertices.push(point);
     };
     for (const face of fragment.faces) {
       const faceSide = classifyPoints(face.points, plane);
@@ -116,5 +122,4 @@ export function partitionFragments(fragments: Fragment[], plane: Plane) {
     if (halves.front.faces.length > 0) partition.front.push(halves.front);
     if (halves.back.faces.length > 0) partition.back.push(halves.back);
   }
-  return partition;
 }

@@ -7,3 +7,4 @@ export { DEFAULT_CAMERA, NO_MAGNIFICATION, createProjector } from './projector';
 export { createShadeColors, getMemberTone, SEAM_WIDTH } from './shading';
 export type { MemberTone } from './shading';
 export type { Projector } from './projector';
+export { runAllSteps, runTimeSlice, type Steps } from './steps';

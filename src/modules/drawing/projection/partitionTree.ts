@@ -1,11 +1,14 @@
 import type { Solid, Vector3 } from '../../../models/Geometry';
 import { classifyPoints, createFragment, partitionFragments } from './fragments';
-import type { Face, Fragment } from './fragments';
+import type { Face, Fragment, Partition } from './fragments';
+import { runAllSteps, type Steps } from './steps';
 
 /** A cut adds faces to every later projection, so it costs more than an uneven tree. */
 const COST_PER_CUT = 4;
-const CANDIDATE_FRAGMENT_COUNT = 5;
-const SAMPLE_FRAGMENT_COUNT = 24;
+const CANDIDATE_FRAGMENT_COUNT = 3;
+const SAMPLE_FRAGMENT_COUNT = 8;
+/** The search ends at a divider that costs this much for each fragment of the sample, or less. */
+const ACCEPTED_COST_RATIO = 0.4;
 const SOLIDS_PER_STEP = 50;
 
 /**
@@ -53,7 +56,7 @@ function chooseDivider(fragments: Fragment[]): { face: Face; owner: Fragment } |
       if (cost >= lowestCost) continue;
       best = { face, owner };
       lowestCost = cost;
-      if (cost <= 1) return best;
+      if (cost <= Math.max(1, sample.length * ACCEPTED_COST_RATIO)) return best;
     }
   }
   return best;
@@ -63,7 +66,7 @@ function chooseDivider(fragments: Fragment[]): { face: Face; owner: Fragment } |
  * Builds the tree that orders the faces of `solids` for any camera, even where solids intersect.
  * It yields between short steps, so that a caller can spread a large frame over several tasks.
  */
-export function* buildPartitionTreeInSteps(solids: Solid[]): Generator<void, PartitionNode> {
+export function* buildPartitionTreeInSteps(solids: Solid[]): Steps<PartitionNode> {
   const allFragments: Fragment[] = [];
   for (const solid of solids) {
     const fragment = createFragment(solid);
@@ -84,23 +87,23 @@ export function* buildPartitionTreeInSteps(solids: Solid[]): Generator<void, Par
     node.faces = [divider.face];
     divider.owner.faces = divider.owner.faces.filter((face) => face !== divider.face);
     const remaining = fragments.filter(({ faces }) => faces.length > 0);
-    const partition = partitionFragments(remaining, divider.face);
+    const partition: Partition = { front: [], back: [] };
+    for (let start = 0; start < remaining.length; start += SOLIDS_PER_STEP) {
+      partitionFragments(remaining.slice(start, start + SOLIDS_PER_STEP), divider.face, partition);
+      yield;
+    }
     for (const side of ['front', 'back'] as const) {
       if (partition[side].length === 0) continue;
       const child = createNode();
       node[side] = child;
       cells.push({ node: child, fragments: partition[side] });
     }
-    yield;
   }
   return root;
 }
 
 export function buildPartitionTree(solids: Solid[]): PartitionNode {
-  const steps = buildPartitionTreeInSteps(solids);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runAllSteps(buildPartitionTreeInSteps(solids));
 }
 
 /** The faces that are turned to a distant camera in the direction `toCamera`, the farthest first. */

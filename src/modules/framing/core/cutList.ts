@@ -82,7 +82,8 @@ export function outlineMember(member: Member): PieceOutlines {
 
 /** Measures one piece for all, and counts the hands. */
 export function measurePieces(pieces: Pieces, unitSystem: UnitSystem): CutListEntry {
-  const hands = pieces.map(findHand);
+  // A symmetric piece is its own mirror image, so none of its mark has a hand.
+  const hands = findHand(pieces[0]) ? pieces.map(findHand) : [];
   const member = pieces[hands.indexOf('right')] ?? pieces[0];
   const headFacets = listFacets(member, 'head');
   const footFacets = listFacets(member, 'foot');

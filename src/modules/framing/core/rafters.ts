@@ -10,7 +10,7 @@ import {
   sinDegrees,
 } from '../../geometry';
 import { getRoofPoint, getWallPosition } from './roofPlane';
-import { getBearingPlane, getEndStations, getShortPointStation } from './stock';
+import { getBearingPlane, getEndStations } from './stock';
 
 export type MemberIdentity = Pick<Member, 'mark' | 'kind' | 'label' | 'lineLength'>;
 
@@ -74,18 +74,23 @@ export function countSteps(distance: number, spacing: number): number {
   return Math.max(0, Math.ceil((distance - LENGTH_TOLERANCE) / spacing) - 1);
 }
 
+/** Counts the jacks whose short point is more than `run` inside the wall line. */
+function countJacksInside(series: JackSeries, run: number): number {
+  const { roofPlane, startPosition, spacing, thickness } = series;
+  const { normal, offset } = roofPlane.wall;
+  const shortPointLimit = { normal, offset: offset + run };
+  const lastShortPoint = intersectPlanes(roofPlane.surface, shortPointLimit, getHipFace(series));
+  const distance =
+    (getWallPosition(roofPlane, lastShortPoint) - startPosition) * getStepSign(series);
+  return countSteps(distance - thickness / 2, spacing);
+}
+
 /**
  * Counts the jacks without placing them. The last has its short point at least one thickness inside
  * the eave, because a shorter scrap cannot be nailed.
  */
 export function countJacks(series: JackSeries): number {
-  const { roofPlane, startPosition, spacing, thickness } = series;
-  const { normal, offset } = roofPlane.eave;
-  const shortPointLimit = { normal, offset: offset - thickness };
-  const lastShortPoint = intersectPlanes(roofPlane.surface, shortPointLimit, getHipFace(series));
-  const distance =
-    (getWallPosition(roofPlane, lastShortPoint) - startPosition) * getStepSign(series);
-  return countSteps(distance - thickness / 2, spacing);
+  return countJacksInside(series, series.thickness - series.roofPlane.overhang);
 }
 
 function convertToTailJack(jack: Member, series: JackSeries, position: number): Member {
@@ -114,6 +119,8 @@ export function placeJacks(series: JackSeries): Member[] {
     getDotProduct(hip.axis, roofPlane.inward) / getDotProduct(hip.axis, roofPlane.along);
   const difference = (spacing * Math.abs(planTangent)) / cosDegrees(roofPlane.pitch);
 
+  const seatedCount = countJacksInside(series, LENGTH_TOLERANCE);
+
   return Array.from({ length: countJacks(series) }, (_, index) => {
     const stepCount = index + 1;
     const position = startPosition + stepCount * step;
@@ -130,7 +137,7 @@ export function placeJacks(series: JackSeries): Member[] {
     const isOverPlate =
       position >= -LENGTH_TOLERANCE &&
       position <= roofPlane.wallLength + LENGTH_TOLERANCE &&
-      getShortPointStation(jack) > LENGTH_TOLERANCE;
+      stepCount <= seatedCount;
     return isOverPlate ? jack : convertToTailJack(jack, series, position);
   });
 }

@@ -1,27 +1,20 @@
 import type { Frame } from '../../../models/Frame';
-import type { Plane, Solid } from '../../../models/Geometry';
-import type { Member, Stock } from '../../../models/Member';
+import type { Plane, Solid, Vector3 } from '../../../models/Geometry';
+import type { Face, Member, Stock } from '../../../models/Member';
 import {
+  BOX_FACES,
   clipPolyhedron,
   createPlane,
   createPlumbPlane,
   flipPlane,
+  getDotProduct,
   movePoint,
   type Polyhedron,
   scaleVector,
+  subtractVectors,
 } from '../../geometry';
 import { getStationBounds } from './localPlanes';
-import { getCenterLine } from './stock';
-
-/** The faces of a box whose vertices are its foot section and then its head section. */
-const BOX_FACES = [
-  [3, 2, 1, 0],
-  [4, 5, 6, 7],
-  [0, 1, 5, 4],
-  [1, 2, 6, 5],
-  [2, 3, 7, 6],
-  [3, 0, 4, 7],
-];
+import { findHand, getCenterLine } from './stock';
 
 function buildPrism(stock: Stock): Polyhedron {
   const { origin, axis, across, up, thickness, depth } = stock;
@@ -67,18 +60,66 @@ function buildParts(member: Member): Polyhedron[] {
   return [...parts, clipPolyhedron(tail, [rip])];
 }
 
-/** The convex parts of every member, then the context, which has no marks. */
-export function buildFrameSolids({
+/** The parts that every member of one mark is cut to, in the coordinates of a member of `hand`. */
+interface PieceShape {
+  hand: Face | undefined;
+  parts: (Polyhedron & { mirroredFaces: number[][] })[];
+}
+
+function buildPieceShape(member: Member): PieceShape {
+  const { origin, axis, across, up } = member;
+  const toLocalPoint = (point: Vector3) => {
+    const offset = subtractVectors(point, origin);
+    return {
+      x: getDotProduct(offset, axis),
+      y: getDotProduct(offset, across),
+      z: getDotProduct(offset, up),
+    };
+  };
+  const parts = buildParts(member)
+    .filter(({ vertices }) => vertices.length > 0)
+    .map(({ vertices, faces }) => ({
+      vertices: vertices.map(toLocalPoint),
+      faces,
+      mirroredFaces: faces.map((face) => [...face].reverse()),
+    }));
+  return { hand: findHand(member), parts };
+}
+
+function placePieceShape({ hand, parts }: PieceShape, member: Member): Solid[] {
+  const { mark, origin, axis, up } = member;
+  const isMirrored = hand !== undefined && hand !== findHand(member);
+  const across = isMirrored ? scaleVector(member.across, -1) : member.across;
+  const toRoofPoint = ({ x, y, z }: Vector3) => ({
+    x: origin.x + x * axis.x + y * across.x + z * up.x,
+    y: origin.y + x * axis.y + y * across.y + z * up.y,
+    z: origin.z + x * axis.z + y * across.z + z * up.z,
+  });
+  const centerLine = getCenterLine(member);
+  return parts.map(({ vertices, faces, mirroredFaces }) => ({
+    mark,
+    vertices: vertices.map(toRoofPoint),
+    faces: isMirrored ? mirroredFaces : faces,
+    centerLine,
+  }));
+}
+
+/**
+ * The convex parts of every member, then the context, which has no marks. Each mark is clipped
+ * once. The solids are built as they are read, so that a caller can pause between them.
+ */
+export function* buildFrameSolids({
   members,
   context,
-}: Pick<Frame, 'members' | 'context'>): Solid[] {
-  const memberSolids = members.flatMap((member) => {
-    const centerLine = getCenterLine(member);
-    return buildParts(member).map((part) => ({ ...part, mark: member.mark, centerLine }));
-  });
-  const contextSolids = context.map((stock) => ({
-    ...buildPrism(stock),
-    centerLine: getCenterLine(stock),
-  }));
-  return [...memberSolids, ...contextSolids].filter(({ vertices }) => vertices.length > 0);
+}: Pick<Frame, 'members' | 'context'>): Generator<Solid> {
+  const shapesByMark = new Map<string, PieceShape>();
+  for (const member of members) {
+    const shape = shapesByMark.get(member.mark) ?? buildPieceShape(member);
+    shapesByMark.set(member.mark, shape);
+    yield* placePieceShape(shape, member);
+  }
+  for (const stock of context) {
+    const prism = buildPrism(stock);
+    if (prism.vertices.length > 0) yield { ...prism, centerLine: getCenterLine(stock) };
+  }
 }

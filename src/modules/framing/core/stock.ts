@@ -47,32 +47,42 @@ export function getBearingPlane(support: Stock, face: Face): Plane {
   return { normal, offset: getDotProduct(normal, support.origin) - support.thickness / 2 };
 }
 
-/** Distances along the axis from `origin` to one end of the top edge: at each face, and between them. */
-export function getEndStations(stock: Stock, end: End): Record<Face | 'center', number> {
-  const { origin, axis, across, thickness } = stock;
+// The next two run for every member of every frame. Without a JIT, an index and inline arithmetic
+// are much faster than an iterator and calls.
+
+/** Distances along the axis from `origin` to one end of the top edge, at each face. */
+export function getEndStations(stock: Stock, end: End): Record<Face, number> {
+  const { origin, axis, across, thickness, [end]: cuts } = stock;
   let left = Infinity;
-  let center = Infinity;
   let right = Infinity;
-  // This runs for every member of every frame, so its dot products are written out.
-  for (const {
-    normal: { x, y, z },
-    offset,
-  } of stock[end]) {
+  for (let index = 0, cut = cuts[0]; cut; cut = cuts[++index]) {
+    const { x, y, z } = cut.normal;
     const closingRate = Math.abs(x * axis.x + y * axis.y + z * axis.z);
-    const reach = (offset - x * origin.x - y * origin.y - z * origin.z) / closingRate;
-    const skew = ((x * across.x + y * across.y + z * across.z) * thickness) / 2 / closingRate;
-    left = Math.min(left, reach - skew);
-    center = Math.min(center, reach);
-    right = Math.min(right, reach + skew);
+    const gap = cut.offset - x * origin.x - y * origin.y - z * origin.z;
+    const skew = ((x * across.x + y * across.y + z * across.z) * thickness) / 2;
+    left = Math.min(left, (gap - skew) / closingRate);
+    right = Math.min(right, (gap + skew) / closingRate);
   }
-  return end === 'head' ? { left, center, right } : { left: -left, center: -center, right: -right };
+  return end === 'head' ? { left, right } : { left: -left, right: -right };
+}
+
+/** The distance from `origin` along the center line of the top edge to the nearest of `cuts`. */
+function getCenterReach({ origin, axis }: Stock, cuts: Plane[]): number {
+  let reach = Infinity;
+  for (let index = 0, cut = cuts[0]; cut; cut = cuts[++index]) {
+    const { x, y, z } = cut.normal;
+    const gap = cut.offset - x * origin.x - y * origin.y - z * origin.z;
+    reach = Math.min(reach, gap / Math.abs(x * axis.x + y * axis.y + z * axis.z));
+  }
+  return reach;
 }
 
 /** The ends of the center line of the top edge: foot, then head. */
 export function getCenterLine(stock: Stock): [Vector3, Vector3] {
+  const { origin, axis, foot, head } = stock;
   return [
-    movePoint(stock.origin, stock.axis, getEndStations(stock, 'foot').center),
-    movePoint(stock.origin, stock.axis, getEndStations(stock, 'head').center),
+    movePoint(origin, axis, -getCenterReach(stock, foot)),
+    movePoint(origin, axis, getCenterReach(stock, head)),
   ];
 }
 
@@ -103,9 +113,22 @@ function findLongerFaceBelow(stock: Stock): Face | undefined {
   return findLongerFace({ ...stock, origin }, 'foot');
 }
 
-/** The face that is longer at the head, or else at the foot. A symmetric piece has no hand. */
+/** The face that a single bevel along the top edge leaves wider. */
+function findWiderFace({ edgeCuts, across }: Stock): Face | undefined {
+  const [edgeCut, otherCut] = edgeCuts ?? [];
+  if (!edgeCut || otherCut) return undefined;
+  return getDotProduct(edgeCut.normal, across) > 0 ? 'right' : 'left';
+}
+
+/**
+ * The face that is longer at the head, or else at the foot, or else wider. A symmetric piece has
+ * no hand.
+ */
 export function findHand(stock: Stock): Face | undefined {
   return (
-    findLongerFace(stock, 'head') ?? findLongerFace(stock, 'foot') ?? findLongerFaceBelow(stock)
+    findLongerFace(stock, 'head') ??
+    findLongerFace(stock, 'foot') ??
+    findLongerFaceBelow(stock) ??
+    findWiderFace(stock)
   );
 }

@@ -13,7 +13,7 @@ function clipByHalfPlane(polygon: Point[], { x, y, offset }: HalfPlane): Point[]
   let previous = polygon[polygon.length - 1];
   if (!previous) return clipped;
   let previousDistance = x * previous.x + y * previous.y - offset;
-  for (const point of polygon) {
+  for (let index = 0, point = polygon[0]; point; point = polygon[++index]) {
     const distance = x * point.x + y * point.y - offset;
     const isCrossing =
       (distance > LENGTH_TOLERANCE && previousDistance < -LENGTH_TOLERANCE) ||

@@ -5,6 +5,16 @@ import { getSignedDistance } from './planes';
 
 export type Polyhedron = Pick<Solid, 'vertices' | 'faces'>;
 
+/** The faces of a box whose vertices are one end, counterclockwise from inside, and then the other. */
+export const BOX_FACES = [
+  [3, 2, 1, 0],
+  [4, 5, 6, 7],
+  [0, 1, 5, 4],
+  [1, 2, 6, 5],
+  [2, 3, 7, 6],
+  [3, 0, 4, 7],
+];
+
 const EMPTY_POLYHEDRON: Polyhedron = { vertices: [], faces: [] };
 
 /** Closes the hole that a cut leaves: the edges that only one face has, traversed in reverse. */

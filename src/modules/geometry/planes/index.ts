@@ -1,3 +1,3 @@
 export { clipPolygon, createRectangle, type HalfPlane } from './clipPolygon';
-export { clipPolyhedron, type Polyhedron } from './clipPolyhedron';
+export { BOX_FACES, clipPolyhedron, type Polyhedron } from './clipPolyhedron';
 export * from './planes';
