@@ -12,8 +12,6 @@ import { createStandIns, type StandInOptions } from '../standIns/createStandIns'
 import { createSettingsStoreStandIn, type SettingsStoreStandIn } from '../standIns/settingsStore';
 import { createTestRepo, type TestRepo } from '../storage/createTestRepo';
 
-const FRAME_MILLISECONDS = 16;
-
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
@@ -65,11 +63,6 @@ async function flushPromises(): Promise<void> {
 
 export async function advanceTime(milliseconds: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
-/** A FlashList sets state one frame after its first layout, which must happen inside `act`. */
-export async function waitForListLoad(): Promise<void> {
-  await advanceTime(FRAME_MILLISECONDS);
 }
 
 /** Waits for the control, presses it, and lets the work that it starts settle. */

@@ -6,7 +6,7 @@ import {
   openCalculator,
   pressKeys,
 } from '../../../dev/testing/calculatorScreen';
-import { press, waitForListLoad } from '../../../dev/testing/renderApp';
+import { press } from '../../../dev/testing/renderApp';
 import { findCalculator } from '../calculators';
 
 const HIP_ROOF = 'Equal-pitch hip roof';
@@ -88,7 +88,6 @@ test('spins the blade before the results', async () => {
   expect(screen.getByRole('progressbar', { name: 'Calculating' })).toBeOnTheScreen();
   expect(screen.queryByText(`13' 5"`)).toBeNull();
   expect(await screen.findByText(`13' 5"`, {}, { timeout: 10_000 })).toBeOnTheScreen();
-  await waitForListLoad();
 });
 
 test('gives a haptic tap on Calculate', async () => {

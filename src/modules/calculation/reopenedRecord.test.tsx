@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createSettingsStoreStandIn } from '../../../dev/standIns/settingsStore';
 import { createTestRepo } from '../../../dev/storage/createTestRepo';
-import { openTab, press, renderApp, waitForListLoad } from '../../../dev/testing/renderApp';
+import { openTab, press, renderApp } from '../../../dev/testing/renderApp';
 import type { Quantities } from '../../models/Calculation';
 import { getStorageKey } from './form/rememberedInputs';
 
@@ -23,14 +23,12 @@ async function openProject(inputs: Quantities, rememberedInputs: Quantities = {}
   const app = await renderApp({ testRepo, settingsStore });
   await openTab('Projects');
   await press(/^Garage/);
-  await waitForListLoad();
   await screen.findByRole('button', { name: RECORD_NAME });
   return { ...app, record };
 }
 
 async function openRecord(): Promise<void> {
   await press(RECORD_NAME);
-  await waitForListLoad();
 }
 
 test('opens straight on its results', async () => {
@@ -67,7 +65,6 @@ test('opens on Retry after the database failed', async () => {
   await screen.findByText("Couldn't open this calculation");
   faults.mode = 'none';
   await press('Retry');
-  await waitForListLoad();
 
   expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
