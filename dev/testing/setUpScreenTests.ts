@@ -15,7 +15,7 @@ setUpTests();
 enforceNativeSkiaChecks();
 failOnConsoleProblems();
 
-// The default of one second is shorter than the blade's animation.
+// In fake time. The default of one second is shorter than some of the app's own delays.
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => {

@@ -18,7 +18,7 @@ export async function exportBackup(database: Database): Promise<Backup> {
 }
 
 /** A row inside its undo window still holds its id, and its timer would delete the imported one. */
-async function undoDeletionsOf(
+async function undoPendingDeletions(
   database: Database,
   table: Deletion['table'],
   importedRows: { id: string }[],
@@ -49,8 +49,8 @@ export async function importBackup(
   createId: () => string,
 ): Promise<ImportSummary> {
   const countsBefore = await countVisibleRows(database);
-  await undoDeletionsOf(database, 'Project', backup.projects);
-  await undoDeletionsOf(database, 'CalcRecord', backup.records);
+  await undoPendingDeletions(database, 'Project', backup.projects);
+  await undoPendingDeletions(database, 'CalcRecord', backup.records);
 
   const storedProjectIds = new Set((await listAllProjects(database)).map(({ id }) => id));
   const newProjects = backup.projects.filter(({ id }) => !storedProjectIds.has(id));

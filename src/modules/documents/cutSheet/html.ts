@@ -14,7 +14,7 @@ function toMarkup(content: HtmlContent): string {
 }
 
 /** A template tag that escapes every string put into it, so a user's text can never become markup. */
-export function html(literals: TemplateStringsArray, ...contents: HtmlContent[]): Html {
+export function buildHtml(literals: TemplateStringsArray, ...contents: HtmlContent[]): Html {
   return { markup: literals.map((literal, index) => literal + toMarkup(contents[index])).join('') };
 }
 
@@ -32,11 +32,11 @@ export function renderTable(
 ): Html {
   const getClass = (index: number) => (columns[index]?.isFigure ? 'figure' : '');
   const renderRow = (cells: HtmlContent[]) =>
-    html`<tr>${cells.map((cell, index) => html`<td class="${getClass(index)}">${cell}</td>`)}</tr>`;
-  return html`<table class="${heading.className}">
+    buildHtml`<tr>${cells.map((cell, index) => buildHtml`<td class="${getClass(index)}">${cell}</td>`)}</tr>`;
+  return buildHtml`<table class="${heading.className}">
     <thead>
       <tr><th class="title" colspan="${columns.length}">${heading.title}${renderDetail(heading.note)}</th></tr>
-      <tr>${columns.map(({ label }, index) => html`<th class="${getClass(index)}">${label}</th>`)}</tr>
+      <tr>${columns.map(({ label }, index) => buildHtml`<th class="${getClass(index)}">${label}</th>`)}</tr>
     </thead>
     <tbody>${rows.map(renderRow)}</tbody>
   </table>`;
@@ -44,5 +44,5 @@ export function renderTable(
 
 /** A smaller line under a cell's main text. */
 export function renderDetail(text: string | undefined): HtmlContent {
-  return text !== undefined && html`<small>${text}</small>`;
+  return text !== undefined && buildHtml`<small>${text}</small>`;
 }

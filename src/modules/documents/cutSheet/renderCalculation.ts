@@ -13,7 +13,7 @@ import {
 } from '../../calculators';
 import { layoutFigure, renderSvg } from '../../drawing';
 import { formatQuantity } from '../../units';
-import { html, type HtmlContent, renderDetail, renderTable } from './html';
+import { buildHtml, type HtmlContent, renderDetail, renderTable } from './html';
 import { renderCutList, renderLayoutRuns } from './renderCutList';
 
 /** In CSS pixels: inside the margins of either paper, even where the system prints 7% large. */
@@ -31,9 +31,12 @@ const PAPER_PALETTE: DrawingPalette = {
 function renderInputs(calculation: Calculation, settings: DisplaySettings): HtmlContent {
   const { detail } = summarizeInputs(calculation, settings);
   const inputs = describeInputs(calculation, settings).map(
-    ({ label, text }) => html`<div>${renderDetail(label)}<b>${text}</b></div>`,
+    ({ label, text }) => buildHtml`<div>${renderDetail(label)}<b>${text}</b></div>`,
   );
-  return [detail !== '' && html`<p>${detail}</p>`, html`<div class="inputs">${inputs}</div>`];
+  return [
+    detail !== '' && buildHtml`<p>${detail}</p>`,
+    buildHtml`<div class="inputs">${inputs}</div>`,
+  ];
 }
 
 function renderDrawing(calculation: Calculation, settings: DisplaySettings): HtmlContent {
@@ -46,7 +49,7 @@ function renderDrawing(calculation: Calculation, settings: DisplaySettings): Htm
 function renderNotices(calculation: Calculation, settings: DisplaySettings): HtmlContent {
   const { definition } = getVariant(calculation.request);
   return calculation.notices.map(
-    (notice) => html`<p class="notice">${describeMessage(definition, notice, settings)}</p>`,
+    (notice) => buildHtml`<p class="notice">${describeMessage(definition, notice, settings)}</p>`,
   );
 }
 
@@ -58,7 +61,7 @@ function renderResults(calculation: Calculation, settings: DisplaySettings): Htm
       rows.map(({ label, hawkindaleCode, hint, formulaNote, bevelNote, text, squarePair }) => [
         [hawkindaleCode ? `${label} (${hawkindaleCode})` : label, renderDetail(hint)],
         [renderDetail(formulaNote), renderDetail(bevelNote)],
-        [html`<b>${text}</b>`, renderDetail(squarePair)],
+        [buildHtml`<b>${text}</b>`, renderDetail(squarePair)],
       ]),
     ),
   );

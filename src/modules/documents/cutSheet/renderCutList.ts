@@ -8,7 +8,7 @@ import {
   describeSawCuts,
 } from '../../calculators';
 import { formatInches } from '../../units';
-import { html, type HtmlContent, renderDetail, renderTable } from './html';
+import { buildHtml, type HtmlContent, renderDetail, renderTable } from './html';
 
 const CUT_LIST_NOTE =
   'Lengths are along the top edge, with every deduction made. Left and right are seen looking up the piece from its foot. Where there are both hands, the figures are for the right, and the left is its mirror image.';
@@ -17,14 +17,18 @@ function renderPieceRow(entry: CutListEntry, settings: DisplaySettings): HtmlCon
   const piece = describePiece(entry, settings);
   const cuts = describeSawCuts(entry, settings);
   const marks = describePieceMarks(entry, settings).map(
-    ({ label, text }) => html`<span class="mark">${label} <strong>${text}</strong></span> `,
+    ({ label, text }) => buildHtml`<span class="mark">${label} <strong>${text}</strong></span> `,
   );
   const notes = new Set(cuts.map(({ bevelNote }) => bevelNote));
   if (entry.needsWallRelief) notes.add(WALL_RELIEF_NOTE);
   return [
-    html`<b>${piece.mark}</b>`,
+    buildHtml`<b>${piece.mark}</b>`,
     [piece.name, renderDetail(piece.quantity), renderDetail(`${piece.size}, ${piece.stockLength}`)],
-    [html`<b>${piece.lengthText}</b>`, renderDetail(piece.tapeText), renderDetail(piece.basis)],
+    [
+      buildHtml`<b>${piece.lengthText}</b>`,
+      renderDetail(piece.tapeText),
+      renderDetail(piece.basis),
+    ],
     cuts.map(({ name, miter, bevel }) => renderDetail(`${name}: ${miter} / ${bevel}`)),
     [marks, [...notes].map(renderDetail)],
   ];
@@ -64,10 +68,10 @@ export function renderLumberOrder(
       { label: 'Cut into' },
     ],
     describeLumberOrder(cutList, settings).map(({ size, stockLength, count, cuts, warning }) => [
-      html`<b>${size}</b>`,
-      html`<b>${stockLength}</b>`,
-      html`<b>${count}</b>`,
-      [cuts.map((cut) => html`<div>${cut}</div>`), renderDetail(warning)],
+      buildHtml`<b>${size}</b>`,
+      buildHtml`<b>${stockLength}</b>`,
+      buildHtml`<b>${count}</b>`,
+      [cuts.map((cut) => buildHtml`<div>${cut}</div>`), renderDetail(warning)],
     ]),
   );
 }
@@ -79,11 +83,11 @@ export function renderLayoutRuns(runs: LayoutRun[], settings: DisplaySettings): 
     [{ label: 'Running tape measurements' }],
     runs.map(({ title, note, marks }) => [
       [
-        html`<strong>${title}</strong>`,
+        buildHtml`<strong>${title}</strong>`,
         renderDetail(note),
         marks.map(
           ({ mark, distance }) =>
-            html`<span class="tape"><strong>${formatInches(distance, settings)}</strong> ${mark}</span> `,
+            buildHtml`<span class="tape"><strong>${formatInches(distance, settings)}</strong> ${mark}</span> `,
         ),
       ],
     ]),

@@ -5,7 +5,7 @@ import type { SheetRecord, SheetSource } from '../../../models/CutSheet';
 import type { PaperSize } from '../../../models/Services';
 import type { DisplaySettings } from '../../../models/Settings';
 import { calculate, findVariant } from '../../calculators';
-import { html, type HtmlContent } from './html';
+import { buildHtml, type HtmlContent } from './html';
 import { renderCalculation } from './renderCalculation';
 import { renderLumberOrder } from './renderCutList';
 import { renderSheetStyles } from './sheetStyles';
@@ -37,11 +37,11 @@ function renderSection(
 ): HtmlContent {
   const headingText = heading.filter(Boolean).join(' · ');
   return [
-    headingText !== '' && html`<h2>${headingText}</h2>`,
-    Boolean(record.note) && html`<p class="note">${record.note}</p>`,
+    headingText !== '' && buildHtml`<h2>${headingText}</h2>`,
+    Boolean(record.note) && buildHtml`<p class="note">${record.note}</p>`,
     result.status === 'ok'
       ? renderCalculation(result, lumberOrder, settings)
-      : html`<p class="notice">${UNUSABLE_RECORD_NOTE}</p>`,
+      : buildHtml`<p class="notice">${UNUSABLE_RECORD_NOTE}</p>`,
   ];
 }
 
@@ -71,11 +71,11 @@ function renderProject(sections: Section[], settings: DisplaySettings): HtmlCont
     note: 'Each mark starts with the number of its calculation: 2-J1 is J1 of the second.',
   };
   return [
-    sections.map((section, index) => html`<p class="contents">${getName(section, index)}</p>`),
+    sections.map((section, index) => buildHtml`<p class="contents">${getName(section, index)}</p>`),
     renderLumberOrder(orderHeading, combinedCutList, settings),
     sections.map((section, index) => {
       const heading = [getName(section, index), getCalculatorName(section.record)];
-      return html`<section class="new-page">
+      return buildHtml`<section class="new-page">
         ${renderSection(section, heading, undefined, settings)}
       </section>`;
     }),
@@ -96,7 +96,7 @@ export function renderCutSheet(
     firstSection && !secondSection
       ? renderSingleRecord(title, firstSection, settings)
       : renderProject(sections, settings);
-  return html`<!doctype html>
+  return buildHtml`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />

@@ -84,7 +84,7 @@ function addStrokes(tiles: Map<string, Tile>, shape: Shape, grid: Grid): void {
   });
 }
 
-function tileOnPage({ shapes }: Drawing, pageSize: Size): TemplateLayout {
+function tileDrawingOnPage({ shapes }: Drawing, pageSize: Size): TemplateLayout {
   const tileSize = {
     width: pageSize.width - 2 * TEMPLATE_MARGINS.side,
     height: pageSize.height - TEMPLATE_MARGINS.top - TEMPLATE_MARGINS.footer,
@@ -101,7 +101,7 @@ function tileOnPage({ shapes }: Drawing, pageSize: Size): TemplateLayout {
 /** Divides a drawing into 1:1 pages, upright or on their side, whichever takes fewer. */
 export function tileDrawing(drawing: Drawing, paperSize: PaperSize): TemplateLayout {
   const { width, height } = PAPER_SIZES[paperSize];
-  const portrait = tileOnPage(drawing, { width, height });
-  const landscape = tileOnPage(drawing, { width: height, height: width });
+  const portrait = tileDrawingOnPage(drawing, { width, height });
+  const landscape = tileDrawingOnPage(drawing, { width: height, height: width });
   return landscape.pageCount < portrait.pageCount ? landscape : portrait;
 }

@@ -9,7 +9,7 @@ import type { Repo } from '../../../models/Repo';
 import { serializeBackup } from '../../storage';
 import { exportBackupFile, importBackupFile } from './transferBackup';
 
-function serializeWith(changes: Partial<Backup> = {}): string {
+function serializeSample(changes: Partial<Backup> = {}): string {
   return serializeBackup({ ...SAMPLE_BACKUP, ...changes }, new Date());
 }
 
@@ -83,7 +83,7 @@ test('reports a picker that fails', async () => {
 test('reports a write that fails', async () => {
   const { repo, faults } = await createGarageRepo();
   faults.mode = 'writes';
-  expect((await importFile(repo, serializeWith()))?.title).toBe("Couldn't save");
+  expect((await importFile(repo, serializeSample()))?.title).toBe("Couldn't save");
 });
 
 test('imports its own export of over 20 MB whole', async () => {
@@ -102,11 +102,11 @@ test('imports its own export of over 20 MB whole', async () => {
 
 describe.each([
   ["isn't a Kingpost backup", 'Rafter,Length\nC,161'],
-  ['newer version', serializeWith().replace('"version": 1', '"version": 2')],
-  ['“version” is missing or invalid', serializeWith().replace('"version": 1', '"version": "1"')],
+  ['newer version', serializeSample().replace('"version": 1', '"version": 2')],
+  ['“version” is missing or invalid', serializeSample().replace('"version": 1', '"version": "1"')],
   ['over 20 MB', new Uint8Array(MAX_FOREIGN_FILE_BYTES + 1)],
-  ['calculation 1 has an invalid “projectId”', serializeWith({ projects: [] })],
-  ['its list of bookmarks is missing', serializeWith({ bookmarks: undefined })],
+  ['calculation 1 has an invalid “projectId”', serializeSample({ projects: [] })],
+  ['its list of bookmarks is missing', serializeSample({ bookmarks: undefined })],
 ])('a file refused with "%s"', (cause, contents) => {
   test('gets a message with that cause', async () => {
     const { repo } = await createTestRepo();
