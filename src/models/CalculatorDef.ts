@@ -1,6 +1,11 @@
 import { z } from 'zod/v3';
 
-import { quantitiesSchema, quantityKindSchema } from './Quantity';
+import {
+  LENGTH_DISPLAY_UNITS,
+  PITCH_DISPLAY_UNITS,
+  quantitiesSchema,
+  quantityKindSchema,
+} from './Quantity';
 
 /** In the order that Home lists them. */
 export const FAMILIES = [
@@ -54,21 +59,7 @@ export const inputDefSchema = z.strictObject({
   stockName: z.string().optional(),
 });
 
-const displayUnitSchema = z.enum([
-  'feetAndInches',
-  'inches',
-  'decimalInches',
-  'decimalFeet',
-  'yards',
-  'millimeters',
-  'centimeters',
-  'meters',
-  'risePer12',
-  'risePer1000',
-  'degrees',
-  'degreesAndMinutes',
-  'percent',
-]);
+const displayUnitSchema = z.enum([...LENGTH_DISPLAY_UNITS, ...PITCH_DISPLAY_UNITS]);
 
 export const outputDefSchema = z.strictObject({
   ...quantityFields,

@@ -1,7 +1,7 @@
 import { MILLIMETERS_PER_INCH } from '../../../constants/units';
 import type { Drawing, Shape } from '../../../models/Drawing';
+import { LENGTH_DISPLAY_UNITS, PITCH_DISPLAY_UNITS } from '../../../models/Quantity';
 import { cosDegrees, sinDegrees } from '../../geometry';
-import { LENGTH_KEYS, PITCH_KEYS } from './convertKeys';
 
 export interface ConvertInputs {
   length?: number;
@@ -38,7 +38,7 @@ function drawRule(length: number): Drawing {
         role: 'stock',
         points: [from, to, { x: length, y: top }, { x: 0, y: top }],
         isClosed: true,
-        keys: LENGTH_KEYS,
+        keys: [...LENGTH_DISPLAY_UNITS],
       },
       ...drawTicks(length, IMPERIAL_STEPS, top, top - TICK_LENGTH * length),
       ...drawTicks(length, METRIC_STEPS, bottom, bottom + TICK_LENGTH * length),
@@ -57,7 +57,11 @@ function drawSlope(pitch: number, slopeLength: number): Drawing {
     shapes: [
       { role: 'surface', points: [foot, corner, peak], isClosed: true },
       { role: 'guide', points: [foot, corner, peak] },
-      { role: 'beam', points: [foot, peak], keys: [...PITCH_KEYS, 'pitch', 'slopeFactor'] },
+      {
+        role: 'beam',
+        points: [foot, peak],
+        keys: [...PITCH_DISPLAY_UNITS, 'pitch', 'slopeFactor'],
+      },
     ],
     annotations: [
       { type: 'angle', key: 'pitch', vertex: foot, from: corner, to: peak, isPermanent: true },

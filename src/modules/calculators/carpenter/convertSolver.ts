@@ -1,9 +1,10 @@
+import { LENGTH_DISPLAY_UNITS, PITCH_DISPLAY_UNITS } from '../../../models/Quantity';
 import type { Solver } from '../../../models/Solver';
 import { cosDegrees } from '../../geometry';
 import { type ConvertInputs, drawConversion } from './convertDrawing';
-import { LENGTH_KEYS, PITCH_KEYS } from './convertKeys';
 
-function repeatValue(keys: string[], value: number | undefined) {
+/** Every row holds the same inches or degrees. Its `displayUnit` does the converting. */
+function repeatValue(keys: readonly string[], value: number | undefined) {
   return Object.fromEntries(keys.map((key) => [key, value]));
 }
 
@@ -14,8 +15,8 @@ export const convertSolver: Solver<ConvertInputs> = {
       : [],
   calculateSolution: ({ length, pitch }) => ({
     values: {
-      ...repeatValue(LENGTH_KEYS, length),
-      ...repeatValue(PITCH_KEYS, pitch),
+      ...repeatValue(LENGTH_DISPLAY_UNITS, length),
+      ...repeatValue(PITCH_DISPLAY_UNITS, pitch),
       slopeFactor: pitch === undefined ? undefined : 1 / cosDegrees(pitch),
     },
   }),
