@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** The title shares its line with up to three buttons. */
-const MAX_TITLE_SCALE = 1.4;
+const MAX_TITLE_SCALE = 1.3;
 
 interface BackHeaderProps {
   title: string;
