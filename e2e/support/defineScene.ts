@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 
 import type { PreviewOptions } from '../../dev/preview/previewOptions';
+import { SAMPLE_BACKUP } from '../../dev/storage/sampleBackup';
 import { MIN_TOUCH_SIZE } from '../../src/constants/theme';
 import { findLayoutFaults } from './findLayoutFaults';
 import { expect, test } from './test';
@@ -11,6 +12,14 @@ const OUTPUT_DIRECTORY = process.env['SCREENSHOT_DIRECTORY'] ?? 'screenshots';
 
 /** Sheets and drawings animate outside CSS, where Playwright cannot detect the end. */
 const SETTLE_TIME_MS = 600;
+
+const LAYOUT_RULES = {
+  minTouchSize: MIN_TOUCH_SIZE,
+  userTexts: [
+    ...SAMPLE_BACKUP.projects.map(({ name }) => name),
+    ...SAMPLE_BACKUP.records.map(({ note }) => note),
+  ],
+};
 
 /** To reach a control in a rising sheet, a browser scrolls views that a phone cannot scroll. */
 function resetClippedViews(): void {
@@ -31,6 +40,6 @@ export function defineScene(
     await page.waitForTimeout(SETTLE_TIME_MS);
     await page.evaluate(resetClippedViews);
     await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${project.name}.png`) });
-    expect(await page.evaluate(findLayoutFaults, MIN_TOUCH_SIZE)).toEqual([]);
+    expect(await page.evaluate(findLayoutFaults, LAYOUT_RULES)).toEqual([]);
   });
 }

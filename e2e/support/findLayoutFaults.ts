@@ -1,8 +1,14 @@
+interface LayoutRules {
+  minTouchSize: number;
+  /** Names and notes, which may end in an ellipsis. The app's own text may not. */
+  userTexts: string[];
+}
+
 /**
  * Lists what is clipped, overlapping, unlabeled or too small to tap. It runs in the page, so it may
  * use nothing from outside its own body.
  */
-export function findLayoutFaults(minTouchSize: number): string[] {
+export function findLayoutFaults({ minTouchSize, userTexts }: LayoutRules): string[] {
   const TOLERANCE = 1;
   /** A line may end at a hyphen or a slash, unless that is inside a measurement. */
   const WORD_PATTERN = /[^ \n]*\d[^ \n]*|[^ \n\-–—/]+/g;
@@ -43,7 +49,7 @@ export function findLayoutFaults(minTouchSize: number): string[] {
     return words;
   }
 
-  /** Text that ends in an ellipsis is cut on purpose, and the rest of a scrolling row is a swipe away. */
+  /** A row that scrolls sideways does not clip, and `isTruncated` judges an ellipsis. */
   function isClipped({ element, boxes }: Word): boolean {
     for (const ancestor of listAncestors(element)) {
       const { overflowX, textOverflow } = getComputedStyle(ancestor);
@@ -61,6 +67,7 @@ export function findLayoutFaults(minTouchSize: number): string[] {
     const { scrollWidth, clientWidth, scrollHeight, clientHeight } = element;
     return (
       getComputedStyle(element).textOverflow === 'ellipsis' &&
+      !userTexts.includes(element.textContent) &&
       (scrollWidth > clientWidth + TOLERANCE || scrollHeight > clientHeight + 2 * TOLERANCE)
     );
   }
