@@ -211,7 +211,7 @@ describe('with sleepers', () => {
       dormerPitch: 18,
       wallHeight: 0,
       overhang: 0,
-      rafterDepth: 11.25,
+      heightAbovePlate: 5.25,
     };
     const sleeper = calculateDormer('sleeper', inputs).cutList.find(({ mark }) => mark === 'S');
     expect(sleeper).toMatchObject({ leftCount: 1, rightCount: 1 });
