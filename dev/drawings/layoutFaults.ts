@@ -50,3 +50,25 @@ export function listClippedParts({ labels, paths, width, height }: FigureLayout)
       .map(({ role }) => role),
   ];
 }
+
+/** The roles of the lumber and the walls whose outlines pass under the label of `key`. */
+export function listCoveredLines({ labels, paths }: FigureLayout, key: string): string[] {
+  const boxes = labels.filter((label) => label.key === key);
+  const isCovered = (from: Point, to: Point) => {
+    const stepCount = Math.ceil(Math.hypot(to.x - from.x, to.y - from.y)) + 1;
+    return Array.from({ length: stepCount + 1 }, (_, step) => step / stepCount)
+      .map((fraction) => ({
+        x: from.x + (to.x - from.x) * fraction,
+        y: from.y + (to.y - from.y) * fraction,
+      }))
+      .some((point) => boxes.some((box) => isInsideBox(point, box)));
+  };
+  return paths
+    .filter(({ role }) => ['stock', 'beam', 'wall'].includes(role))
+    .filter(({ polylines }) =>
+      polylines.some(({ points }) =>
+        points.some((point, index) => isCovered(points[index - 1] ?? point, point)),
+      ),
+    )
+    .map(({ role }) => role);
+}

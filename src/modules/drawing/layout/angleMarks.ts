@@ -1,8 +1,15 @@
 import type { AngleMark } from '../../../models/Drawing';
+import type { Size } from '../../../models/FigureLayout';
 import type { Point } from '../../../models/Geometry';
-import { createBox, measureLabel, positionLabel } from './marks';
-import type { Mark, MarkContext } from './marks';
-import { getBoxExtent, getDistance, offsetPoint } from './screenGeometry';
+import {
+  createBox,
+  isLargeForDrawing,
+  measureLabel,
+  positionBesideDrawing,
+  positionLabel,
+} from './marks';
+import type { LabelPosition, Mark, MarkContext } from './marks';
+import { type Bounds, getBoxExtent, getDistance, offsetPoint } from './screenGeometry';
 
 const MINIMUM_RADIUS = 18;
 const MAXIMUM_RADIUS = 56;
@@ -11,10 +18,24 @@ const PREFERRED_ARC_LENGTH = 22;
 const RAY_OVERSHOOT = 5;
 const LABEL_GAP = 2;
 const NARROW_RADIANS = 0.3;
+/** A label that spans more of the drawing than this also gets room beside it. */
+const MAX_COVERED_FRACTION = 0.4;
+/** That takes a vertex within this fraction of the drawing's width from its side. */
+const MAX_VERTEX_INSET = 0.3;
 const RADIANS_PER_SEGMENT = 0.15;
 
 function getUnitVector(radians: number): Point {
   return { x: Math.cos(radians), y: Math.sin(radians) };
+}
+
+/** Beside a drawing that the label would cover: level with `vertex`, or below a dimension that ends there. */
+function listPositionsBeside(size: Size, vertex: Point, bounds: Bounds): LabelPosition[] {
+  const inset = Math.min(vertex.x - bounds.minX, bounds.maxX - vertex.x);
+  const isNearSide = inset <= MAX_VERTEX_INSET * (bounds.maxX - bounds.minX);
+  if (!isNearSide || !isLargeForDrawing(size, bounds, MAX_COVERED_FRACTION)) return [];
+  return [0, size.height].map((drop) =>
+    positionBesideDrawing(size, { x: vertex.x, y: vertex.y + drop }, bounds),
+  );
 }
 
 export function buildAngleMark(angle: AngleMark, context: MarkContext): Mark {
@@ -60,6 +81,10 @@ export function buildAngleMark(angle: AngleMark, context: MarkContext): Mark {
     .map((heightCount) => heightCount * content.height)
     .filter((gap) => radius + gap + content.width < rayLength)
     .map((gap) => getPosition(anchor, getRay(0.5), gap));
+  const besideDrawing = listPositionsBeside(content, vertex, context.bounds);
+  const labelExtent = [onBisector, ...besideDrawing.slice(0, 1)].flatMap(({ center }) =>
+    getBoxExtent(createBox(content, center)),
+  );
   return {
     paths: [
       { role: 'extension', polylines: rayEnds.map((end) => ({ points: [vertex, end] })) },
@@ -75,12 +100,13 @@ export function buildAngleMark(angle: AngleMark, context: MarkContext): Mark {
       positions: [
         onBisector,
         levelWithArc,
+        ...besideDrawing,
         getPosition(anchor, getRay(0.5), content.height),
         ...alongBisector,
         ...besideRays,
         getPosition(vertex, getUnitVector(startRadians + sweep / 2 + Math.PI)),
       ],
     },
-    extent: [...arc, ...rayEnds, ...getBoxExtent(createBox(content, onBisector.center))],
+    extent: [...arc, ...rayEnds, ...labelExtent],
   };
 }

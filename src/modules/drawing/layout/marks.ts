@@ -7,7 +7,7 @@ import type {
   Size,
 } from '../../../models/FigureLayout';
 import type { Point } from '../../../models/Geometry';
-import { type Bounds, getBoxRadius, offsetPoint, projectOnAxis } from './screenGeometry';
+import { type Bounds, getBoxRadius, getCenter, offsetPoint, projectOnAxis } from './screenGeometry';
 import { CAP_HEIGHT, measureText, widenFeetGap } from './textMetrics';
 
 /** The least distance from a label to the edge of the viewport. */
@@ -15,6 +15,7 @@ export const LABEL_EDGE_GAP = 4;
 
 const PILL_PADDING = 5;
 const HALO_PADDING = 2;
+const BESIDE_DRAWING_GAP = 4;
 const LINE_HEIGHT = 1.3;
 /** A unit vector counts as diagonal once both of its components are this large. */
 const DIAGONAL_COMPONENT = 0.6;
@@ -106,6 +107,21 @@ export function positionLabel(
   const distance =
     getBoxRadius(createBox(size, point), direction) - projectOnAxis(offset, direction) + gap;
   return { center: offsetPoint(offsetPoint(point, offset, 1), direction, distance), rotation: 0 };
+}
+
+/** Level with `point`, and just outside the side of the drawing that is nearer to it. */
+export function positionBesideDrawing(size: Size, point: Point, bounds: Bounds): LabelPosition {
+  const isOnLeft = point.x < getCenter(bounds).x;
+  const edge = { x: isOnLeft ? bounds.minX : bounds.maxX, y: point.y };
+  return positionLabel(size, edge, { x: isOnLeft ? -1 : 1, y: 0 }, BESIDE_DRAWING_GAP);
+}
+
+/** Whether a label spans more than `fraction` of the drawing's width or height. */
+export function isLargeForDrawing(size: Size, bounds: Bounds, fraction: number): boolean {
+  return (
+    size.width > fraction * (bounds.maxX - bounds.minX) ||
+    size.height > fraction * (bounds.maxY - bounds.minY)
+  );
 }
 
 export function getPreferredBox({ content, positions: [first] }: LabelRequest): LabelBox {

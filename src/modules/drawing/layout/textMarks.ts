@@ -1,7 +1,13 @@
 import type { Callout, Caption } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
-import { createBox, measureLabel, positionLabel } from './marks';
-import type { LabelPosition, Mark, MarkContext } from './marks';
+import {
+  createBox,
+  isLargeForDrawing,
+  measureLabel,
+  positionBesideDrawing,
+  positionLabel,
+} from './marks';
+import type { LabelPosition, LabelRequest, Mark, MarkContext } from './marks';
 import {
   getBoxExtent,
   getCenter,
@@ -13,6 +19,8 @@ import {
 
 /** The most of a callout's line that its own pill may hide. */
 const MAX_HIDDEN_FRACTION = 0.6;
+/** A label that spans more of the drawing than this goes beside it. */
+const MAX_COVERED_FRACTION = 0.7;
 const MIN_CURVE_POINT_COUNT = 5;
 const CALLOUT_GAP = 5;
 const CALLOUT_EXTRA_HEIGHT = 4;
@@ -88,6 +96,12 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
   // A pill on a curve would hide its crown.
   const isCurve = points.length >= MIN_CURVE_POINT_COUNT;
   const fitsOnLine = !isCurve && hiddenLength <= length * MAX_HIDDEN_FRACTION;
+  const besideLine: LabelRequest['positions'] = [onLeft, onRight, ...(isCurve ? [] : [pastEnd])];
+  const besideDrawing =
+    !fitsOnLine && isLargeForDrawing(content, context.bounds, MAX_COVERED_FRACTION)
+      ? positionBesideDrawing(content, middle, context.bounds)
+      : undefined;
+  if (besideDrawing) besideLine.unshift(besideDrawing);
   return {
     paths: [
       {
@@ -101,9 +115,9 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
       avoidsLines: !fitsOnLine,
       positions: fitsOnLine
         ? [createUprightPosition(middle), ...offCenter, onLeft, onRight]
-        : [onLeft, onRight, ...(isCurve ? [] : [pastEnd])],
+        : besideLine,
     },
-    extent: [],
+    extent: besideDrawing ? getBoxExtent(createBox(content, besideDrawing.center)) : [],
   };
 }
 
