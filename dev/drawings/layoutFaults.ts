@@ -11,8 +11,8 @@ function rotatePoint({ x, y }: Point, degrees: number): Point {
   };
 }
 
-function sampleOutline({ center, width, height, rotation }: LabelBox): Point[] {
-  const stepCount = Math.ceil(Math.max(width, height) / SAMPLE_SPACING);
+function sampleOutline({ center, width, height, rotation }: LabelBox, spacing: number): Point[] {
+  const stepCount = Math.ceil(Math.max(width, height) / spacing);
   return Array.from({ length: stepCount + 1 }, (_, step) => step / stepCount - 0.5)
     .flatMap((fraction) =>
       [-0.5, 0.5].flatMap((edge) => [
@@ -24,17 +24,31 @@ function sampleOutline({ center, width, height, rotation }: LabelBox): Point[] {
     .map(({ x, y }) => ({ x: x + center.x, y: y + center.y }));
 }
 
+function listCorners(box: LabelBox): Point[] {
+  return sampleOutline(box, Math.max(box.width, box.height));
+}
+
 function isInsideBox({ x, y }: Point, { center, width, height, rotation }: LabelBox): boolean {
   const local = rotatePoint({ x: x - center.x, y: y - center.y }, -rotation);
   return Math.abs(local.x) < width / 2 - 0.01 && Math.abs(local.y) < height / 2 - 0.01;
 }
 
+/** Whether the circles around two boxes meet. */
+function canTouch(first: LabelBox, second: LabelBox): boolean {
+  const distance = Math.hypot(first.center.x - second.center.x, first.center.y - second.center.y);
+  return (
+    2 * distance <= Math.hypot(first.width, first.height) + Math.hypot(second.width, second.height)
+  );
+}
+
 /** Samples points of the labels, and so shares no arithmetic with the layout's own overlap test. */
 export function listOverlappingLabels({ labels }: FigureLayout): string[] {
   return labels.flatMap((label) => {
-    const points = [label.center, ...sampleOutline(label)];
-    return labels
-      .filter((other) => other !== label && points.some((point) => isInsideBox(point, other)))
+    const neighbors = labels.filter((other) => other !== label && canTouch(label, other));
+    if (neighbors.length === 0) return [];
+    const points = [label.center, ...sampleOutline(label, SAMPLE_SPACING)];
+    return neighbors
+      .filter((other) => points.some((point) => isInsideBox(point, other)))
       .map((other) => `${label.text} over ${other.text}`);
   });
 }
@@ -44,7 +58,7 @@ export function listClippedParts({ labels, paths, width, height }: FigureLayout)
   const isClipped = (points: Point[]) =>
     !points.every(({ x, y }) => x >= 0 && x <= width && y >= 0 && y <= height);
   return [
-    ...labels.filter((label) => isClipped(sampleOutline(label))).map(({ text }) => text),
+    ...labels.filter((label) => isClipped(listCorners(label))).map(({ text }) => text),
     ...paths
       .filter(({ polylines }) => isClipped(polylines.flatMap(({ points }) => points)))
       .map(({ role }) => role),

@@ -18,6 +18,7 @@ import {
 const VIEWPORT: Size = { width: 800, height: 800 };
 /** Two surfaces nearer to each other than this, in inches, may be drawn in either order. */
 const DEPTH_TOLERANCE = 0.05;
+const BOUNDS_MARGIN = 0.01;
 /** Unequal weights keep the sampled points off the edges that symmetric frames share. */
 const VERTEX_WEIGHTS = [0.37, 0.11, 0.29, 0.23, 0.17, 0.41, 0.13];
 
@@ -59,6 +60,16 @@ function getInteriorPoint(vertices: Vector3[], sampleIndex: number): Vector3 {
   return scaleVector(sum, 1 / totalWeight);
 }
 
+/** A ray can hit only a solid whose bounding rectangle on the screen holds it. */
+function isWithinBounds({ x, y }: Point, points: Point[]): boolean {
+  return (
+    points.some((point) => point.x <= x + BOUNDS_MARGIN) &&
+    points.some((point) => point.x >= x - BOUNDS_MARGIN) &&
+    points.some((point) => point.y <= y + BOUNDS_MARGIN) &&
+    points.some((point) => point.y >= y - BOUNDS_MARGIN)
+  );
+}
+
 function isCovering({ points }: ProjectedFace, { x, y }: Point): boolean {
   const sides = points.map((start, index) => {
     const end = points[(index + 1) % points.length] ?? start;
@@ -76,21 +87,32 @@ export function listOrderFaults(frame: Solid[], camera: Camera, raysPerSolid: nu
   const solids = frame.map((solid, index) => ({ ...solid, mark: String(index) }));
   const projector = createProjector(measureRotatingFrame(solids), VIEWPORT, camera);
   const frontToBack = projectFaces(buildPartitionTree(solids), projector).reverse();
-  const meshes = solids.map(triangulateSolid);
+  const meshes = solids.map((solid) => ({
+    triangles: triangulateSolid(solid),
+    outline: solid.vertices.map(projector.projectPoint),
+  }));
 
   return solids
     .flatMap(({ vertices }) =>
       Array.from({ length: raysPerSolid }, (_, index) => getInteriorPoint(vertices, index)),
     )
     .flatMap((origin) => {
-      const depths = meshes.map((mesh) =>
-        Math.max(
-          ...mesh.map((triangle) => intersectTriangle(origin, projector.toCamera, triangle)),
-        ),
+      const screenPoint = projector.projectPoint(origin);
+      const depths = meshes.map(({ triangles, outline }) =>
+        isWithinBounds(screenPoint, outline)
+          ? Math.max(
+              ...triangles.map((triangle) =>
+                intersectTriangle(origin, projector.toCamera, triangle),
+              ),
+            )
+          : -Infinity,
       );
       const nearestDepth = Math.max(...depths);
-      const screenPoint = projector.projectPoint(origin);
-      const paintedIndex = Number(frontToBack.find((face) => isCovering(face, screenPoint))?.mark);
+      const paintedIndex = Number(
+        frontToBack.find(
+          (face) => isWithinBounds(screenPoint, face.points) && isCovering(face, screenPoint),
+        )?.mark,
+      );
       const isCorrect = (depths[paintedIndex] ?? -Infinity) >= nearestDepth - DEPTH_TOLERANCE;
       return isCorrect ? [] : `solid ${paintedIndex} hides solid ${depths.indexOf(nearestDepth)}`;
     });

@@ -51,24 +51,22 @@ function buildResultFigures(request: CalculationRequest, settings: DisplaySettin
 }
 
 describe.each(listVariantCases())('$name', ({ definition, exampleRequest }) => {
-  const buildGuideFigures = () =>
-    definition.inputs.map(({ key }) => buildGuideFigure(exampleRequest, key));
+  const resultFigures = buildResultFigures(exampleRequest, DEFAULT_SETTINGS);
+  const guideFigures = definition.inputs.map(({ key }) => buildGuideFigure(exampleRequest, key));
 
   test('shows every label of its results clear of the others on the smallest phone', () => {
-    expect(
-      listLayoutFaults(buildResultFigures(exampleRequest, DEFAULT_SETTINGS), SMALLEST_CARD),
-    ).toEqual([]);
+    expect(listLayoutFaults(resultFigures, SMALLEST_CARD)).toEqual([]);
   });
 
   test('shows every label of its guides clear of the others on the smallest phone', () => {
-    expect(listLayoutFaults(buildGuideFigures(), SMALLEST_GUIDE)).toEqual([]);
+    expect(listLayoutFaults(guideFigures, SMALLEST_GUIDE)).toEqual([]);
   });
 
   test('draws only characters that the font has', () => {
     const figures = [
-      ...buildResultFigures(exampleRequest, DEFAULT_SETTINGS),
+      ...resultFigures,
       ...buildResultFigures(exampleRequest, METRIC),
-      ...buildGuideFigures(),
+      ...guideFigures,
     ];
     const texts = figures.flatMap(({ drawing, labels }) =>
       drawing.annotations.map(({ key, text }) => text ?? labels[key] ?? ''),

@@ -6,11 +6,11 @@ import {
   createWidthDimension,
   drawDiagonalStations,
   drawOrdinates,
-  drawTemplate,
   makePermanent,
   mergeDrawings,
   traceCurve,
 } from '../../drawing';
+import { createArchTemplate } from '../engine/createArchTemplate';
 import type { ProfileInputs, ProfileRow, ProfileSolution } from './profileSolver';
 
 type ProfileView = DrawingView<ProfileInputs, ProfileSolution>;
@@ -129,22 +129,15 @@ const planView: ProfileView = {
 export const PROFILE_VIEWS = [hipView, commonView, adjacentView, planView];
 
 export const PROFILE_TEMPLATES: ProfileView[] = [
-  {
-    id: 'hip',
-    label: 'Hip',
-    description: 'The hip’s top edge on its center line, {hipPlanLength} by {rise}.',
-    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.hip.getPoint),
-  },
-  {
-    id: 'common',
-    label: 'Common',
-    description: 'The main common’s top edge, {run} by {rise}.',
-    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.common.getPoint),
-  },
-  {
-    id: 'adjacent',
-    label: 'Adjacent common',
-    description: 'The adjacent common’s top edge, {adjacentRun} by {rise}.',
-    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.adjacent.getPoint),
-  },
+  createArchTemplate(
+    'hip',
+    'Hip',
+    'The hip’s top edge on its center line, {hipPlanLength} by {rise}.',
+  ),
+  createArchTemplate('common', 'Common', 'The main common’s top edge, {run} by {rise}.'),
+  createArchTemplate(
+    'adjacent',
+    'Adjacent common',
+    'The adjacent common’s top edge, {adjacentRun} by {rise}.',
+  ),
 ];

@@ -1,10 +1,10 @@
 import type { Solver } from '../../../models/Solver';
-import { buildFrameSolids, listHipRoofLayoutRuns } from '../../framing';
 import corner from '../catalogs/corner.json';
 import hipRoof from '../catalogs/hipRoof.json';
 import lumber from '../catalogs/lumber.json';
 import rafter from '../catalogs/rafter.json';
 import { defineCalculator } from '../engine/defineCalculator';
+import { HIP_ROOF_BUILDERS } from '../roof/hipRoofBuilders';
 import definition from './definition.json';
 import {
   type EqualHipGiven,
@@ -21,8 +21,7 @@ const solver: Solver<EqualHipGiven, EqualHipInputs, EqualHipSolution> = {
   validateInputs,
   calculateSolution,
   views,
-  buildSolids: (_inputs, roof) => buildFrameSolids(roof),
-  buildLayoutRuns: (_inputs, roof) => listHipRoofLayoutRuns(roof),
+  ...HIP_ROOF_BUILDERS,
 };
 
 export const equalHip = defineCalculator({

@@ -6,11 +6,11 @@ import {
   createWidthDimension,
   drawDiagonalStations,
   drawOrdinates,
-  drawTemplate,
   makePermanent,
   mergeDrawings,
   traceArchFromFoot,
 } from '../../drawing';
+import { createArchTemplate } from '../engine/createArchTemplate';
 import type { RibAnnotator } from './ribAnnotations';
 import type { GroinRow, VaultInputs, VaultSolution } from './solver';
 
@@ -127,22 +127,19 @@ export function createVaultViews<Inputs extends VaultInputs>(
 }
 
 export const VAULT_TEMPLATES: VaultView[] = [
-  {
-    id: 'groin',
-    label: 'Half groin',
-    description: 'Half of a groin {groinPlanLength} long. Flip it over the center line.',
-    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.groin.getPoint),
-  },
-  {
-    id: 'rib',
-    label: 'Half rib',
-    description: 'Half of the main rib, for a span of {span}. Flip it over the center line.',
-    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.rib.getPoint),
-  },
-  {
-    id: 'crossRib',
-    label: 'Half cross rib',
-    description: 'Half of the cross rib, for a span of {crossSpan}. Flip it over the center line.',
-    buildDrawing: (_inputs, { arches }) => drawTemplate(arches.crossRib.getPoint),
-  },
+  createArchTemplate(
+    'groin',
+    'Half groin',
+    'Half of a groin {groinPlanLength} long. Flip it over the center line.',
+  ),
+  createArchTemplate(
+    'rib',
+    'Half rib',
+    'Half of the main rib, for a span of {span}. Flip it over the center line.',
+  ),
+  createArchTemplate(
+    'crossRib',
+    'Half cross rib',
+    'Half of the cross rib, for a span of {crossSpan}. Flip it over the center line.',
+  ),
 ];

@@ -1,11 +1,11 @@
 import type { Solver } from '../../../models/Solver';
-import { buildFrameSolids, listHipRoofLayoutRuns } from '../../framing';
 import corner from '../catalogs/corner.json';
 import hipRoof from '../catalogs/hipRoof.json';
 import lumber from '../catalogs/lumber.json';
 import rafter from '../catalogs/rafter.json';
 import twoPitchCorner from '../catalogs/twoPitchCorner.json';
 import { defineCalculator } from '../engine/defineCalculator';
+import { HIP_ROOF_BUILDERS } from '../roof/hipRoofBuilders';
 import definition from './definition.json';
 import {
   type IrregularHipGiven,
@@ -21,8 +21,7 @@ const solver: Solver<IrregularHipGiven, IrregularHipInputs, IrregularHipSolution
   validateInputs,
   calculateSolution,
   views,
-  buildSolids: (_inputs, roof) => buildFrameSolids(roof),
-  buildLayoutRuns: (_inputs, roof) => listHipRoofLayoutRuns(roof),
+  ...HIP_ROOF_BUILDERS,
 };
 
 export const irregularHip = defineCalculator({

@@ -1,9 +1,8 @@
 import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
-import { cosDegrees, sinDegrees, tanDegrees } from '../../geometry';
+import { clipPolygon, cosDegrees, createRectangle, sinDegrees, tanDegrees } from '../../geometry';
 import { CAPTION_GAP, createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
 import { offsetPoint, ORIGIN, rotatePoint } from './polar';
-import { clipPolygon, createRectangle } from './polygons';
 
 /** Directions on a face whose length runs along the x axis. */
 export const FACE_DIRECTIONS = { right: 0, left: 180, square: -90 } as const;
@@ -37,9 +36,10 @@ function drawStock(face: Point[], lineDirection: number, wasteEnd: FaceAngle['wa
   const normal = offsetPoint(ORIGIN, lineDirection + 90, 1);
   const opposite = { x: -normal.x, y: -normal.y };
   const pointsToWaste = normal.x > 0 === (wasteEnd === 'right');
+  const clipFace = (removedSide: Point) => clipPolygon(face, [{ ...removedSide, offset: 0 }]);
   return [
-    { role: 'guide', points: clipPolygon(face, pointsToWaste ? normal : opposite), isClosed: true },
-    { role: 'stock', points: clipPolygon(face, pointsToWaste ? opposite : normal), isClosed: true },
+    { role: 'guide', points: clipFace(pointsToWaste ? opposite : normal), isClosed: true },
+    { role: 'stock', points: clipFace(pointsToWaste ? normal : opposite), isClosed: true },
   ];
 }
 

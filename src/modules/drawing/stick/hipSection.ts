@@ -1,9 +1,8 @@
 import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
 import type { Drawing } from '../../../models/Drawing';
-import type { HipStockPlacement } from '../../geometry';
+import { createRectangle, type HipStockPlacement } from '../../geometry';
 import { createCaption } from './angleMark';
 import { ORIGIN } from './polar';
-import { createRectangle } from './polygons';
 
 /** How far each roof line runs past the stock's edge, as a multiple of the thickness. */
 const ROOF_LINE_LENGTH = 0.8;

@@ -1,10 +1,9 @@
 import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
 import type { Drawing } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
-import { cosDegrees, tanDegrees } from '../../geometry';
+import { cosDegrees, createRectangle, tanDegrees } from '../../geometry';
 import { createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
 import { offsetPoint, ORIGIN, rotatePoint } from './polar';
-import { createRectangle } from './polygons';
 
 interface HipHousing {
   key: string;

@@ -1,8 +1,7 @@
 import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
 import type { Drawing } from '../../../models/Drawing';
-import { cosDegrees, sinDegrees } from '../../geometry';
+import { clipPolygon, cosDegrees, createRectangle, sinDegrees } from '../../geometry';
 import { CAPTION_GAP, createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
-import { clipPolygon, createRectangle } from './polygons';
 import { offsetPoint, ORIGIN } from './polar';
 
 interface SawBevel {
@@ -30,7 +29,7 @@ export function drawSawBevel({ key, bevel, faceName }: SawBevel): Drawing {
   const section = createRectangle(left, -STOCK_THICKNESS, Math.max(0, cutRun) + 1.5, 0);
   const shoe = createRectangle(-STOCK_LENGTH / 2, 0, 1, SHOE_THICKNESS);
   const clipSection = (direction: number) =>
-    clipPolygon(section, offsetPoint(ORIGIN, direction, 1));
+    clipPolygon(section, [{ ...offsetPoint(ORIGIN, direction, -1), offset: 0 }]);
 
   const saw: Drawing = {
     shapes: [

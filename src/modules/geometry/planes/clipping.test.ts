@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { isClosedAndConvex, toConvexSolid } from '../../../../dev/testing/convexSolids';
 import { getCrossProduct, getDotProduct } from '../vectors';
 import {
+  BOX_FACES,
   clipPolygon,
   clipPolyhedron,
   createPlane,
@@ -16,14 +17,7 @@ const SQUARE = createRectangle(0, 0, 2, 2);
 
 const CUBE = {
   vertices: [0, 2].flatMap((z) => SQUARE.map((corner) => ({ ...corner, z }))),
-  faces: [
-    [3, 2, 1, 0],
-    [4, 5, 6, 7],
-    [0, 1, 5, 4],
-    [1, 2, 6, 5],
-    [2, 3, 7, 6],
-    [3, 0, 4, 7],
-  ],
+  faces: BOX_FACES,
 };
 
 // Small whole numbers often put a plane exactly through a vertex, an edge or a face.
