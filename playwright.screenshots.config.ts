@@ -5,9 +5,9 @@ import type { PreviewFixtures } from './e2e/support/test';
 
 const DEVICES = {
   '320': { viewport: { width: 320, height: 568 }, options: { insets: 'statusBar' } },
-  '390': { viewport: { width: 390, height: 844 }, options: {} },
   '430': { viewport: { width: 430, height: 932 }, options: {} },
   tablet: { viewport: { width: 820, height: 1180 }, options: { insets: 'statusBar' } },
+  landscape: { viewport: { width: 1180, height: 820 }, options: { insets: 'statusBar' } },
   'large-text': { viewport: { width: 390, height: 844 }, options: { fontScale: 2 } },
 } as const;
 
