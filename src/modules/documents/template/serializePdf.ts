@@ -1,8 +1,8 @@
 import type { Size } from '../../../models/Template';
 
-// A template needs only lines and one built-in font. The PDF libraries that offer those each add
-// about a megabyte to the phone bundles, so this writes the file itself, and the tests read it
-// back with pdf-lib.
+// A template needs only lines and one built-in font. Each maintained PDF library takes the phone
+// bundles over their size limit (see "Bundle size" in docs/architecture.md), so this writes the
+// file itself, and the tests read it back with @cantoo/pdf-lib.
 
 /** The name of Helvetica in every page's resources. */
 export const FONT_NAME = '/F1';
