@@ -73,10 +73,10 @@ export function drawTilePage(
 ): void {
   drawAlignmentMarks(page, layout);
   drawNeighborLabels(page, layout, tile);
-  // Inside the frame, so that it survives trimming.
+  // Inside the frame, so that it survives trimming, and right of the first column's vertical axis.
   page.drawText(
     `Page ${getPageNumber(layout, tile)}. ${describeTilePosition(tile, settings)}`,
-    { x: FRAME_ORIGIN.x + 0.2, y: FRAME_ORIGIN.y + 0.1 },
+    { x: FRAME_ORIGIN.x + 0.6, y: FRAME_ORIGIN.y + 0.1 },
     { size: 8 },
   );
   for (const { points, isGuide } of tile.strokes) {
