@@ -1,9 +1,5 @@
 import type { Documents, HtmlDocument, PickedFile } from '../../src/models/Services';
 
-async function readBlob(blob: Blob): Promise<Uint8Array> {
-  return new Uint8Array(await blob.arrayBuffer());
-}
-
 export function pickBrowserFile(): Promise<PickedFile | undefined> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file' });
@@ -13,8 +9,7 @@ export function pickBrowserFile(): Promise<PickedFile | undefined> {
       resolve(
         file && {
           size: file.size,
-          readBytes: () => readBlob(file),
-          readFirstBytes: (byteCount) => readBlob(file.slice(0, byteCount)),
+          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
         },
       );
     });

@@ -45,11 +45,7 @@ export function createDocumentsStandIn(mode: DocumentMode = 'complete'): Documen
       const contents = standIn.fileToPick;
       if (standIn.mode === 'cancel' || contents === undefined) return undefined;
       const bytes = typeof contents === 'string' ? new TextEncoder().encode(contents) : contents;
-      return {
-        size: bytes.length,
-        readBytes: async () => bytes,
-        readFirstBytes: async (byteCount) => bytes.subarray(0, byteCount),
-      };
+      return { size: bytes.length, readBytes: async () => bytes };
     },
   };
   return standIn;

@@ -6,6 +6,5 @@ export const COUNTER_THRESHOLD = 0.8;
 
 export const UNDO_WINDOW_MILLISECONDS = 5000;
 
-/** Import refuses a larger file unread, unless it starts as a Kingpost backup does. */
-export const MAX_FOREIGN_FILE_MEGABYTES = 20;
-export const MAX_FOREIGN_FILE_BYTES = MAX_FOREIGN_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_BACKUP_MEGABYTES = 20;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;

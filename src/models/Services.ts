@@ -44,8 +44,6 @@ export interface PickedFile {
   /** In bytes. */
   size: number;
   readBytes(): Promise<Uint8Array>;
-  /** Reads at most `byteCount` bytes, and leaves the rest of the file unread. */
-  readFirstBytes(byteCount: number): Promise<Uint8Array>;
 }
 
 export interface HtmlDocument {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -30,15 +30,6 @@ async function shareFile({ name, mimeType, contents }: SharedFile) {
   return 'completed' as const;
 }
 
-function readFirstBytes(file: File, byteCount: number): Uint8Array {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    return handle.readBytes(byteCount);
-  } finally {
-    handle.close();
-  }
-}
-
 export const documents: Documents = {
   shareFile,
 
@@ -51,11 +42,7 @@ export const documents: Documents = {
     const asset = assets?.[0];
     if (!asset) return undefined;
     const file = new File(asset.uri);
-    return {
-      size: asset.size ?? file.size,
-      readBytes: () => file.bytes(),
-      readFirstBytes: async (byteCount) => readFirstBytes(file, byteCount),
-    };
+    return { size: asset.size ?? file.size, readBytes: () => file.bytes() };
   },
 
   async printHtml(document) {

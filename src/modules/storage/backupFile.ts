@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 
-import { MAX_FOREIGN_FILE_BYTES } from '../../constants/projectLimits';
+import { MAX_BACKUP_BYTES } from '../../constants/projectLimits';
 import { type Backup, backupSchema } from '../../models/Backup';
-import type { PickedFile } from '../../models/Services';
 
-// Expo's runtime and Node both provide this global, but React Native's types omit it.
+// Expo's runtime and Node both provide these globals, but React Native's types omit them.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 declare const TextDecoder: new (
   encoding: 'utf-8',
   options: { fatal: boolean },
@@ -13,11 +13,8 @@ declare const TextDecoder: new (
 const FORMAT = 'kingpost-backup';
 const VERSION = 1;
 
-/** `serializeBackup` writes `format` first, so it lies within this many bytes of the start. */
-const HEADER_BYTE_COUNT = 256;
-
 export type BackupFileError =
-  | { reason: 'tooLarge' | 'notUtf8' | 'notJson' | 'notBackup' | 'invalidVersion' | 'newerVersion' }
+  | { reason: 'notUtf8' | 'notJson' | 'notBackup' | 'invalidVersion' | 'newerVersion' }
   /** `path` locates the first invalid value: `['records', 2, 'name']`. */
   | { reason: 'invalidContent'; path: PropertyKey[] };
 
@@ -45,8 +42,24 @@ const contentSchema = backupSchema.superRefine((backup, context) => {
   });
 });
 
-export function serializeBackup(backup: Backup, exportedAt: Date): string {
+function serializeFile(backup: Backup, exportedAt: Date): string {
   return `${JSON.stringify({ format: FORMAT, version: VERSION, exportedAt, ...backup }, null, 2)}\n`;
+}
+
+/**
+ * The text of one file, or of several when one would be over the import's size limit. Each of them
+ * is a valid backup with a share of the records, so they import in any order.
+ */
+export function serializeBackup(backup: Backup, exportedAt: Date): string[] {
+  const text = serializeFile(backup, exportedAt);
+  const { records } = backup;
+  if (records.length <= 1 || new TextEncoder().encode(text).length <= MAX_BACKUP_BYTES)
+    return [text];
+
+  const middleIndex = Math.ceil(records.length / 2);
+  return [records.slice(0, middleIndex), records.slice(middleIndex)].flatMap((half) =>
+    serializeBackup({ ...backup, records: half }, exportedAt),
+  );
 }
 
 /** Validates the whole file. `TextDecoder` drops a byte-order mark. */
@@ -67,20 +80,4 @@ export function parseBackupFile(bytes: Uint8Array): BackupFileResult {
   if (content.success) return { ok: true, backup: content.data };
   const path = content.error.issues[0]?.path ?? [];
   return { ok: false, error: { reason: 'invalidContent', path } };
-}
-
-async function hasBackupHeader(file: PickedFile): Promise<boolean> {
-  const bytes = await file.readFirstBytes(HEADER_BYTE_COUNT);
-  return new TextDecoder('utf-8', { fatal: false }).decode(bytes).includes(`"${FORMAT}"`);
-}
-
-/**
- * An export has no size limit, so neither has its import. Any other large file, such as a video
- * picked by mistake, is refused before it is loaded into memory.
- */
-export async function readBackupFile(file: PickedFile): Promise<BackupFileResult> {
-  if (file.size > MAX_FOREIGN_FILE_BYTES && !(await hasBackupHeader(file))) {
-    return { ok: false, error: { reason: 'tooLarge' } };
-  }
-  return parseBackupFile(await file.readBytes());
 }

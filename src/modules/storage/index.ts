@@ -1,3 +1,3 @@
-export { type BackupFileError, readBackupFile, serializeBackup } from './backupFile';
+export { type BackupFileError, parseBackupFile, serializeBackup } from './backupFile';
 export { createRepo } from './createRepo';
 export { NewerDatabaseError } from './migrations';

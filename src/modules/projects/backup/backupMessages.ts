@@ -1,4 +1,4 @@
-import { MAX_FOREIGN_FILE_MEGABYTES } from '../../../constants/projectLimits';
+import { MAX_BACKUP_MEGABYTES } from '../../../constants/projectLimits';
 import type { ImportSummary } from '../../../models/Backup';
 import type { BackupFileError } from '../../storage';
 import { formatCount } from '../wording';
@@ -8,10 +8,10 @@ export interface BackupReport {
   message: string;
 }
 
-export type ImportFailure = BackupFileError | { reason: 'unreadable' };
+export type ImportFailure = BackupFileError | { reason: 'tooLarge' | 'unreadable' };
 
 const FAILURE_CAUSES = {
-  tooLarge: `This file is over ${MAX_FOREIGN_FILE_MEGABYTES} MB and wasn't exported by Kingpost.`,
+  tooLarge: `This file is over ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`,
   unreadable: "This file couldn't be read. If it is in the cloud, download it first.",
   notUtf8: "This file isn't a Kingpost backup. If you edited a backup, save it again as UTF-8.",
   notJson: "This file isn't a Kingpost backup, or it was cut short or has a typing mistake.",
@@ -65,4 +65,11 @@ export function describeImport(summary: ImportSummary): BackupReport {
       ? ` ${formatCount(summary.conflictCount, 'calculation')} differed from yours. Both versions are kept, and the imported one is marked “from backup”.`
       : '';
   return { title: 'Backup imported', message: `Added ${joinPhrases(additions)}.${conflicts}` };
+}
+
+export function describeSplitExport(fileCount: number): BackupReport {
+  return {
+    title: `Your backup is ${fileCount} files`,
+    message: `It is over ${MAX_BACKUP_MEGABYTES} MB, so it was split. Keep every file, and import each one to restore it.`,
+  };
 }

@@ -1,14 +1,16 @@
 import { format } from 'date-fns/format';
 
+import { MAX_BACKUP_BYTES } from '../../../constants/projectLimits';
 import { SAVE_FAILED_MESSAGE } from '../../../constants/storageMessages';
 import type { Backup } from '../../../models/Backup';
 import type { Documents, Services } from '../../../models/Services';
-import { readBackupFile, serializeBackup } from '../../storage';
+import { parseBackupFile, serializeBackup } from '../../storage';
 import { describeStorageError } from '../wording';
 import {
   type BackupReport,
   describeImport,
   describeImportFailure,
+  describeSplitExport,
   type ImportFailure,
 } from './backupMessages';
 
@@ -16,7 +18,7 @@ type BackupServices = Pick<Services, 'repo' | 'documents'>;
 
 type PickResult = { ok: true; backup: Backup } | { ok: false; error: ImportFailure };
 
-/** Resolves to what the user must be told, which is nothing once the share sheet has opened. */
+/** Resolves to what the user must be told, which is nothing once a single file has been shared. */
 export async function exportBackupFile({
   repo,
   documents,
@@ -27,12 +29,13 @@ export async function exportBackupFile({
       return { title: 'Nothing to back up yet', message: 'Save a calculation first.' };
     }
     const now = new Date();
-    await documents.shareFile({
-      name: `kingpost-backup-${format(now, 'yyyy-MM-dd')}.json`,
-      mimeType: 'application/json',
-      contents: serializeBackup(backup, now),
-    });
-    return undefined;
+    const texts = serializeBackup(backup, now);
+    for (const [index, contents] of texts.entries()) {
+      const suffix = texts.length > 1 ? `-part-${index + 1}-of-${texts.length}` : '';
+      const name = `kingpost-backup-${format(now, 'yyyy-MM-dd')}${suffix}.json`;
+      await documents.shareFile({ name, mimeType: 'application/json', contents });
+    }
+    return texts.length > 1 ? describeSplitExport(texts.length) : undefined;
   } catch (error) {
     return { title: "Couldn't export", message: describeStorageError(error) };
   }
@@ -41,7 +44,9 @@ export async function exportBackupFile({
 async function pickBackup(documents: Documents): Promise<PickResult | undefined> {
   try {
     const file = await documents.pickFile();
-    return file && (await readBackupFile(file));
+    if (!file) return undefined;
+    if (file.size > MAX_BACKUP_BYTES) return { ok: false, error: { reason: 'tooLarge' } };
+    return parseBackupFile(await file.readBytes());
   } catch {
     return { ok: false, error: { reason: 'unreadable' } };
   }
