@@ -62,11 +62,9 @@ export function buildFrame(plan: FramePlan): Frame {
   if (members.length === 0 || !pieceGroups.every(([piece]) => canBeCut(piece))) {
     return createEmptyFrame('stockTooLarge', {});
   }
-  return {
-    roofPlanes,
-    members,
-    context,
-    cutList: pieceGroups.map((pieces) => measurePieces(pieces, plan.unitSystem)),
-    notices: [...seatNotices, ...cutListNotices],
-  };
+  const cutList = pieceGroups.map((pieces) => measurePieces(pieces, plan.unitSystem));
+  // At a vanishing pitch, a cut can lie parallel to its piece, which then has no measurable length.
+  if (!cutList.every(({ cutLength }) => cutLength > 0))
+    return createEmptyFrame('stockTooLarge', {});
+  return { roofPlanes, members, context, cutList, notices: [...seatNotices, ...cutListNotices] };
 }
