@@ -12,8 +12,8 @@ import { GuideDrawing } from './GuideDrawing';
 import { useDraftIdleTimer } from './useDraftIdleTimer';
 import { useFormView } from './useFormView';
 
-/** The header, the keypad and the lumber line. The guide takes what they and the fields leave. */
-const RESERVED_HEIGHT = 394;
+/** The header, the keypad, a field's hint and the lumber line. The guide takes what the fields leave. */
+const RESERVED_HEIGHT = 414;
 const VARIANT_SELECTOR_HEIGHT = 58;
 /** A share of the screen's height. */
 const MAX_GUIDE_HEIGHT_RATIO = 0.36;
