@@ -11,7 +11,7 @@ interface LayoutRules {
 export function findLayoutFaults({ minTouchSize, userTexts }: LayoutRules): string[] {
   const TOLERANCE = 1;
   /** A line may end at a hyphen or a slash, unless that is inside a measurement. */
-  const WORD_PATTERN = /[^ \n]*\d[^ \n]*|[^ \n\-–—/]+/g;
+  const WORD_PATTERN = /[^ \n]*\d['"°/][^ \n]*|[^ \n\-–—/]+/g;
   const CONTROL_SELECTOR = ['button', 'link', 'tab', 'radio', 'switch', 'slider']
     .map((role) => `[role=${role}]`)
     .join();
