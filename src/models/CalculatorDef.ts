@@ -92,8 +92,11 @@ export const outputDefSchema = z.strictObject({
   hawkindaleCode: z.string().optional(),
   /** The angle is also shown as two numbers on a framing square. */
   hasSquarePair: z.boolean().default(false),
-  /** The angle is this cut of a hip, valley or wall rafter, whose pair has the roof's unit rise. */
-  hipCut: z.enum(['plumb', 'level']).optional(),
+  /**
+   * The angle is this cut of a hip, valley or wall rafter, whose pair has the roof's unit rise. Null
+   * overrides a catalog's value.
+   */
+  hipCut: z.enum(['plumb', 'level']).nullish(),
   /** Over 45°, its complement and how to cut it are also shown. */
   isSawBevel: z.boolean().default(false),
 });

@@ -62,6 +62,11 @@ test.each([
   expect(getResultPair(calculateRoof('equal-hip', HIP_ROOF), outputKey)).toBe(expectedPair);
 });
 
+test('gives a timber hip over 12, like every other timber angle', () => {
+  const timber = calculateRoof('timber-angles', { mainPitch: toPitch(6) });
+  expect(getResultPair(timber, 'hipPlumbAngle')).toBe('4-1/4 and 12');
+});
+
 test.each(ROOF_CASES)('keeps each slope of a $name within 1/16" in a foot', (roofCase) => {
   checkRandomFrames(roofCase.reference, roofCase.inputsArbitrary, ({ cutList }) => {
     for (const entry of cutList.filter(({ roofPitch }) => roofPitch !== undefined)) {
