@@ -70,6 +70,8 @@ export interface Station extends AnnotationBase {
 export interface Caption extends AnnotationBase {
   type: 'caption';
   point: Point;
+  /** Puts the text just above or below the point, at any scale, instead of centered on it. */
+  side?: 'top' | 'bottom';
 }
 
 export type Annotation = Dimension | Callout | AngleMark | Station | Caption;

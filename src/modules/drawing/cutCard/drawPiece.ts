@@ -1,6 +1,5 @@
 import { LENGTH_TOLERANCE } from '../../../constants/tolerances';
 import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
-import type { Point } from '../../../models/Geometry';
 import type { CutListEntry } from '../../../models/Member';
 import { type Shortening, shortenPiece } from './shortenPiece';
 
@@ -47,10 +46,6 @@ function drawLengths(entry: CutListEntry, { movePoint }: Shortening): Annotation
   );
 }
 
-function createCaption(key: string, point: Point, text?: string): Annotation {
-  return { type: 'caption', key, point, text, isPermanent: true };
-}
-
 /**
  * A piece's face, with its top edge below it and its head to the right. Both ends are true to
  * scale and the plain length between them is broken out.
@@ -63,20 +58,30 @@ export function drawPiece(entry: CutListEntry): Drawing {
   const topEdge = outlines.topEdge.map(({ x, y }) => movePoint({ x, y: edgeTop - thickness + y }));
   const left = Math.min(...topEdge.map(({ x }) => x));
   const right = movePoint({ x: 0, y: 0 }).x;
-  const underFace = -depth * 1.52;
-  const overEdge = edgeTop + depth * 0.52;
+  const caption = { type: 'caption', isPermanent: true } as const;
+  const createFaceCaption = (key: string, x: number): Annotation => ({
+    ...caption,
+    key,
+    point: { x, y: -depth },
+    side: 'bottom',
+  });
+  const createEdgeCaption = (key: string, x: number, text?: string): Annotation => ({
+    ...caption,
+    key,
+    text,
+    point: { x, y: edgeTop },
+    side: 'top',
+  });
 
-  const captions = [createCaption('topEdge', { x: left + depth * 0.6, y: overEdge }, 'Top edge')];
+  const captions = [createEdgeCaption('topEdge', left + depth * 0.6, 'Top edge')];
   if (outlines.seatLine) {
-    captions.push(
-      createCaption('seatLength', { x: movePoint(outlines.seatLine[0]).x, y: underFace }),
-    );
+    captions.push(createFaceCaption('seatLength', movePoint(outlines.seatLine[0]).x));
   }
   if (head.cheeks.some(({ line }) => line !== 'square')) {
-    captions.push(createCaption('miterAngle', { x: right - depth * 0.5, y: underFace }));
+    captions.push(createFaceCaption('miterAngle', right - depth * 0.5));
   }
   if (head.cheeks.some(({ shortFace }) => shortFace)) {
-    captions.push(createCaption('sideCutAngle', { x: right - depth * 0.5, y: overEdge }));
+    captions.push(createEdgeCaption('sideCutAngle', right - depth * 0.5));
   }
   return {
     shapes: [...drawFace(entry, shortening), { role: 'stock', points: topEdge, isClosed: true }],

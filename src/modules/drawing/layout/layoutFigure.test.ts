@@ -182,3 +182,25 @@ test('grows the text with the font scale', () => {
     getLabel(layoutFigure(figure, { ...CARD, fontScale }), 'length').fontSize;
   expect(getFontSize(1.5) / getFontSize(1)).toBeCloseTo(1.5);
 });
+
+test.each([CARD, { width: 1200, height: 800 }])(
+  'keeps a caption just below its point on a sheet of %o',
+  (size) => {
+    const caption = {
+      type: 'caption',
+      key: 'seat',
+      text: 'Seat',
+      isPermanent: true,
+      side: 'bottom',
+    };
+    const figure = createWallFigure(432, 288, [{ ...caption, point: { x: 216, y: 0 } }]);
+    const layout = layoutFigure(figure, size);
+    const wallBottom = Math.max(
+      ...getPolylines(layout, 'wall').flatMap(({ points }) => points.map(({ y }) => y)),
+    );
+    const gap = getLabel(layout, 'seat').center.y - wallBottom;
+
+    expect(gap).toBeGreaterThan(8);
+    expect(gap).toBeLessThan(20);
+  },
+);

@@ -28,6 +28,8 @@ const CALLOUT_EXTRA_HEIGHT = 4;
 /** A long caption slides sideways rather than shrink the drawing. */
 const MAX_RESERVED_WIDTH = 48;
 
+const SIDE_DIRECTIONS = { top: { x: 0, y: -1 }, bottom: { x: 0, y: 1 } };
+
 /** Where a caption may move, in multiples of its own size. Its point stays on or next to it. */
 const CAPTION_SHIFTS = [
   { x: 0, y: -0.5 },
@@ -122,8 +124,11 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
 }
 
 export function buildCaptionMark(caption: Caption, context: MarkContext): Mark {
-  const point = context.toScreen(caption.point);
   const content = measureLabel(caption, context);
+  const anchor = context.toScreen(caption.point);
+  const point = caption.side
+    ? positionLabel(content, anchor, SIDE_DIRECTIONS[caption.side], CALLOUT_GAP).center
+    : anchor;
   const shifted = CAPTION_SHIFTS.map(({ x, y }) =>
     createUprightPosition({ x: point.x + x * content.width, y: point.y + y * content.height }),
   );
@@ -132,7 +137,7 @@ export function buildCaptionMark(caption: Caption, context: MarkContext): Mark {
     paths: [],
     label: {
       content,
-      anchor: point,
+      anchor,
       avoidsLines: true,
       positions: [createUprightPosition(point), ...shifted],
     },
