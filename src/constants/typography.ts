@@ -19,7 +19,7 @@ const { regular, medium, semiBold, condensedSemiBold, condensedBold } = FONT_FAM
 
 export const TYPE_STYLES = {
   largeTitle: { fontFamily: condensedBold, fontSize: 32, lineHeight: 40, maxScale: 1.3 },
-  title: { fontFamily: condensedSemiBold, fontSize: 21, lineHeight: 26, maxScale: 1.8 },
+  title: { fontFamily: condensedSemiBold, fontSize: 20, lineHeight: 26, maxScale: 1.8 },
   heading: { fontFamily: semiBold, fontSize: 17, lineHeight: 22, maxScale: 2 },
   label: { fontFamily: medium, fontSize: 17, lineHeight: 22, maxScale: 2 },
   body: { fontFamily: regular, fontSize: 17, lineHeight: 24, maxScale: 2 },
