@@ -37,6 +37,7 @@ export function defineScene(
   test(name, async ({ page, openApp }, { project }) => {
     await openApp(options);
     await arrange?.(page);
+    await expect(page.locator('[role=img][aria-busy=true]')).toHaveCount(0);
     await page.waitForTimeout(SETTLE_TIME_MS);
     await page.evaluate(resetClippedViews);
     await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${project.name}.png`) });
