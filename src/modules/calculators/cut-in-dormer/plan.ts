@@ -59,8 +59,9 @@ export function drawPlan(
         type: 'caption',
         key: 'mainRoof',
         text: DORMER_CAPTIONS.mainRoof,
-        point: { x: 0.85 * eave, y: peak.y - 0.25 * halfWidth * valleyGradient },
-        isPermanent: true,
+        point: peak,
+        side: 'top',
+        isPermanent: selectedKey === undefined,
       },
     ],
   });

@@ -20,7 +20,7 @@ import {
 /** The most of a callout's line that its own pill may hide. */
 const MAX_HIDDEN_FRACTION = 0.6;
 /** A label that spans more of the drawing than this goes beside it. */
-const MAX_COVERED_FRACTION = 0.7;
+const MAX_COVERED_FRACTION = 0.5;
 const MIN_CURVE_POINT_COUNT = 5;
 const CALLOUT_GAP = 5;
 const CALLOUT_EXTRA_HEIGHT = 4;
@@ -97,12 +97,12 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
   );
   // A pill on a curve would hide its crown.
   const isCurve = points.length >= MIN_CURVE_POINT_COUNT;
-  const fitsOnLine = !isCurve && hiddenLength <= length * MAX_HIDDEN_FRACTION;
+  const isLarge = isLargeForDrawing(content, context.bounds, MAX_COVERED_FRACTION);
+  const fitsOnLine = !isCurve && !isLarge && hiddenLength <= length * MAX_HIDDEN_FRACTION;
   const besideLine: LabelRequest['positions'] = [onLeft, onRight, ...(isCurve ? [] : [pastEnd])];
-  const besideDrawing =
-    !fitsOnLine && isLargeForDrawing(content, context.bounds, MAX_COVERED_FRACTION)
-      ? positionBesideDrawing(content, middle, context.bounds)
-      : undefined;
+  const besideDrawing = isLarge
+    ? positionBesideDrawing(content, middle, context.bounds)
+    : undefined;
   if (besideDrawing) besideLine.unshift(besideDrawing);
   return {
     paths: [
