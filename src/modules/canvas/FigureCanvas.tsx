@@ -11,22 +11,24 @@ import { PictureCanvas } from './PictureCanvas';
 import { TypefaceContext } from './TypefaceProvider';
 import { useMeasuredSize } from './useMeasuredSize';
 
-const MAX_FONT_SCALE = 1.6;
+const DEFAULT_MAX_FONT_SCALE = 1.6;
 
 interface FigureCanvasProps {
   figure: Figure;
   /** Without it, the canvas fills its parent. */
   height?: number;
   magnification?: Magnification;
+  maxFontScale?: number;
 }
 
 export function FigureCanvas({
   figure,
   height,
   magnification = NO_MAGNIFICATION,
+  maxFontScale = DEFAULT_MAX_FONT_SCALE,
 }: FigureCanvasProps) {
   const { colors } = useTheme();
-  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
+  const fontScale = Math.min(useFontScale(), maxFontScale);
   const typeface = useContext(TypefaceContext);
   const { size, onLayout } = useMeasuredSize();
   const { zoom, pan } = magnification;

@@ -7,6 +7,9 @@ import { FigureCanvas } from '../../canvas';
 import type { FormStore } from './formStore';
 import { useFormView } from './useFormView';
 
+/** The guide is small, and its label repeats the focused field's, which grows in full. */
+const MAX_FONT_SCALE = 1.2;
+
 interface GuideDrawingProps {
   store: FormStore;
   style: StyleProp<ViewStyle>;
@@ -20,7 +23,7 @@ export function GuideDrawing({ store, style }: GuideDrawingProps) {
 
   return (
     <DrawingPanel testID="guide-drawing" style={style}>
-      <FigureCanvas figure={figure} />
+      <FigureCanvas figure={figure} maxFontScale={MAX_FONT_SCALE} />
     </DrawingPanel>
   );
 }
