@@ -38,15 +38,18 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     [dismissToast],
   );
 
-  const margins: ViewStyle =
-    position === 'top'
-      ? { marginTop: top + TOP_OFFSET, marginBottom: 'auto' }
-      : { marginBottom: bottom + BOTTOM_OFFSET };
+  const topStyle = { marginTop: top + TOP_OFFSET, marginBottom: 'auto' } as const;
+  const positionStyles: Record<ToastPosition, ViewStyle> = {
+    top: topStyle,
+    topLeft: { ...topStyle, width: '50%' },
+    bottom: { marginBottom: bottom + BOTTOM_OFFSET },
+  };
+
   return (
     <ToastContext value={contextValue}>
       {children}
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        <View style={[styles.stack, margins]}>
+        <View style={[styles.stack, positionStyles[position]]}>
           {toasts.map((toast) => (
             <Toast key={toast.id} {...toast} onDismiss={dismissToast} />
           ))}

@@ -9,7 +9,7 @@ export interface ToastOptions {
   durationMs?: number;
 }
 
-export type ToastPosition = 'top' | 'bottom';
+export type ToastPosition = 'top' | 'topLeft' | 'bottom';
 
 interface ToastContextValue {
   /** Returns the function that dismisses the toast early. */

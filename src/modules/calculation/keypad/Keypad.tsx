@@ -5,6 +5,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useToast } from '../../../hooks/useToast';
+import { useIsWideLayout } from '../useIsWideLayout';
 import { Key } from './Key';
 import type { KeyDef } from './keyDefs';
 
@@ -31,10 +32,12 @@ export function Keypad<Command>({ shortcuts, rows, onCommand, primaryKey }: Keyp
   const maxShortcutCount = Math.floor(useSafeAreaFrame().width / MIN_TOUCH_SIZE);
   const columnWidth = 100 / Math.max(...rows.map(countColumns));
   const { setToastPosition } = useToast();
+  const isWide = useIsWideLayout();
   useEffect(() => {
-    setToastPosition('top');
+    // Over the guide drawing, which a wide screen shows on the left.
+    setToastPosition(isWide ? 'topLeft' : 'top');
     return () => setToastPosition('bottom');
-  }, [setToastPosition]);
+  }, [setToastPosition, isWide]);
 
   return (
     <View testID="keypad" style={[styles.panel, { paddingBottom: Math.max(bottom, SPACING.xs) }]}>
