@@ -70,8 +70,11 @@ export interface Station extends AnnotationBase {
 export interface Caption extends AnnotationBase {
   type: 'caption';
   point: Point;
-  /** Puts the text just above or below the point, at any scale, instead of centered on it. */
-  side?: 'top' | 'bottom';
+  /**
+   * In degrees counterclockwise from the x axis. The text goes just past the point in this direction,
+   * at any scale. Without it, the text is centered on the point.
+   */
+  direction?: number | undefined;
 }
 
 export type Annotation = Dimension | Callout | AngleMark | Station | Caption;

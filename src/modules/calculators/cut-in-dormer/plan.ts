@@ -60,7 +60,7 @@ export function drawPlan(
         key: 'mainRoof',
         text: DORMER_CAPTIONS.mainRoof,
         point: peak,
-        side: 'top',
+        direction: 90,
         isPermanent: selectedKey === undefined,
       },
     ],

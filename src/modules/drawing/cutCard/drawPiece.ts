@@ -63,14 +63,14 @@ export function drawPiece(entry: CutListEntry): Drawing {
     ...caption,
     key,
     point: { x, y: -depth },
-    side: 'bottom',
+    direction: -90,
   });
   const createEdgeCaption = (key: string, x: number, text?: string): Annotation => ({
     ...caption,
     key,
     text,
     point: { x, y: edgeTop },
-    side: 'top',
+    direction: 90,
   });
 
   const captions = [createEdgeCaption('topEdge', left + depth * 0.6, 'Top edge')];

@@ -1,4 +1,4 @@
-import type { Drawing } from '../../../models/Drawing';
+import type { Caption, Drawing } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
 import type { LumberSize } from '../../../models/Member';
 import { createRectangle } from '../../geometry';
@@ -15,7 +15,11 @@ export function listSectionKeys({ key }: LumberSection): [string, string] {
   return [`${key}Thickness`, `${key}Depth`];
 }
 
-export function drawSection(section: LumberSection, topLeft: Point, captionPoint: Point): Drawing {
+export function drawSection(
+  section: LumberSection,
+  topLeft: Point,
+  captionPosition: Pick<Caption, 'point' | 'direction'>,
+): Drawing {
   const { key, caption, thickness, depth } = section;
   const topRight = { x: topLeft.x + thickness, y: topLeft.y };
   const bottomRight = { x: topRight.x, y: topLeft.y - depth };
@@ -30,7 +34,7 @@ export function drawSection(section: LumberSection, topLeft: Point, captionPoint
         type: 'caption',
         key: `${key}Caption`,
         text: caption,
-        point: captionPoint,
+        ...captionPosition,
         isPermanent: true,
       },
     ],
@@ -40,13 +44,13 @@ export function drawSection(section: LumberSection, topLeft: Point, captionPoint
 /** The sections side by side with their tops level, and each one's name under it. */
 export function drawSectionRow(sections: LumberSection[]): Drawing {
   const rowDepth = Math.max(...sections.map(({ depth }) => depth));
-  const interval = Math.max(...sections.map(({ thickness }) => thickness)) + 1.5 * rowDepth;
+  const interval = Math.max(...sections.map(({ thickness }) => thickness)) + 2 * rowDepth;
   return mergeDrawings(
     ...sections.map((section, index) =>
       drawSection(
         section,
         { x: index * interval - section.thickness / 2, y: 0 },
-        { x: index * interval, y: -1.25 * rowDepth },
+        { point: { x: index * interval, y: -rowDepth }, direction: -90 },
       ),
     ),
   );

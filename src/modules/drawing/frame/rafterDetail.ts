@@ -148,7 +148,12 @@ function drawProfile(detail: RafterDetail): Drawing {
     drawWall(detail),
     markBirdsmouth(detail, seatLength),
     ...(ridge?.thickness
-      ? [drawSection(ridge, peak, { x: run + ridge.thickness / 2, y: peak.y + depth / 3 })]
+      ? [
+          drawSection(ridge, peak, {
+            point: { x: run + ridge.thickness / 2, y: peak.y },
+            direction: 90,
+          }),
+        ]
       : []),
   );
 }

@@ -191,7 +191,7 @@ test.each([CARD, { width: 1200, height: 800 }])(
       key: 'seat',
       text: 'Seat',
       isPermanent: true,
-      side: 'bottom',
+      direction: -90,
     };
     const figure = createWallFigure(432, 288, [{ ...caption, point: { x: 216, y: 0 } }]);
     const layout = layoutFigure(figure, size);

@@ -1,5 +1,6 @@
 import type { Callout, Caption } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
+import { cosDegrees, sinDegrees } from '../../geometry';
 import {
   createBox,
   isLargeForDrawing,
@@ -22,13 +23,11 @@ const MAX_HIDDEN_FRACTION = 0.6;
 /** A label that spans more of the drawing than this goes beside it. */
 const MAX_COVERED_FRACTION = 0.5;
 const MIN_CURVE_POINT_COUNT = 5;
-const CALLOUT_GAP = 5;
+const LABEL_GAP = 5;
 const CALLOUT_EXTRA_HEIGHT = 4;
 
-/** A long caption slides sideways rather than shrink the drawing. */
+/** A long centered caption slides sideways rather than shrink the drawing. */
 const MAX_RESERVED_WIDTH = 48;
-
-const SIDE_DIRECTIONS = { top: { x: 0, y: -1 }, bottom: { x: 0, y: 1 } };
 
 /** Where a caption may move, in multiples of its own size. Its point stays on or next to it. */
 const CAPTION_SHIFTS = [
@@ -76,8 +75,8 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
   const length = measurePolyline(points);
   const { point: middle, direction } = interpolatePolyline(points, length / 2);
 
-  const onLeft = positionLabel(content, middle, { x: direction.y, y: -direction.x }, CALLOUT_GAP);
-  const onRight = positionLabel(content, middle, { x: -direction.y, y: direction.x }, CALLOUT_GAP);
+  const onLeft = positionLabel(content, middle, { x: direction.y, y: -direction.x }, LABEL_GAP);
+  const onRight = positionLabel(content, middle, { x: -direction.y, y: direction.x }, LABEL_GAP);
   const hiddenLength = Math.min(
     content.width / Math.abs(direction.x),
     content.height / Math.abs(direction.y),
@@ -93,7 +92,7 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
     content,
     offsetPoint(middle, outward, length / 2),
     outward,
-    CALLOUT_GAP,
+    LABEL_GAP,
   );
   // A pill on a curve would hide its crown.
   const isCurve = points.length >= MIN_CURVE_POINT_COUNT;
@@ -126,13 +125,24 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
 export function buildCaptionMark(caption: Caption, context: MarkContext): Mark {
   const content = measureLabel(caption, context);
   const anchor = context.toScreen(caption.point);
-  const point = caption.side
-    ? positionLabel(content, anchor, SIDE_DIRECTIONS[caption.side], CALLOUT_GAP).center
-    : anchor;
+  const { direction } = caption;
+  // The screen's y axis points down.
+  const point =
+    direction === undefined
+      ? anchor
+      : positionLabel(
+          content,
+          anchor,
+          { x: cosDegrees(direction), y: -sinDegrees(direction) },
+          LABEL_GAP,
+        ).center;
   const shifted = CAPTION_SHIFTS.map(({ x, y }) =>
     createUprightPosition({ x: point.x + x * content.width, y: point.y + y * content.height }),
   );
-  const reserved = { width: Math.min(content.width, MAX_RESERVED_WIDTH), height: content.height };
+  const reserved =
+    direction === undefined
+      ? { ...content, width: Math.min(content.width, MAX_RESERVED_WIDTH) }
+      : content;
   return {
     paths: [],
     label: {

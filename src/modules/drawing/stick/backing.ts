@@ -1,6 +1,6 @@
 import type { Drawing } from '../../../models/Drawing';
 import { tanDegrees } from '../../geometry';
-import { CAPTION_GAP, createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
+import { createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
 import { ORIGIN } from './polar';
 
 interface Backing {
@@ -43,10 +43,8 @@ export function drawBacking(backing: Backing): Drawing {
       },
     ],
     annotations: [
-      createCaption('face', backing.faceName, { x: (left + right) / 2, y: bottom - CAPTION_GAP }),
-      ...(sideName
-        ? [createCaption('side', sideName, { x: right + 2 * CAPTION_GAP, y: bottom + 1 })]
-        : []),
+      createCaption('face', backing.faceName, { x: (left + right) / 2, y: bottom }, -90),
+      ...(sideName ? [createCaption('side', sideName, { x: right, y: bottom + 1 }, 0)] : []),
     ],
   };
   const bevel = drawMeasuredLine({

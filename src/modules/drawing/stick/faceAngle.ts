@@ -1,7 +1,7 @@
 import type { Annotation, Drawing, Shape } from '../../../models/Drawing';
 import type { Point } from '../../../models/Geometry';
 import { clipPolygon, cosDegrees, createRectangle, sinDegrees, tanDegrees } from '../../geometry';
-import { CAPTION_GAP, createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
+import { createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
 import { offsetPoint, ORIGIN, rotatePoint } from './polar';
 
 /** Directions on a face whose length runs along the x axis. */
@@ -49,16 +49,21 @@ function createCaptions(
   right: number,
   width: number,
 ): Annotation[] {
-  const edgeOffset = width / 2 + CAPTION_GAP;
+  const { slope = 0 } = angle;
   const stockX = angle.wasteEnd === 'left' ? right - STOCK_LENGTH / 2 : left + STOCK_LENGTH / 2;
   const captions = [
     { key: 'face', text: angle.faceName, point: { x: stockX, y: 0 } },
-    { key: 'lowerEdge', text: angle.lowerEdgeName, point: { x: stockX, y: -edgeOffset } },
-    { key: 'leftEnd', text: angle.leftEndName, point: { x: left - 1.5 * CAPTION_GAP, y: 0 } },
-    { key: 'rightEnd', text: angle.rightEndName, point: { x: right + 1.5 * CAPTION_GAP, y: 0 } },
+    {
+      key: 'lowerEdge',
+      text: angle.lowerEdgeName,
+      point: { x: stockX, y: -width / 2 },
+      direction: slope - 90,
+    },
+    { key: 'leftEnd', text: angle.leftEndName, point: { x: left, y: 0 }, direction: slope + 180 },
+    { key: 'rightEnd', text: angle.rightEndName, point: { x: right, y: 0 }, direction: slope },
   ];
-  return captions.flatMap(({ key, text, point }) =>
-    text ? [createCaption(key, text, rotatePoint(point, angle.slope ?? 0))] : [],
+  return captions.flatMap(({ key, text, point, direction }) =>
+    text ? [createCaption(key, text, rotatePoint(point, slope), direction)] : [],
   );
 }
 

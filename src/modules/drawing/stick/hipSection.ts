@@ -19,7 +19,6 @@ export function drawHipSection(placement: HipStockPlacement): Drawing {
     return { x: edgeX * scale, y: -hipDrop * scale };
   };
   const captionY = bottom + thickness / 4;
-  const captionOffset = 1.2 * thickness;
 
   return {
     shapes: [
@@ -60,14 +59,8 @@ export function drawHipSection(placement: HipStockPlacement): Drawing {
         side: 'bottom',
         isPermanent: true,
       },
-      createCaption('mainSide', STICK_CAPTIONS.mainSide, {
-        x: center + captionOffset,
-        y: captionY,
-      }),
-      createCaption('adjacentSide', STICK_CAPTIONS.adjacentSide, {
-        x: center - captionOffset,
-        y: captionY,
-      }),
+      createCaption('mainSide', STICK_CAPTIONS.mainSide, { x: right, y: captionY }, 0),
+      createCaption('adjacentSide', STICK_CAPTIONS.adjacentSide, { x: left, y: captionY }, 180),
     ],
   };
 }

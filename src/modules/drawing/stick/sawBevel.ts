@@ -1,7 +1,7 @@
 import { STICK_CAPTIONS } from '../../../constants/stickCaptions';
 import type { Drawing } from '../../../models/Drawing';
 import { clipPolygon, cosDegrees, createRectangle, sinDegrees } from '../../geometry';
-import { CAPTION_GAP, createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
+import { createCaption, drawMeasuredLine, mergeDrawings } from './angleMark';
 import { offsetPoint, ORIGIN } from './polar';
 
 interface SawBevel {
@@ -50,7 +50,8 @@ export function drawSawBevel({ key, bevel, faceName }: SawBevel): Drawing {
       createCaption(
         'blade',
         STICK_CAPTIONS.blade,
-        offsetPoint(ORIGIN, bladeDirection, -2 * BLADE_OVERRUN - CAPTION_GAP),
+        offsetPoint(ORIGIN, bladeDirection, -2 * BLADE_OVERRUN),
+        bladeDirection + 180,
       ),
     ],
   };
