@@ -6,6 +6,7 @@ import { layoutFigure } from '.';
 
 const CARD = { width: 358, height: 240 };
 const LARGE_TEXT_GUIDE = { width: 288, height: 130, fontScale: 1.6 };
+const SMALL_GUIDE = { width: 288, height: 112, fontScale: 1.2 };
 
 describe.each(['common-rafter', 'equal-hip', 'octagon', 'bay-hip'])('%s', (calculatorId) => {
   test.each([1, 48])('keeps the label of a %d/12 pitch off the lines of its elevation', (rise) => {
@@ -24,3 +25,12 @@ test.each(['irregular-hip-angles', 'timber-angles'])(
     expect(listCoveredLines(layout, 'adjacentPitch')).toEqual([]);
   },
 );
+
+test('puts a label below a dimension line that it would hide', () => {
+  const request = { calculatorId: 'equal-hip', inputs: {}, unitSystem: 'imperialFraction' };
+  const { labels, paths } = layoutFigure(buildGuideFigure(request, 'buildingLength'), SMALL_GUIDE);
+  const [line] = paths.find(({ role }) => role === 'selectedDimension').polylines;
+  const label = labels.find(({ key }) => key === 'buildingLength');
+
+  expect(label.center.y - label.height / 2).toBeGreaterThan(line.points[0].y);
+});

@@ -54,9 +54,15 @@ function listTextStations(
   return middle > drawingMiddle + 1 ? [before, after] : [after, before];
 }
 
-/** Whether text that reads upward at `position` stays between the viewport's top and bottom. */
-function fitsHeight({ width }: LabelContent, { center }: LabelPosition, viewport: Size): boolean {
-  return Math.min(center.y, viewport.height - center.y) >= width / 2 + LABEL_EDGE_GAP;
+/** Whether both ends of level or vertical text at `position` stay inside the viewport. */
+function fitsViewport(
+  { width }: LabelContent,
+  { center, rotation }: LabelPosition,
+  viewport: Size,
+): boolean {
+  const [middle, length] =
+    rotation === 0 ? [center.x, viewport.width] : [center.y, viewport.height];
+  return Math.min(middle, length - middle) >= width / 2 + LABEL_EDGE_GAP;
 }
 
 function buildTick(point: Point, axis: Point): Polyline {
@@ -108,16 +114,19 @@ export function buildDimensionMark(
   // Text that misses the gap of a vertical line reads better upright, if no lane is further out.
   const prefersUpright =
     normal.y === 0 && !dimension.isPermanent && (station < start || station > end);
+  // The drawing makes room for text outside the line only when that is the one position left.
+  const needsMargin =
+    (prefersUpright || normal.x === 0) &&
+    content.role === 'selected' &&
+    ![onLine, ...alongLine].some((position) => fitsViewport(content, position, context.viewport));
   const label: LabelRequest = {
     content,
     anchor: middle,
-    positions: prefersUpright ? [outside, onLine, ...alongLine] : [onLine, ...alongLine, outside],
+    positions:
+      prefersUpright || needsMargin
+        ? [outside, onLine, ...alongLine]
+        : [onLine, ...alongLine, outside],
   };
-  // The drawing makes room for upright text only when that is the one position left.
-  const needsMargin =
-    prefersUpright &&
-    content.role === 'selected' &&
-    ![onLine, ...alongLine].some((position) => fitsHeight(content, position, context.viewport));
   const extensions = [from, to].map((point) => ({
     points: [
       offsetPoint(point, normal, EXTENSION_GAP),
