@@ -2,7 +2,7 @@ import { applyActions, focusField, NEXT, openForm } from '../../../../dev/testin
 import { FORM_MESSAGES } from '../../../constants/formMessages';
 import { DEFAULT_SETTINGS, type Settings } from '../../../models/Settings';
 import { resolveCompleteInputs } from '../../calculators';
-import type { FormAction } from './formReducer';
+import { resumeForm, type FormAction } from './formReducer';
 import { buildRequest } from './formState';
 import { describeForm } from './formView';
 
@@ -168,4 +168,20 @@ describe('another variant', () => {
 test('resets to the form as first opened', () => {
   const state = applyActions(openForm({ inputs: { overhang: 18 } }), '6', NEXT, { type: 'reset' });
   expect(state).toEqual(openForm());
+});
+
+describe('a resumed form', () => {
+  function resumeWithEntry(fieldKey: string) {
+    return describeForm(
+      resumeForm(openForm(), applyActions(openForm(), focusField(fieldKey), '3')),
+    );
+  }
+
+  test('opens the lumber to show a typed seat, which the summary omits', () => {
+    expect(resumeWithEntry('seatLength').isLumberExpanded).toBe(true);
+  });
+
+  test('keeps the lumber collapsed for a typed size, which the summary shows', () => {
+    expect(resumeWithEntry('rafterThickness').isLumberExpanded).toBe(false);
+  });
 });

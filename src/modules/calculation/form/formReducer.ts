@@ -122,7 +122,12 @@ export function resumeForm(state: FormState, previous: FormState): FormState {
     variant,
     fields: { ...state.fields, ...Object.fromEntries(editedFields) },
   };
-  return focusFirstField(updateAllFields(resumed, { refusal: undefined, isVisited: false }));
+  // The lumber summary omits a seat or a king post, which would carry into the next roof unseen.
+  const isLumberExpanded = listFields(resumed).some(
+    ({ input, value }) => input.section === 'lumber' && !input.isRemembered && value !== undefined,
+  );
+  const changes = { refusal: undefined, isVisited: false };
+  return focusFirstField(updateAllFields({ ...resumed, isLumberExpanded }, changes));
 }
 
 export function reduceForm(state: FormState, action: FormAction): FormState {
