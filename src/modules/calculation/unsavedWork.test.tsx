@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   calculate,
@@ -14,6 +14,15 @@ const SIX_BY_TWELVE_FEET = { Pitch: '6', Run: `12'` };
 
 async function reopenCalculator(calculatorName: string) {
   await press('Back');
+  await press(calculatorName);
+  await screen.findByRole('button', { name: 'Reset' });
+}
+
+async function reopenInMetric(calculatorName: string) {
+  await press('Back');
+  await openTab('Settings');
+  await press(/^Metric/, 'radio');
+  await openTab('Calculators');
   await press(calculatorName);
   await screen.findByRole('button', { name: 'Reset' });
 }
@@ -51,11 +60,7 @@ describe('an unsaved form', () => {
 
   test('is the same length after a change of units', async () => {
     await calculate(HIP_ROOF, { Pitch: '6', Run: '100' });
-    await press('Back');
-    await openTab('Settings');
-    await press(/^Metric/, 'radio');
-    await openTab('Calculators');
-    await press(HIP_ROOF);
+    await reopenInMetric(HIP_ROOF);
 
     expect(await screen.findByLabelText('Run')).toHaveDisplayValue('2540 mm');
   });
@@ -111,6 +116,15 @@ describe('the arithmetic tape', () => {
     await reopenCalculator(CARPENTER);
 
     expect(screen.getByDisplayValue('417')).toBeOnTheScreen();
+  });
+
+  test('keeps a sum in the units that its bare numbers were read in', async () => {
+    await openCalculator(CARPENTER);
+    fireEvent.changeText(screen.getByLabelText('Number or sum'), `12' + 6`);
+    await press('Equals');
+    await reopenInMetric(CARPENTER);
+
+    expect(screen.getByRole('button', { name: /equals 12 feet 6 inches$/ })).toBeOnTheScreen();
   });
 
   test('is cleared by Reset', async () => {

@@ -42,9 +42,10 @@ export const Tape = memo(function Tape({ lines, onAction }: TapeProps) {
   }
   return (
     <Card>
-      {lines.map(({ id, tokens, result }) => {
-        const tokenTexts = formatTokens(tokens, settings);
-        const resultText = formatOperand(result, settings);
+      {lines.map(({ id, tokens, result, unitSystem }) => {
+        const lineSettings = { ...settings, unitSystem };
+        const tokenTexts = formatTokens(tokens, lineSettings);
+        const resultText = formatOperand(result, lineSettings);
         return (
           <Touchable
             key={id}

@@ -8,6 +8,8 @@ export interface TapeLine {
   id: number;
   tokens: Token[];
   result: Operand;
+  /** The units that its bare numbers were read in, which it keeps after a change of settings. */
+  unitSystem: UnitSystem;
 }
 
 export interface ArithmeticState {
@@ -99,7 +101,7 @@ function finishExpression(state: ArithmeticState, unitSystem: UnitSystem): Arith
   const evaluation = evaluateTokens(tokens, unitSystem);
   if (!evaluation.ok) return { ...state, isRefused: true };
   const result = { kind: evaluation.kind, value: evaluation.value };
-  const line = { id: (state.tape.at(-1)?.id ?? 0) + 1, tokens, result };
+  const line = { id: (state.tape.at(-1)?.id ?? 0) + 1, tokens, result, unitSystem };
   return {
     tokens: [{ type: 'result', operand: result }],
     entry: '',
