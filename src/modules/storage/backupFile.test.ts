@@ -49,6 +49,12 @@ test('rejects an input that overflows to infinity', () => {
   });
 });
 
+test('rejects a favorite whose order is not a safe integer', () => {
+  expect(parseWithFields({ favorites: [{ calculatorId: 'octagon', order: 1e20 }] })).toMatchObject({
+    error: { reason: 'invalidContent' },
+  });
+});
+
 test('rejects a newer version before reading its content', () => {
   expect(parseWithFields({ version: 2, projects: 'another shape' })).toEqual({
     ok: false,
@@ -61,6 +67,8 @@ test.each([
   ['an input that is text', { inputs: { run: '144' } }, ['inputs', 'run']],
   ['a date in another format', { createdAt: '1/4/2027' }, ['createdAt']],
   ['an impossible time zone', { createdAt: '2027-01-04T10:00:00+99:00' }, ['createdAt']],
+  ['a time without seconds', { createdAt: '2027-01-04T10:00Z' }, ['createdAt']],
+  ['an offset without a colon', { createdAt: '2027-01-04T10:00:00+0200' }, ['createdAt']],
   ['a project that is not in the file', { projectId: 'missing' }, ['projectId']],
   ['the id of another record', { id: SAMPLE_BACKUP.records[0]?.id }, ['id']],
 ])('locates a record with %s', (_name, fields, path) => {
