@@ -1,5 +1,4 @@
 import { LAYOUT_NOTES } from '../../../constants/layoutNotes';
-
 import type { Face, LayoutRun } from '../../../models/Member';
 import { listPlateRuns, listSupportMarks } from '../core';
 import type { HipRoof } from './frameHipRoof';
