@@ -1,12 +1,22 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { CalculationRequest } from '../../models/Calculation';
+import { commitDraft } from './form/draft';
+import { buildRequest, type FormState } from './form/formState';
 import type { FormStore } from './form/formStore';
-import { useFormView } from './form/useFormView';
+
+/** In the variant on screen or in the saved one. An empty form has no changes to lose. */
+function hasChangedInputs(state: FormState, savedRequest: CalculationRequest): boolean {
+  const committed = commitDraft(state);
+  return [state.variant, savedRequest.variant ?? state.variant]
+    .map((variant) => buildRequest({ ...committed, variant }))
+    .filter(({ inputs }) => Object.keys(inputs).length > 0)
+    .some((request) => replaceEqualDeep(savedRequest, request) !== savedRequest);
+}
 
 interface DiscardChangesDialogProps {
   store: FormStore;
@@ -15,18 +25,15 @@ interface DiscardChangesDialogProps {
   savedRequest: CalculationRequest;
 }
 
-/** Asks before the screen closes on changes to a saved calculation. An empty form has none to lose. */
+/** Asks before the screen closes on changes to a saved calculation. */
 export function DiscardChangesDialog({
   store,
   recordName,
   savedRequest,
 }: DiscardChangesDialogProps) {
   const navigation = useAppNavigation();
-  const hasChanges = useFormView(
-    store,
-    ({ request }) =>
-      Object.keys(request.inputs).length > 0 &&
-      replaceEqualDeep(savedRequest, request) !== savedRequest,
+  const hasChanges = useSyncExternalStore(store.subscribe, () =>
+    hasChangedInputs(store.getState(), savedRequest),
   );
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));

@@ -27,12 +27,16 @@ async function reopenInMetric(calculatorName: string) {
   await screen.findByRole('button', { name: 'Reset' });
 }
 
-async function saveHipRoof() {
-  await calculate(HIP_ROOF, SIX_BY_TWELVE_FEET);
+async function saveResults() {
   await press('Save');
   fillFields({ 'New project name': 'Garage' });
   await press('Save calculation');
   await screen.findByText(/^Saved/);
+}
+
+async function saveHipRoof() {
+  await calculate(HIP_ROOF, SIX_BY_TWELVE_FEET);
+  await saveResults();
 }
 
 async function changeSavedRun() {
@@ -87,6 +91,20 @@ describe('a saved calculation', () => {
     await press('Keep editing');
 
     expect(screen.getByLabelText('Run')).toHaveDisplayValue(`14'`);
+  });
+
+  test('asks about changes to a variant that is no longer on screen', async () => {
+    await openCalculator(CARPENTER);
+    await press('Triangle', 'radio');
+    fillFields({ Rise: `3'`, Run: `4'` });
+    await press('Calculate');
+    await saveResults();
+    await press('Edit');
+    fillFields({ Run: `5'` });
+    await press('Arithmetic', 'radio');
+    await press('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('closes when the user discards its changes', async () => {
