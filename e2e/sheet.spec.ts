@@ -17,6 +17,12 @@ test('focuses the field each time that the sheet opens', async ({ page }) => {
   await expect(field).toBeFocused();
 });
 
+test('closes an untouched sheet when the backdrop is tapped', async ({ page }) => {
+  await expect(page.getByRole('textbox', { name: 'Project name' })).toBeFocused();
+  await page.mouse.click(200, 200);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('keeps typed text when the backdrop is tapped', async ({ page }) => {
   const field = page.getByRole('textbox', { name: 'Project name' });
   await expect(field).toBeFocused();

@@ -1,5 +1,4 @@
 import {
-  BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetModal,
   BottomSheetScrollView,
@@ -18,7 +17,7 @@ import { AppText } from './AppText';
 import { ConfirmPrompt } from './ConfirmPrompt';
 import { IconButton } from './IconButton';
 import { SheetContainer } from './SheetContainer';
-import { SheetBackground, SheetHandle } from './SheetDecorations';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetDecorations';
 
 /**
  * Ignores updates to `children` while closed. An update that lands as the closing animation ends
@@ -46,6 +45,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const hasUnsavedTextRef = useRef(false);
   const [isOpening, setIsOpening] = useState(true);
   const [hasUnsavedText, setHasUnsavedText] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -74,24 +74,19 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
 
   useHardwareBack(isOpen, requestClose);
 
-  const renderBackdrop = useCallback(
-    (backdropProps: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...backdropProps}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.6}
-        // A backdrop with no press behavior would let touches through to the screen.
-        pressBehavior={hasUnsavedText ? 0 : 'close'}
-        // Snapping to index 0 lowers the sheet, which an open keyboard would then cover.
-        onPress={hasUnsavedText ? () => Keyboard.dismiss() : undefined}
-      />
-    ),
-    [hasUnsavedText],
-  );
+  const reportUnsavedText = useCallback((hasText: boolean) => {
+    hasUnsavedTextRef.current = hasText;
+    setHasUnsavedText(hasText);
+  }, []);
+
+  // The library renders the backdrop through a portal, a render late, so a tap reads the ref.
+  const renderBackdrop = useCallback((backdropProps: BottomSheetBackdropProps) => {
+    function handleBackdropPress() {
+      Keyboard.dismiss();
+      if (!hasUnsavedTextRef.current) modalRef.current?.dismiss();
+    }
+    return <SheetBackdrop {...backdropProps} onPress={handleBackdropPress} />;
+  }, []);
 
   return (
     <FrozenWhileClosed isOpen={isOpen}>
@@ -142,7 +137,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
               />
             )}
             <View style={isConfirmingDiscard ? styles.hidden : styles.body}>
-              <SheetContext value={setHasUnsavedText}>
+              <SheetContext value={reportUnsavedText}>
                 <IsSheetOpeningContext value={isOpening}>{children}</IsSheetOpeningContext>
               </SheetContext>
             </View>

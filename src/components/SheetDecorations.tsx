@@ -1,9 +1,11 @@
 import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetHandle,
   type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 // Screen readers announce the library's own background and handle as sliders, which do nothing.
 
@@ -20,5 +22,31 @@ export function SheetHandle(props: BottomSheetHandleProps) {
       accessibilityLabel={null}
       accessibilityHint={null}
     />
+  );
+}
+
+/** The library's own press behaviors cannot depend on the sheet's state at the time of the tap. */
+export function SheetBackdrop({
+  onPress,
+  ...backdropProps
+}: BottomSheetBackdropProps & { onPress: () => void }) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      pressBehavior="none"
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
