@@ -1,5 +1,6 @@
 import type { Plane, Solid, Vector3 } from '../../../models/Geometry';
 import { getDotProduct, movePoint, subtractVectors } from '../../geometry';
+import { measureBoundingBox, type BoundingBox } from './boundingBox';
 
 /** Members that overlap by less than this, in inches, only touch. */
 const PLANE_TOLERANCE = 0.002;
@@ -8,6 +9,8 @@ const MINIMUM_FACE_AREA = 1e-6;
 /** A convex polygon on its plane, whose normal points out of the solid. */
 export interface Face extends Plane {
   points: Vector3[];
+  /** In square inches, before any cut by the partition. */
+  area: number;
   mark: string | undefined;
 }
 
@@ -16,6 +19,8 @@ export interface Fragment {
   faces: Face[];
   /** Points whose convex hull holds the faces. */
   vertices: Vector3[];
+  /** Of the whole solid. */
+  bounds: BoundingBox;
 }
 
 export type Partition = Record<'front' | 'back', Fragment[]>;
@@ -39,7 +44,7 @@ function createFace(points: Vector3[], mark: string | undefined): Face | undefin
   const doubleArea = Math.sqrt(x * x + y * y + z * z);
   if (doubleArea < 2 * MINIMUM_FACE_AREA) return undefined;
   const normal = { x: x / doubleArea, y: y / doubleArea, z: z / doubleArea };
-  return { normal, offset: getDotProduct(normal, previous), points, mark };
+  return { normal, offset: getDotProduct(normal, previous), points, area: doubleArea / 2, mark };
 }
 
 export function createFragment({ faces, vertices, mark }: Solid): Fragment {
@@ -47,6 +52,7 @@ export function createFragment({ faces, vertices, mark }: Solid): Fragment {
     indexes.map((index) => vertices[index]).filter((point) => point !== undefined);
   return {
     vertices,
+    bounds: measureBoundingBox(vertices),
     faces: faces
       .map((indexes) => createFace(getPoints(indexes), mark))
       .filter((face) => face !== undefined),
@@ -54,7 +60,7 @@ export function createFragment({ faces, vertices, mark }: Solid): Fragment {
 }
 
 /** Points that all lie on the plane count as behind it. */
-export function classifyPoints(points: Vector3[], { normal, offset }: Plane): PlaneSide {
+function classifyPoints(points: Vector3[], { normal, offset }: Plane): PlaneSide {
   const { x, y, z } = normal;
   const frontLimit = offset + PLANE_TOLERANCE;
   const backLimit = offset - PLANE_TOLERANCE;
@@ -68,6 +74,19 @@ export function classifyPoints(points: Vector3[], { normal, offset }: Plane): Pl
     if (hasFront && hasBack) return 'both';
   }
   return hasFront ? 'front' : 'back';
+}
+
+/** Most fragments are far from a plane, which their bounding box shows without reading a vertex. */
+export function classifyFragment({ bounds, vertices }: Fragment, plane: Plane): PlaneSide {
+  const { x, y, z } = plane.normal;
+  const { min, max } = bounds;
+  const leastOffset =
+    x * (x > 0 ? min.x : max.x) + y * (y > 0 ? min.y : max.y) + z * (z > 0 ? min.z : max.z);
+  if (leastOffset > plane.offset + PLANE_TOLERANCE) return 'front';
+  const greatestOffset =
+    x * (x > 0 ? max.x : min.x) + y * (y > 0 ? max.y : min.y) + z * (z > 0 ? max.z : min.z);
+  if (greatestOffset <= plane.offset + PLANE_TOLERANCE) return 'back';
+  return classifyPoints(vertices, plane);
 }
 
 function splitFace(face: Face, plane: Plane): { front: Face; back: Face } {
@@ -95,14 +114,15 @@ export function partitionFragments(
   partition: Partition,
 ): void {
   for (const fragment of fragments) {
-    const side = classifyPoints(fragment.vertices, plane);
+    const side = classifyFragment(fragment, plane);
     if (side !== 'both') {
       partition[side].push(fragment);
       continue;
     }
+    const { bounds } = fragment;
     const halves: Record<'front' | 'back', Fragment> = {
-      front: { faces: [], vertices: [] },
-      back: { faces: [], vertices: [] },
+      front: { faces: [], vertices: [], bounds },
+      back: { faces: [], vertices: [], bounds },
     };
     const addFace = (half: Fragment, face: Face) => {
       half.faces.push(face);

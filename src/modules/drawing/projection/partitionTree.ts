@@ -1,5 +1,5 @@
 import type { Solid, Vector3 } from '../../../models/Geometry';
-import { classifyPoints, createFragment, partitionFragments } from './fragments';
+import { classifyFragment, createFragment, partitionFragments } from './fragments';
 import type { Face, Fragment, Partition } from './fragments';
 import { runAllSteps, type Steps } from './steps';
 
@@ -36,8 +36,8 @@ function sampleEvenly<Item>(items: Item[], count: number): Item[] {
 function measureDividerCost(divider: Face, sample: Fragment[], costLimit: number): number {
   let cutCost = 0;
   let imbalance = 0;
-  for (const { vertices } of sample) {
-    const side = classifyPoints(vertices, divider);
+  for (const fragment of sample) {
+    const side = classifyFragment(fragment, divider);
     if (side === 'both') cutCost += COST_PER_CUT;
     else imbalance += side === 'front' ? 1 : -1;
     if (cutCost >= costLimit) break;

@@ -107,3 +107,10 @@ describe('findMarkAt', () => {
     expect(findMarkAt(faces, projectPoint({ x: 0, y: 80, z: 0 }))).toBeUndefined();
   });
 });
+
+test('leaves out faces that are too small to see', () => {
+  const beam = createBeam({ x: 0, y: 0, z: 0 }, { x: 10_000, y: 0, z: 0 }, 2);
+  const { faces } = projectSolids([beam], DEFAULT_CAMERA);
+  // Of the three faces that a box turns to the camera, the end is left out.
+  expect(faces).toHaveLength(2);
+});

@@ -11,6 +11,8 @@ const SIDE_BRIGHTNESS = 0.24;
 const TOP_BRIGHTNESS = 0.72;
 /** From a lamp at the viewer's left, which turns with the camera. */
 const LAMP_BRIGHTNESS = 0.2;
+/** In square points. The end cuts of a large frame are smaller than this, and cannot be seen. */
+const MIN_VISIBLE_AREA = 0.1;
 
 /**
  * Visits the visible faces in painting order: each hides only what is behind it. No list of them
@@ -21,8 +23,10 @@ export function visitProjectedFaces(
   projector: Projector,
   visitFace: (face: ProjectedFace) => void,
 ): void {
-  const { projectPoint, toCamera, right } = projector;
-  listVisibleFaces(tree, toCamera).forEach(({ points, normal, mark }) => {
+  const { projectPoint, toCamera, right, scale } = projector;
+  const minArea = MIN_VISIBLE_AREA / scale ** 2;
+  listVisibleFaces(tree, toCamera).forEach(({ points, normal, area, mark }) => {
+    if (area < minArea) return;
     const topLight = normal.z > 0 ? TOP_BRIGHTNESS * Math.sqrt(normal.z) : 0;
     const lampLight = -LAMP_BRIGHTNESS * (normal.x * right.x + normal.y * right.y);
     const brightness = Math.min(1, SIDE_BRIGHTNESS + topLight + lampLight);

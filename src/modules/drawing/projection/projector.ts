@@ -17,6 +17,8 @@ export interface Projector {
   /** Unit vectors. */
   toCamera: Vector3;
   right: Vector3;
+  /** Points on the screen for each inch. */
+  scale: number;
   projectPoint: (point: Vector3) => Point;
 }
 
@@ -50,6 +52,7 @@ export function createProjector(
   return {
     toCamera,
     right,
+    scale,
     projectPoint: ({ x, y, z }) => ({
       x: originX + x * rightX + y * rightY,
       y: originY + x * downX + y * downY + z * downZ,
