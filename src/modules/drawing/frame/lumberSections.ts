@@ -44,7 +44,7 @@ export function drawSection(
 /** The sections side by side with their tops level, and each one's name under it. */
 export function drawSectionRow(sections: LumberSection[]): Drawing {
   const rowDepth = Math.max(...sections.map(({ depth }) => depth));
-  const interval = Math.max(...sections.map(({ thickness }) => thickness)) + 2 * rowDepth;
+  const interval = Math.max(...sections.map(({ thickness }) => thickness)) + 1.5 * rowDepth;
   return mergeDrawings(
     ...sections.map((section, index) =>
       drawSection(
