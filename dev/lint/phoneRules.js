@@ -10,7 +10,7 @@ const PHONE_IMPORTS = [
   },
   { name: 'lucide-react-native', allowTypeImports: true, message: NO_TREE_SHAKING },
   { name: 'date-fns', allowTypeImports: true, message: NO_TREE_SHAKING },
-  { name: 'zod', message: 'The root entry adds 0.7 MB to each phone bundle: import zod/v3.' },
+  { name: 'zod', message: 'The root entry bundles every locale: import zod/v3.' },
   { name: '@expo-google-fonts/barlow', message: NO_TREE_SHAKING },
   { name: '@expo-google-fonts/barlow-semi-condensed', message: NO_TREE_SHAKING },
   {
