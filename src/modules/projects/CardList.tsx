@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RecyclingList } from '../../components/RecyclingList';
 import { SPACING } from '../../constants/theme';
 
 /** Lets the last card scroll clear of an undo toast. */
@@ -22,15 +23,12 @@ export function CardList<Item extends { id: string }>({
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
       ListHeaderComponent={header}
-      // By default the list holds its position, which hides a card that is added at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

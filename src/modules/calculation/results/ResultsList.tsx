@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SPACING } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFontScale } from '../../../hooks/useFontScale';
@@ -56,7 +57,7 @@ export function ResultsList(props: ResultsListProps) {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       testID="results-list"
       data={items}
@@ -74,9 +75,6 @@ export function ResultsList(props: ResultsListProps) {
         />
       )}
       ListHeaderComponent={header}
-      // Another tab's rows replace these, and the list must not scroll to follow one of them.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       onScroll={onScroll}
     />

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useMemo } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type RefObject, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { SPACING } from '../../../constants/theme';
 import type { GlossaryTerm } from '../../../models/GlossaryTerm';
 import type { KnowledgeEntry } from '../../../models/KnowledgeEntry';
@@ -22,7 +23,7 @@ export type ResultListRef = FlashListRef<ListItem>;
 const EMPTY_STATE_HEIGHT_RATIO = 0.42;
 
 interface ResultListProps {
-  ref: Ref<ResultListRef>;
+  ref: RefObject<ResultListRef | null>;
   sections: ResultSection[];
   bookmarkedIds: readonly string[];
   header: ReactElement;
@@ -68,7 +69,7 @@ export function ResultList({
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         ref={ref}
         data={items}
         keyExtractor={({ key }) => key}
@@ -80,9 +81,6 @@ export function ResultList({
         }
         ListFooterComponent={items.some(({ row }) => row.type === 'entry') ? LinkNote : null}
         contentContainerStyle={{ paddingBottom: SPACING.xl + bottomInset }}
-        // New results start at the top instead of following a row that was in view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
       {menu.subject && <EntryMenu entry={menu.subject} isOpen={menu.isOpen} onClose={menu.close} />}
