@@ -22,7 +22,6 @@ interface CornerPlan {
 const PLAN_HIP_LENGTH = 48;
 const RAFTER_SPACING = 10;
 const COMMON_COUNT = 3;
-const CAPTION_OFFSET = 14;
 
 /** `turn` is 1 when the roof lies counterclockwise from the wall, and -1 when clockwise. */
 function drawSide(side: PlanSide, wallDirection: number, turn: 1 | -1): Drawing {
@@ -59,7 +58,8 @@ function drawSide(side: PlanSide, wallDirection: number, turn: 1 | -1): Drawing 
     createCaption(
       `${side.pitchKey}Wall`,
       side.wallName,
-      locatePoint(pitchStation, -CAPTION_OFFSET),
+      locatePoint(wallLength / 2, 0),
+      inward + 180,
     ),
   ];
   return {
