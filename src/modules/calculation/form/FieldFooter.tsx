@@ -10,6 +10,9 @@ import type { FormStore } from './formStore';
 import type { FieldView } from './formView';
 import { useFormView } from './useFormView';
 
+/** As large as a field's label becomes. The longest message then fits above the keypad. */
+const MAX_MESSAGE_SCALE = 1.7;
+
 function describeCompactField({ isFocused, label, echo, hint }: FieldView): string {
   if (!isFocused || (echo === undefined && hint === undefined)) return '';
   return [echo === undefined ? label : `${label} = ${echo}`, hint].filter(Boolean).join(' · ');
@@ -38,6 +41,7 @@ export function FieldFooter({ store, fieldKey, isCompact }: FieldFooterProps) {
     <ProseText
       variant={field?.message ? 'secondary' : 'caption'}
       color={error === undefined ? 'textMuted' : 'error'}
+      maxScale={MAX_MESSAGE_SCALE}
       style={styles.footer}
     >
       {text}
