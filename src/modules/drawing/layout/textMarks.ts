@@ -98,11 +98,15 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
   const isCurve = points.length >= MIN_CURVE_POINT_COUNT;
   const isLarge = isLargeForDrawing(content, context.bounds, MAX_COVERED_FRACTION);
   const fitsOnLine = !isCurve && !isLarge && hiddenLength <= length * MAX_HIDDEN_FRACTION;
-  const besideLine: LabelRequest['positions'] = [onLeft, onRight, ...(isCurve ? [] : [pastEnd])];
   const besideDrawing = isLarge
     ? positionBesideDrawing(content, middle, context.bounds)
     : undefined;
-  if (besideDrawing) besideLine.unshift(besideDrawing);
+  const offLine: LabelRequest['positions'] = [
+    onLeft,
+    onRight,
+    ...(besideDrawing ? [besideDrawing] : []),
+    ...(isCurve ? [] : [pastEnd]),
+  ];
   return {
     paths: [
       {
@@ -116,7 +120,7 @@ export function buildCalloutMark(callout: Callout, context: MarkContext): Mark {
       avoidsLines: !fitsOnLine,
       positions: fitsOnLine
         ? [createUprightPosition(middle), ...offCenter, onLeft, onRight]
-        : besideLine,
+        : offLine,
     },
     extent: besideDrawing ? getBoxExtent(createBox(content, besideDrawing.center)) : [],
   };
