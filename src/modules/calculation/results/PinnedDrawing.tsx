@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
-import { SPACING } from '../../../constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import type { Calculation } from '../../../models/Calculation';
 import { ResultDrawing } from './ResultDrawing';
@@ -35,11 +35,17 @@ const useStyles = createStylesHook((colors) => ({
     right: 0,
     paddingLeft: SPACING.sm,
     // Keeps the drawing's labels clear of the close button.
-    paddingRight: SPACING.xxl,
+    paddingRight: MIN_TOUCH_SIZE,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.canvas,
   },
-  close: { position: 'absolute', top: 0, right: 0 },
+  close: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    borderBottomLeftRadius: RADIUS.control,
+    backgroundColor: colors.surfaceRaised,
+  },
 }));
