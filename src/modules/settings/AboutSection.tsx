@@ -24,8 +24,8 @@ export function AboutSection() {
           Help and Knowledge links open in your browser.
         </Statement>
         <Statement title="Geometry, not engineering">
-          Kingpost gives lengths and angles. It does not size lumber for loads or check building
-          codes. Cut one piece and try it before you cut the rest.
+          Kingpost gives lengths and angles. It does not size lumber for loads or replace your
+          building code. Cut one piece and try it before you cut the rest.
         </Statement>
       </Card>
     </>
