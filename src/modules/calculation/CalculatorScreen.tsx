@@ -48,7 +48,7 @@ export function CalculatorScreen({ route, navigation }: CalculatorScreenProps) {
     return isError ? (
       <ErrorState
         title="Couldn't open this calculation"
-        message="It is still saved on this phone."
+        message="It is still saved on this device."
         onRetry={() => void refetch()}
       />
     ) : (
